@@ -1,0 +1,954 @@
+openapi: 3.0.3
+info:
+  title: Temquadra API
+  version: 1.0.0
+  description: |
+    Amounts are BRL cents. Times are RFC 3339 with the venue's UTC offset. Weekday 0 is Sunday.
+    Errors are RFC 9457 problem documents with a stable `code`. Every response carries the
+    server's clock in the `Server-Time` header.
+
+    Tags are also the app's cache tags: a GET provides its tags, and any other method
+    invalidates its tags.
+
+    `GET /live` upgrades to a WebSocket that exchanges `LiveClientMessage` and `LiveServerMessage`.
+security:
+  - bearerAuth: []
+
+paths:
+  # Operations
+  /health:
+    get:
+      operationId: getHealth
+      tags: [health]
+      summary: Reports whether the database answers.
+      security: []
+      responses:
+        '200':
+          description: The database answers.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Health' }
+        default: { $ref: '#/components/responses/Problem' }
+
+  # Sign-in
+  /auth/email-codes:
+    post:
+      operationId: createEmailCode
+      tags: [auth]
+      summary: E-mails a 6-digit code that is valid for 10 minutes and 5 attempts.
+      security: []
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/EmailCodeInput' }
+      responses:
+        '204': { description: The code was sent. }
+        default: { $ref: '#/components/responses/Problem' }
+  /auth/sessions:
+    post:
+      operationId: createSession
+      tags: [auth]
+      summary: Exchanges an e-mail code for a session token, creating the account on first use.
+      security: []
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/SessionInput' }
+      responses:
+        '200':
+          description: The new session.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Session' }
+        default: { $ref: '#/components/responses/Problem' }
+  /auth/sessions/current:
+    delete:
+      operationId: deleteSession
+      tags: [auth]
+      summary: Revokes the caller's session token.
+      responses:
+        '204': { description: The token is revoked. }
+        default: { $ref: '#/components/responses/Problem' }
+
+  # Profile
+  /me:
+    get:
+      operationId: getCurrentUser
+      tags: [user]
+      summary: Returns the caller's account.
+      responses:
+        '200': { $ref: '#/components/responses/User' }
+        default: { $ref: '#/components/responses/Problem' }
+  /me/profile:
+    put:
+      operationId: updateProfile
+      tags: [user]
+      summary: Stores the caller's name, mobile phone and CPF. Punctuation is optional.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/ProfileInput' }
+      responses:
+        '200': { $ref: '#/components/responses/User' }
+        default: { $ref: '#/components/responses/Problem' }
+
+  # Search
+  /venues:
+    get:
+      operationId: searchVenues
+      tags: [search]
+      summary: Lists the live venues near a point.
+      parameters:
+        - { name: lat, in: query, required: true, schema: { $ref: '#/components/schemas/Latitude' } }
+        - { name: lng, in: query, required: true, schema: { $ref: '#/components/schemas/Longitude' } }
+        - name: radiusKm
+          in: query
+          schema: { type: number, format: double, minimum: 0.1, maximum: 50, default: 10 }
+        - { name: sport, in: query, schema: { $ref: '#/components/schemas/Sport' } }
+        - { $ref: '#/components/parameters/Cursor' }
+      responses:
+        '200':
+          description: One page of venues, nearest first.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/VenueSearchPage' }
+        default: { $ref: '#/components/responses/Problem' }
+
+  # Venues
+  /venues/{id}:
+    get:
+      operationId: getVenue
+      tags: [venues]
+      summary: Returns a live or paused venue with its courts. Only its owner can read a draft.
+      parameters: [{ $ref: '#/components/parameters/Id' }]
+      responses:
+        '200':
+          description: The venue.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Venue' }
+        default: { $ref: '#/components/responses/Problem' }
+  /photos/{id}:
+    get:
+      operationId: getPhoto
+      tags: [photos]
+      summary: Serves a venue photo.
+      security: []
+      parameters:
+        - { $ref: '#/components/parameters/Id' }
+        - { name: size, in: query, schema: { $ref: '#/components/schemas/PhotoSize' } }
+      responses:
+        '200':
+          description: The photo, which never changes.
+          headers:
+            Cache-Control: { required: true, schema: { type: string } }
+          content:
+            image/jpeg:
+              schema: { type: string, format: binary }
+        default: { $ref: '#/components/responses/Problem' }
+
+  # Slots and prices
+  /courts/{id}/slots:
+    get:
+      operationId: listSlots
+      tags: [slots]
+      summary: Lists the slots that open on a date and have not started.
+      parameters:
+        - { $ref: '#/components/parameters/Id' }
+        - { $ref: '#/components/parameters/Date' }
+      responses:
+        '200':
+          description: The slots in start order; empty on a closed day.
+          content:
+            application/json:
+              schema: { type: array, items: { $ref: '#/components/schemas/Slot' } }
+        default: { $ref: '#/components/responses/Problem' }
+  /courts/{id}/next-free-date:
+    get:
+      operationId: getNextFreeDate
+      tags: [slots]
+      summary: Finds the first bookable date after `date` that has a free slot.
+      parameters:
+        - { $ref: '#/components/parameters/Id' }
+        - { $ref: '#/components/parameters/Date' }
+      responses:
+        '200':
+          description: The date, which is absent when no later date has a free slot.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/NextFreeDate' }
+        default: { $ref: '#/components/responses/Problem' }
+  /courts/{id}/weekly-prices:
+    get:
+      operationId: listWeeklyPrices
+      tags: [venues]
+      summary: Lists each weekday's open hours, merged into bands of equal price.
+      parameters: [{ $ref: '#/components/parameters/Id' }]
+      responses:
+        '200':
+          description: Seven entries, Sunday first.
+          content:
+            application/json:
+              schema: { type: array, items: { $ref: '#/components/schemas/WeekdayPrices' } }
+        default: { $ref: '#/components/responses/Problem' }
+  /courts/{id}/quote:
+    get:
+      operationId: getQuote
+      tags: [slots]
+      summary: Prices 1 to 8 consecutive slots. It does not check that they are free.
+      parameters:
+        - { $ref: '#/components/parameters/Id' }
+        - { name: start, in: query, required: true, schema: { type: string, format: date-time } }
+        - { name: end, in: query, required: true, schema: { type: string, format: date-time } }
+      responses:
+        '200':
+          description: The quote.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Quote' }
+        default: { $ref: '#/components/responses/Problem' }
+
+  # Bookings
+  /bookings:
+    post:
+      operationId: createBooking
+      tags: [bookings, slots, search]
+      summary: Holds consecutive slots and starts their payment.
+      description: |
+        The same `Idempotency-Key` returns the same booking. A request identical to the caller's
+        live hold resumes it, and an overlapping one replaces it.
+      parameters: [{ $ref: '#/components/parameters/IdempotencyKey' }]
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/BookingInput' }
+      responses:
+        '201': { $ref: '#/components/responses/Booking' }
+        default: { $ref: '#/components/responses/Problem' }
+  /holds:
+    get:
+      operationId: listHolds
+      tags: [bookings]
+      summary: Lists the caller's bookings that await payment.
+      responses:
+        '200':
+          description: The live holds, first to expire first.
+          content:
+            application/json:
+              schema: { type: array, items: { $ref: '#/components/schemas/Booking' } }
+        default: { $ref: '#/components/responses/Problem' }
+  /bookings/{id}:
+    get:
+      operationId: getBooking
+      tags: [bookings]
+      summary: Returns one of the caller's bookings.
+      parameters: [{ $ref: '#/components/parameters/Id' }]
+      responses:
+        '200': { $ref: '#/components/responses/Booking' }
+        default: { $ref: '#/components/responses/Problem' }
+  /bookings/{id}/release:
+    post:
+      operationId: releaseHold
+      tags: [bookings, slots, search]
+      summary: Gives up an unpaid hold. A booking that is no longer held is returned unchanged.
+      parameters: [{ $ref: '#/components/parameters/Id' }]
+      responses:
+        '200': { $ref: '#/components/responses/Booking' }
+        default: { $ref: '#/components/responses/Problem' }
+
+  # Payments
+  /webhooks/payments:
+    post:
+      operationId: receivePaymentEvent
+      tags: [webhooks]
+      summary: Receives an event of the payment partner, whose state is then fetched and applied.
+      security:
+        - webhookAuth: []
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { type: object, x-go-type: json.RawMessage }
+      responses:
+        '204': { description: The event was applied or needs no action. }
+        default: { $ref: '#/components/responses/Problem' }
+
+  # Owner: venues and courts
+  /owner/venues:
+    get:
+      operationId: listOwnerVenues
+      tags: [venues]
+      summary: Lists the caller's venues.
+      responses:
+        '200':
+          description: The venues, oldest first.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/VenueList' }
+        default: { $ref: '#/components/responses/Problem' }
+  /venues/{id}/courts:
+    post:
+      operationId: createCourt
+      tags: [venues]
+      summary: Adds a court to one of the caller's venues.
+      parameters: [{ $ref: '#/components/parameters/Id' }]
+      requestBody: { $ref: '#/components/requestBodies/Court' }
+      responses:
+        '201': { $ref: '#/components/responses/Court' }
+        default: { $ref: '#/components/responses/Problem' }
+  /courts/{id}:
+    put:
+      operationId: updateCourt
+      tags: [venues, slots]
+      summary: Replaces a court's details, hours and prices. Holds and bookings keep their price.
+      parameters: [{ $ref: '#/components/parameters/Id' }]
+      requestBody: { $ref: '#/components/requestBodies/Court' }
+      responses:
+        '200': { $ref: '#/components/responses/Court' }
+        default: { $ref: '#/components/responses/Problem' }
+
+  # Owner: schedule
+  /courts/{id}/blocks:
+    post:
+      operationId: createBlock
+      tags: [slots]
+      summary: Takes a range of up to 90 days off sale.
+      parameters: [{ $ref: '#/components/parameters/Id' }]
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/BlockInput' }
+      responses:
+        '201':
+          description: The block.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Block' }
+        default: { $ref: '#/components/responses/Problem' }
+  /blocks/{id}:
+    delete:
+      operationId: deleteBlock
+      tags: [slots]
+      summary: Puts a blocked range back on sale.
+      parameters: [{ $ref: '#/components/parameters/Id' }]
+      responses:
+        '204': { description: The block is deleted. }
+        default: { $ref: '#/components/responses/Problem' }
+
+components:
+  securitySchemes:
+    bearerAuth: { type: http, scheme: bearer, bearerFormat: JWT }
+    webhookAuth: { type: http, scheme: basic }
+
+  parameters:
+    Id: { name: id, in: path, required: true, schema: { type: string, format: uuid } }
+    Date:
+      name: date
+      in: query
+      required: true
+      description: A date in the venue's time zone.
+      schema: { $ref: '#/components/schemas/CalendarDate' }
+    Cursor:
+      name: cursor
+      in: query
+      description: The `nextCursor` of the previous page.
+      schema: { type: string, maxLength: 200 }
+    IdempotencyKey:
+      name: Idempotency-Key
+      in: header
+      required: true
+      schema: { type: string, minLength: 1, maxLength: 100 }
+
+  requestBodies:
+    Court:
+      x-go-name: CourtRequestBody
+      required: true
+      content:
+        application/json:
+          schema: { $ref: '#/components/schemas/CourtInput' }
+
+  responses:
+    Problem:
+      x-go-name: ProblemResponse
+      description: The request failed.
+      content:
+        application/problem+json:
+          schema: { $ref: '#/components/schemas/Problem' }
+    User:
+      x-go-name: UserResponse
+      description: The caller's account.
+      content:
+        application/json:
+          schema: { $ref: '#/components/schemas/User' }
+    Court:
+      x-go-name: CourtResponse
+      description: The court.
+      content:
+        application/json:
+          schema: { $ref: '#/components/schemas/Court' }
+    Booking:
+      x-go-name: BookingResponse
+      description: The booking.
+      content:
+        application/json:
+          schema: { $ref: '#/components/schemas/Booking' }
+
+  schemas:
+    # Errors
+    ErrorCode:
+      type: string
+      enum:
+        # General
+        - invalid_request
+        - unauthenticated
+        - forbidden
+        - not_found
+        - request_too_large
+        - rate_limited
+        - service_unavailable
+        - internal_error
+        # Sign-in and profile
+        - invalid_email
+        - email_unavailable
+        - code_incorrect
+        - code_expired
+        - code_attempts_exceeded
+        - invalid_name
+        - invalid_phone
+        - invalid_cpf
+        - profile_incomplete
+        # Slots and holds
+        - date_out_of_range
+        - invalid_slot_range
+        - slot_started
+        - slot_taken
+        - price_changed
+        - venue_unavailable
+        - own_court
+        - hold_limit_reached
+        - too_many_unpaid_holds
+        - idempotency_key_reused
+        # Payments
+        - deposit_not_allowed
+        - invalid_installments
+        - payment_refused
+        - payment_unavailable
+        # Owner: venues and courts
+        - opening_hours_overlap
+        - opening_hours_empty
+        - court_limit_reached
+        - court_has_commitments
+        # Owner: schedule
+        - invalid_block_range
+        - block_conflict
+    Problem:
+      type: object
+      required: [title, status, code, detail]
+      properties:
+        title: { type: string }
+        status: { type: integer }
+        code: { $ref: '#/components/schemas/ErrorCode' }
+        detail: { type: string, description: Technical English. The app translates `code`. }
+        field: { type: string, description: The parameter or body field that was refused. }
+        retryAfterSeconds: { type: integer, description: Sent with status 429. }
+        remainingAttemptCount: { type: integer, description: Sent with `code_incorrect`. }
+        totalCents: { type: integer, description: 'The current total, sent with `price_changed`.' }
+        alternatives:
+          description: Sent with `slot_taken`.
+          type: array
+          items: { $ref: '#/components/schemas/SlotAlternative' }
+        conflicts:
+          description: Sent with `block_conflict` and `court_has_commitments`.
+          type: array
+          items: { $ref: '#/components/schemas/Occupancy' }
+
+    # Common values
+    Health:
+      type: object
+      required: [status]
+      properties:
+        status: { type: string, example: ok }
+    Language: { type: string, enum: [pt, en] }
+    Latitude: { type: number, format: double, minimum: -90, maximum: 90 }
+    Longitude: { type: number, format: double, minimum: -180, maximum: 180 }
+    CalendarDate:
+      type: string
+      format: date
+      x-go-type: timerange.Date
+      x-go-type-import: { path: temquadra/server/internal/timerange }
+    TimeOfDay:
+      type: string
+      pattern: '^([01][0-9]|2[0-3]):[0-5][0-9]$'
+      example: '18:00'
+      x-go-type: timerange.TimeOfDay
+      x-go-type-import: { path: temquadra/server/internal/timerange }
+    Weekday: { type: integer, minimum: 0, maximum: 6 }
+    PriceCents: { type: integer, minimum: 100, maximum: 1000000 }
+    Sport:
+      type: string
+      enum:
+        - society
+        - football
+        - futsal
+        - volleyball
+        - beach_volleyball
+        - footvolley
+        - beach_tennis
+        - tennis
+        - padel
+        - basketball
+        - handball
+        - squash
+        - peteca
+        - pickleball
+
+    # Sign-in and profile
+    EmailCodeInput:
+      type: object
+      required: [email]
+      properties:
+        email: { type: string, maxLength: 254 }
+        language: { $ref: '#/components/schemas/Language' }
+    SessionInput:
+      type: object
+      required: [email, code]
+      properties:
+        email: { type: string, maxLength: 254 }
+        code: { type: string, maxLength: 20 }
+    Session:
+      type: object
+      required: [token, user]
+      properties:
+        token: { type: string }
+        user: { $ref: '#/components/schemas/User' }
+    Role: { type: string, enum: [player, owner] }
+    User:
+      type: object
+      required: [id, email, name, phone, cpf, roles, language, isProfileComplete, createdAt]
+      properties:
+        id: { type: string, format: uuid }
+        email: { type: string }
+        name: { type: string }
+        phone: { type: string, description: 'Area code and number: 11 digits, or empty.' }
+        cpf: { type: string, description: '11 digits, or empty.' }
+        roles: { type: array, items: { $ref: '#/components/schemas/Role' } }
+        language: { $ref: '#/components/schemas/Language' }
+        isProfileComplete: { type: boolean }
+        createdAt: { type: string, format: date-time }
+    ProfileInput:
+      type: object
+      required: [name, phone, cpf]
+      properties:
+        name: { type: string, maxLength: 200 }
+        phone: { type: string, maxLength: 30 }
+        cpf: { type: string, maxLength: 30 }
+
+    # Search
+    VenueSearchResult:
+      type: object
+      required: [id, name, address, lat, lng, timeZone, distanceKm, sports, minPriceCents]
+      properties:
+        id: { type: string, format: uuid }
+        name: { type: string }
+        address: { type: string }
+        lat: { $ref: '#/components/schemas/Latitude' }
+        lng: { $ref: '#/components/schemas/Longitude' }
+        timeZone: { type: string }
+        distanceKm: { type: number, format: double }
+        sports: { type: array, items: { $ref: '#/components/schemas/Sport' } }
+        minPriceCents:
+          type: integer
+          description: The lowest price of an open hour on a court of the filtered sport.
+        thumbnailUrl: { type: string }
+    VenueSearchPage:
+      type: object
+      required: [items, totalCount]
+      properties:
+        items: { type: array, items: { $ref: '#/components/schemas/VenueSearchResult' } }
+        totalCount: { type: integer }
+        nextCursor: { type: string }
+
+    # Venues and courts
+    VenueStatus: { type: string, enum: [draft, live, paused] }
+    PhotoSize: { type: string, enum: [full, thumbnail] }
+    Amenity:
+      type: string
+      enum:
+        - parking
+        - locker_room
+        - shower
+        - barbecue
+        - bar
+        - lighting
+        - covered
+        - equipment_rental
+        - wifi
+        - wheelchair_access
+    Venue:
+      type: object
+      required:
+        - id
+        - name
+        - address
+        - district
+        - city
+        - state
+        - lat
+        - lng
+        - timeZone
+        - photos
+        - amenities
+        - allowsDeposit
+        - allowsMonthly
+        - status
+        - isOwnVenue
+        - courts
+      properties:
+        id: { type: string, format: uuid }
+        name: { type: string }
+        address: { type: string, description: Street and number. }
+        district: { type: string }
+        city: { type: string }
+        state: { type: string, example: SP }
+        lat: { $ref: '#/components/schemas/Latitude' }
+        lng: { $ref: '#/components/schemas/Longitude' }
+        timeZone: { type: string, example: America/Sao_Paulo }
+        photos: { type: array, items: { type: string }, description: Photo URLs in display order. }
+        thumbnailUrl: { type: string }
+        amenities: { type: array, items: { $ref: '#/components/schemas/Amenity' } }
+        allowsDeposit: { type: boolean }
+        allowsMonthly: { type: boolean }
+        status: { $ref: '#/components/schemas/VenueStatus' }
+        isOwnVenue: { type: boolean, description: Owners cannot book their own courts. }
+        courts: { type: array, items: { $ref: '#/components/schemas/Court' } }
+    VenueList:
+      type: object
+      required: [items]
+      properties:
+        items: { type: array, items: { $ref: '#/components/schemas/Venue' } }
+    VenueSummary:
+      type: object
+      required: [id, name, address, city, lat, lng, timeZone]
+      properties:
+        id: { type: string, format: uuid }
+        name: { type: string }
+        address: { type: string }
+        city: { type: string }
+        lat: { $ref: '#/components/schemas/Latitude' }
+        lng: { $ref: '#/components/schemas/Longitude' }
+        timeZone: { type: string }
+        photoUrl: { type: string }
+        thumbnailUrl: { type: string }
+    OpeningInterval:
+      type: object
+      description: '`close <= open` means that the interval ends on the next day.'
+      required: [open, close]
+      properties:
+        open: { $ref: '#/components/schemas/TimeOfDay' }
+        close: { $ref: '#/components/schemas/TimeOfDay' }
+    OpeningHours:
+      type: object
+      description: Intervals by weekday, with keys "0" to "6". A missing weekday is closed.
+      maxProperties: 7
+      additionalProperties:
+        type: array
+        maxItems: 6
+        items: { $ref: '#/components/schemas/OpeningInterval' }
+      x-go-type: venue.OpeningHours
+      x-go-type-import: { path: temquadra/server/internal/venue }
+    PriceRule:
+      type: object
+      description: Matches slots that start in [from, to). `to <= from` wraps past midnight.
+      required: [weekdays, from, to, priceCents]
+      properties:
+        weekdays:
+          type: array
+          minItems: 1
+          maxItems: 7
+          items: { $ref: '#/components/schemas/Weekday' }
+        from: { $ref: '#/components/schemas/TimeOfDay' }
+        to: { $ref: '#/components/schemas/TimeOfDay' }
+        priceCents: { $ref: '#/components/schemas/PriceCents' }
+      x-go-type: venue.PriceRule
+      x-go-type-import: { path: temquadra/server/internal/venue }
+    Surface:
+      type: string
+      maxLength: 40
+      description: |
+        The owner's own words, or one of the values that the app translates: synthetic_grass,
+        natural_grass, sand, clay, hard_court, wood, concrete, rubber.
+    CourtInput:
+      type: object
+      required: [name, sports, surface, openingHours, basePriceCents]
+      properties:
+        name: { type: string, minLength: 1, maxLength: 60 }
+        sports:
+          type: array
+          minItems: 1
+          maxItems: 14
+          uniqueItems: true
+          items: { $ref: '#/components/schemas/Sport' }
+        surface: { $ref: '#/components/schemas/Surface' }
+        openingHours: { $ref: '#/components/schemas/OpeningHours' }
+        basePriceCents: { $ref: '#/components/schemas/PriceCents' }
+        priceRules:
+          type: array
+          maxItems: 20
+          description: The first matching rule wins.
+          items: { $ref: '#/components/schemas/PriceRule' }
+          x-go-type-skip-optional-pointer: true
+    Court:
+      type: object
+      required:
+        - id
+        - venueId
+        - name
+        - sports
+        - surface
+        - openingHours
+        - basePriceCents
+        - priceRules
+        - minPriceCents
+        - maxPriceCents
+      properties:
+        id: { type: string, format: uuid }
+        venueId: { type: string, format: uuid }
+        name: { type: string }
+        sports: { type: array, items: { $ref: '#/components/schemas/Sport' } }
+        surface: { $ref: '#/components/schemas/Surface' }
+        openingHours: { $ref: '#/components/schemas/OpeningHours' }
+        basePriceCents: { type: integer }
+        priceRules: { type: array, items: { $ref: '#/components/schemas/PriceRule' } }
+        minPriceCents: { type: integer, description: The lowest price of an open hour. }
+        maxPriceCents: { type: integer, description: The highest price of an open hour. }
+    CourtSummary:
+      type: object
+      required: [id, name, sports, surface]
+      properties:
+        id: { type: string, format: uuid }
+        name: { type: string }
+        sports: { type: array, items: { $ref: '#/components/schemas/Sport' } }
+        surface: { $ref: '#/components/schemas/Surface' }
+
+    # Slots and prices
+    SlotState: { type: string, enum: [free, held, booked, blocked] }
+    Slot:
+      type: object
+      required: [courtId, start, end, priceCents, state]
+      properties:
+        courtId: { type: string, format: uuid }
+        start: { type: string, format: date-time }
+        end: { type: string, format: date-time }
+        priceCents: { type: integer }
+        state: { $ref: '#/components/schemas/SlotState' }
+    SlotAlternative:
+      type: object
+      required: [courtId, courtName, date, start, end, totalCents]
+      properties:
+        courtId: { type: string, format: uuid }
+        courtName: { type: string }
+        date: { $ref: '#/components/schemas/CalendarDate' }
+        start: { type: string, format: date-time }
+        end: { type: string, format: date-time }
+        totalCents: { type: integer }
+    NextFreeDate:
+      type: object
+      properties:
+        date: { $ref: '#/components/schemas/CalendarDate' }
+    PriceBand:
+      type: object
+      required: [from, to, priceCents]
+      properties:
+        from: { $ref: '#/components/schemas/TimeOfDay' }
+        to: { $ref: '#/components/schemas/TimeOfDay' }
+        priceCents: { type: integer }
+    WeekdayPrices:
+      type: object
+      required: [weekday, bands]
+      properties:
+        weekday: { $ref: '#/components/schemas/Weekday' }
+        bands: { type: array, items: { $ref: '#/components/schemas/PriceBand' } }
+    Quote:
+      type: object
+      required: [venue, court, date, start, end, slotPricesCents, totalCents, paymentOptions]
+      properties:
+        venue: { $ref: '#/components/schemas/VenueSummary' }
+        court: { $ref: '#/components/schemas/CourtSummary' }
+        date: { $ref: '#/components/schemas/CalendarDate' }
+        start: { type: string, format: date-time }
+        end: { type: string, format: date-time }
+        slotPricesCents: { type: array, items: { type: integer } }
+        totalCents: { type: integer }
+        paymentOptions: { type: array, items: { $ref: '#/components/schemas/PaymentOption' } }
+        freeCancellationUntil:
+          type: string
+          format: date-time
+          description: Absent when a cancellation would already refund nothing.
+
+    # Payments
+    PayMode: { type: string, enum: [full, deposit] }
+    PaymentMethod: { type: string, enum: [pix, card, wallet] }
+    PaymentStatus: { type: string, enum: [pending, paid, failed, refunded, expired] }
+    InstallmentOption:
+      type: object
+      required: [count, amountsCents]
+      properties:
+        count: { type: integer }
+        amountsCents: { type: array, items: { type: integer } }
+    PaymentOption:
+      type: object
+      required: [payMode, dueNowCents, balanceCents, installmentOptions]
+      properties:
+        payMode: { $ref: '#/components/schemas/PayMode' }
+        dueNowCents: { type: integer }
+        balanceCents: { type: integer, description: Paid at the court. }
+        installmentOptions:
+          type: array
+          description: The splits that a card allows, starting with one instalment.
+          items: { $ref: '#/components/schemas/InstallmentOption' }
+    Payment:
+      type: object
+      required: [id, amountCents, method, installments, status, expiresAt, createdAt]
+      properties:
+        id: { type: string, format: uuid }
+        amountCents: { type: integer }
+        method: { $ref: '#/components/schemas/PaymentMethod' }
+        installments: { type: integer }
+        status: { $ref: '#/components/schemas/PaymentStatus' }
+        pixCode: { type: string, description: Absent until the partner has issued it. }
+        cardPageUrl: { type: string, description: Absent until the partner has issued it. }
+        expiresAt: { type: string, format: date-time }
+        createdAt: { type: string, format: date-time }
+
+    # Bookings
+    BookingStatus: { type: string, enum: [held, confirmed, cancelled, completed, expired] }
+    CancellationCause:
+      type: string
+      enum: [released, replaced, payment_failed, player, owner]
+    BookingInput:
+      type: object
+      required: [courtId, start, end, payMode, method, expectedTotalCents]
+      properties:
+        courtId: { type: string, format: uuid }
+        start: { type: string, format: date-time }
+        end: { type: string, format: date-time }
+        payMode: { $ref: '#/components/schemas/PayMode' }
+        method: { $ref: '#/components/schemas/PaymentMethod' }
+        installments: { type: integer, minimum: 1, maximum: 6, default: 1 }
+        expectedTotalCents:
+          type: integer
+          minimum: 0
+          maximum: 100000000
+          description: The total that the player saw.
+    Booking:
+      type: object
+      required:
+        - id
+        - code
+        - courtId
+        - venueId
+        - playerId
+        - date
+        - start
+        - end
+        - totalCents
+        - paidCents
+        - balanceCents
+        - refundCents
+        - payMode
+        - method
+        - installments
+        - status
+        - holdExpiresAt
+        - paymentId
+        - payment
+        - venue
+        - court
+        - createdAt
+      properties:
+        id: { type: string, format: uuid }
+        code: { type: string, example: K7M2QD }
+        courtId: { type: string, format: uuid }
+        venueId: { type: string, format: uuid }
+        playerId: { type: string, format: uuid }
+        date: { $ref: '#/components/schemas/CalendarDate' }
+        start: { type: string, format: date-time }
+        end: { type: string, format: date-time }
+        totalCents: { type: integer }
+        paidCents: { type: integer, description: Paid in the app. }
+        balanceCents: { type: integer, description: Due at the court. }
+        refundCents:
+          type: integer
+          description: What cancelling now would refund or, once ended, what was refunded.
+        payMode: { $ref: '#/components/schemas/PayMode' }
+        method: { $ref: '#/components/schemas/PaymentMethod' }
+        installments: { type: integer }
+        status: { $ref: '#/components/schemas/BookingStatus' }
+        cancellationCause: { $ref: '#/components/schemas/CancellationCause' }
+        holdExpiresAt: { type: string, format: date-time }
+        paymentId: { type: string, format: uuid }
+        payment: { $ref: '#/components/schemas/Payment' }
+        venue: { $ref: '#/components/schemas/VenueSummary' }
+        court: { $ref: '#/components/schemas/CourtSummary' }
+        createdAt: { type: string, format: date-time }
+
+    # Owner: schedule
+    OccupancyKind:
+      type: string
+      description: '`customer` is a booking that the owner entered.'
+      enum: [hold, booking, block, plan, class, customer]
+    Occupancy:
+      type: object
+      required: [kind, sourceId, start, end]
+      properties:
+        kind: { $ref: '#/components/schemas/OccupancyKind' }
+        sourceId: { type: string, format: uuid }
+        start: { type: string, format: date-time }
+        end: { type: string, format: date-time }
+        expiresAt: { type: string, format: date-time, description: Set while it awaits payment. }
+    BlockInput:
+      type: object
+      required: [start, end, reason]
+      properties:
+        start: { type: string, format: date-time }
+        end: { type: string, format: date-time }
+        reason: { type: string, minLength: 1, maxLength: 200 }
+    Block:
+      type: object
+      required: [id, courtId, start, end, reason]
+      properties:
+        id: { type: string, format: uuid }
+        courtId: { type: string, format: uuid }
+        start: { type: string, format: date-time }
+        end: { type: string, format: date-time }
+        reason: { type: string }
+
+    # Live updates
+    LiveClientMessage:
+      type: object
+      description: |
+        The first message must be `authenticate`, within 5 seconds; it also subscribes to the
+        caller's own changes. A connection may subscribe to 20 venues. Close code 4401 means that
+        the token is invalid or revoked.
+      required: [type]
+      properties:
+        type: { type: string, enum: [authenticate, subscribe, unsubscribe] }
+        token: { type: string }
+        venueId: { type: string, format: uuid }
+    LiveServerMessage:
+      type: object
+      description: |
+        `ready` follows authentication, and repeats when messages may have been lost: refetch
+        everything. `subscribed` names the venue in `id`. `changed` names a tag of this file in
+        `resource`, with the court in `id` for `slots` and the venue for `venues`. `ping` arrives
+        every 25 seconds.
+      required: [type]
+      properties:
+        type: { type: string, enum: [ready, subscribed, changed, ping] }
+        resource: { type: string }
+        id: { type: string, format: uuid }
