@@ -1,0 +1,4 @@
+import { createControlClient } from './controlClient.mjs';
+import { serverUrls } from './serverUrls';
+
+export const control = createControlClient(serverUrls.controlUrl);

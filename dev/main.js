@@ -1,0 +1,21 @@
+import { createRoot } from 'react-dom/client';
+import { installDeviceClock, syncDeviceClock } from './device/clock';
+import { emitDeviceEvent, subscribeToDeviceEvent } from './device/events';
+import { installOfflineMode } from './device/network';
+import { getDeviceState, updateDeviceState } from './device/state';
+import { Preview } from './frame/Preview';
+import { serverUrls } from './serverUrls';
+import './fonts.css';
+import './preview.css';
+
+installDeviceClock();
+installOfflineMode(serverUrls.apiUrl);
+subscribeToDeviceEvent('restart', () => window.location.assign('/'));
+
+// The end-to-end tests control the fake device through this object.
+window.fakeDevice = { emitDeviceEvent, getDeviceState, syncDeviceClock, updateDeviceState };
+
+// The app must also start while the dev server is down, to show its own error state.
+Promise.allSettled([syncDeviceClock()]).then(() => {
+  createRoot(document.getElementById('root')).render(<Preview />);
+});
