@@ -1,6 +1,6 @@
+import { createServiceError } from '../../src/services/serviceError';
 import { getDeviceState, updateDeviceState } from '../device/state';
 import { showSystemSheet } from '../device/systemSheet';
-import { createServiceError } from './createServiceError';
 
 function showPermissionPrompt() {
   return showSystemSheet({
@@ -36,10 +36,10 @@ export const location = {
   async getPosition() {
     const { locationPermission, locationErrorCode, position } = getDeviceState();
     if (locationPermission !== 'granted' && locationPermission !== 'approximate') {
-      throw createServiceError('getPosition', 'denied');
+      throw createServiceError('denied', `locationPermission is "${locationPermission}".`);
     }
     if (locationErrorCode) {
-      throw createServiceError('getPosition', locationErrorCode);
+      throw createServiceError(locationErrorCode, 'The device state has a locationErrorCode.');
     }
     return locationPermission === 'approximate'
       ? { lat: Number(position.lat.toFixed(2)), lng: Number(position.lng.toFixed(2)) }

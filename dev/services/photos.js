@@ -1,13 +1,13 @@
+import { createServiceError } from '../../src/services/serviceError';
 import { getDeviceState } from '../device/state';
 import { showSystemSheet } from '../device/systemSheet';
-import { createServiceError } from './createServiceError';
 
 const MAX_SIDE_PIXELS = 1600;
 const JPEG_QUALITY = 0.75;
 
 async function resizePhoto(file) {
   const bitmap = await createImageBitmap(file).catch(() => {
-    throw createServiceError(`Decoding ${file.name}`, 'unavailable');
+    throw createServiceError('unavailable', `${file.name} is not a decodable image.`);
   });
   const scale = Math.min(1, MAX_SIDE_PIXELS / Math.max(bitmap.width, bitmap.height));
   const canvas = new OffscreenCanvas(
@@ -27,7 +27,7 @@ export const photos = {
   async pickPhotos({ source, limit }) {
     const { photosErrorCode } = getDeviceState();
     if (photosErrorCode) {
-      throw createServiceError('pickPhotos', photosErrorCode);
+      throw createServiceError(photosErrorCode, 'The device state has a photosErrorCode.');
     }
     const files = await showSystemSheet({
       title: source === 'camera' ? 'Camera' : 'Photo library',

@@ -1,3 +1,0 @@
-export function createServiceError(operation, code) {
-  return Object.assign(new Error(`${operation} failed with code "${code}".`), { code });
-}
