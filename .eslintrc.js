@@ -66,6 +66,10 @@ module.exports = {
   extends: '@react-native',
   plugins: ['import'],
   ignorePatterns: ['/android', '/build', '/coverage', '/ios', '/server', '/vendor', '*.d.ts'],
+  rules: {
+    // The rule is deprecated, and concerns only Internet Explorer 8.
+    'no-catch-shadow': 'off',
+  },
   overrides: [
     {
       files: ['index.js', 'src/**'],
@@ -86,7 +90,7 @@ module.exports = {
         ],
       },
     },
-    { files: TEST_FILES, env: { jest: true } },
+    { files: TEST_FILES, env: { jest: true, node: true }, globals: { Response: 'readonly' } },
     {
       files: ['dev/**', 'e2e/**'],
       env: { browser: true, es2022: true },
