@@ -794,6 +794,23 @@ components:
     PayMode: { type: string, enum: [full, deposit] }
     PaymentMethod: { type: string, enum: [pix, card, wallet] }
     PaymentStatus: { type: string, enum: [pending, paid, failed, refunded, expired] }
+    WalletKind: { type: string, enum: [apple_pay, google_pay] }
+    WalletToken:
+      type: object
+      description: Required with method `wallet`. It is passed to the partner and never stored.
+      required: [kind, token, billingAddress]
+      properties:
+        kind: { $ref: '#/components/schemas/WalletKind' }
+        token: { type: string, minLength: 1, maxLength: 20000 }
+        billingAddress: { $ref: '#/components/schemas/BillingAddress' }
+    BillingAddress:
+      type: object
+      required: [street, city, state, postalCode]
+      properties:
+        street: { type: string, maxLength: 200 }
+        city: { type: string, maxLength: 100 }
+        state: { type: string, maxLength: 50 }
+        postalCode: { type: string, maxLength: 20 }
     InstallmentOption:
       type: object
       required: [count, amountsCents]
@@ -845,6 +862,7 @@ components:
           minimum: 0
           maximum: 100000000
           description: The total that the player saw.
+        wallet: { $ref: '#/components/schemas/WalletToken' }
     Booking:
       type: object
       required:

@@ -1,0 +1,18 @@
+import { useState } from 'react';
+
+import { AppProviders } from './AppProviders';
+import { NavigationProvider } from './navigation/NavigationProvider';
+import { RootNavigator } from './navigation/RootNavigator';
+import { createStore } from './store/createStore';
+
+/** @param {{services: import('./services/types').Services}} props */
+export function App({ services }) {
+  const [store] = useState(() => createStore(services));
+  return (
+    <AppProviders services={services} store={store}>
+      <NavigationProvider>
+        <RootNavigator />
+      </NavigationProvider>
+    </AppProviders>
+  );
+}

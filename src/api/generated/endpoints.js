@@ -1,0 +1,199 @@
+// Code generated from server/api/openapi.yaml by `npm run generate`. DO NOT EDIT.
+import { baseApi as api } from '../baseApi';
+export const addTagTypes = ['health', 'auth', 'user', 'search', 'venues', 'slots', 'bookings'];
+const injectedRtkApi = api
+  .enhanceEndpoints({
+    addTagTypes,
+  })
+  .injectEndpoints({
+    endpoints: build => ({
+      getHealth: build.query({
+        query: () => ({ url: `/health` }),
+        providesTags: ['health'],
+      }),
+      createEmailCode: build.mutation({
+        query: queryArg => ({
+          url: `/auth/email-codes`,
+          method: 'POST',
+          body: queryArg.emailCodeInput,
+        }),
+        invalidatesTags: ['auth'],
+      }),
+      createSession: build.mutation({
+        query: queryArg => ({
+          url: `/auth/sessions`,
+          method: 'POST',
+          body: queryArg.sessionInput,
+        }),
+        invalidatesTags: ['auth'],
+      }),
+      deleteSession: build.mutation({
+        query: () => ({ url: `/auth/sessions/current`, method: 'DELETE' }),
+        invalidatesTags: ['auth'],
+      }),
+      getCurrentUser: build.query({
+        query: () => ({ url: `/me` }),
+        providesTags: ['user'],
+      }),
+      updateProfile: build.mutation({
+        query: queryArg => ({
+          url: `/me/profile`,
+          method: 'PUT',
+          body: queryArg.profileInput,
+        }),
+        invalidatesTags: ['user'],
+      }),
+      searchVenues: build.query({
+        query: queryArg => ({
+          url: `/venues`,
+          params: {
+            lat: queryArg.lat,
+            lng: queryArg.lng,
+            radiusKm: queryArg.radiusKm,
+            sport: queryArg.sport,
+            cursor: queryArg.cursor,
+          },
+        }),
+        providesTags: ['search'],
+      }),
+      getVenue: build.query({
+        query: queryArg => ({
+          url: `/venues/${encodeURIComponent(String(queryArg.id))}`,
+        }),
+        providesTags: ['venues'],
+      }),
+      listSlots: build.query({
+        query: queryArg => ({
+          url: `/courts/${encodeURIComponent(String(queryArg.id))}/slots`,
+          params: {
+            date: queryArg.date,
+          },
+        }),
+        providesTags: ['slots'],
+      }),
+      getNextFreeDate: build.query({
+        query: queryArg => ({
+          url: `/courts/${encodeURIComponent(String(queryArg.id))}/next-free-date`,
+          params: {
+            date: queryArg.date,
+          },
+        }),
+        providesTags: ['slots'],
+      }),
+      listWeeklyPrices: build.query({
+        query: queryArg => ({
+          url: `/courts/${encodeURIComponent(String(queryArg.id))}/weekly-prices`,
+        }),
+        providesTags: ['venues'],
+      }),
+      getQuote: build.query({
+        query: queryArg => ({
+          url: `/courts/${encodeURIComponent(String(queryArg.id))}/quote`,
+          params: {
+            start: queryArg.start,
+            end: queryArg.end,
+          },
+        }),
+        providesTags: ['slots'],
+      }),
+      createBooking: build.mutation({
+        query: queryArg => ({
+          url: `/bookings`,
+          method: 'POST',
+          body: queryArg.bookingInput,
+          headers: {
+            'Idempotency-Key': queryArg['Idempotency-Key'],
+          },
+        }),
+        invalidatesTags: ['bookings', 'slots', 'search'],
+      }),
+      listHolds: build.query({
+        query: () => ({ url: `/holds` }),
+        providesTags: ['bookings'],
+      }),
+      getBooking: build.query({
+        query: queryArg => ({
+          url: `/bookings/${encodeURIComponent(String(queryArg.id))}`,
+        }),
+        providesTags: ['bookings'],
+      }),
+      releaseHold: build.mutation({
+        query: queryArg => ({
+          url: `/bookings/${encodeURIComponent(String(queryArg.id))}/release`,
+          method: 'POST',
+        }),
+        invalidatesTags: ['bookings', 'slots', 'search'],
+      }),
+      listOwnerVenues: build.query({
+        query: () => ({ url: `/owner/venues` }),
+        providesTags: ['venues'],
+      }),
+      createCourt: build.mutation({
+        query: queryArg => ({
+          url: `/venues/${encodeURIComponent(String(queryArg.id))}/courts`,
+          method: 'POST',
+          body: queryArg.courtInput,
+        }),
+        invalidatesTags: ['venues'],
+      }),
+      updateCourt: build.mutation({
+        query: queryArg => ({
+          url: `/courts/${encodeURIComponent(String(queryArg.id))}`,
+          method: 'PUT',
+          body: queryArg.courtInput,
+        }),
+        invalidatesTags: ['venues', 'slots'],
+      }),
+      createBlock: build.mutation({
+        query: queryArg => ({
+          url: `/courts/${encodeURIComponent(String(queryArg.id))}/blocks`,
+          method: 'POST',
+          body: queryArg.blockInput,
+        }),
+        invalidatesTags: ['slots'],
+      }),
+      deleteBlock: build.mutation({
+        query: queryArg => ({
+          url: `/blocks/${encodeURIComponent(String(queryArg.id))}`,
+          method: 'DELETE',
+        }),
+        invalidatesTags: ['slots'],
+      }),
+    }),
+    overrideExisting: false,
+  });
+export { injectedRtkApi as generatedApi };
+export const {
+  useGetHealthQuery,
+  useLazyGetHealthQuery,
+  useCreateEmailCodeMutation,
+  useCreateSessionMutation,
+  useDeleteSessionMutation,
+  useGetCurrentUserQuery,
+  useLazyGetCurrentUserQuery,
+  useUpdateProfileMutation,
+  useSearchVenuesQuery,
+  useLazySearchVenuesQuery,
+  useGetVenueQuery,
+  useLazyGetVenueQuery,
+  useListSlotsQuery,
+  useLazyListSlotsQuery,
+  useGetNextFreeDateQuery,
+  useLazyGetNextFreeDateQuery,
+  useListWeeklyPricesQuery,
+  useLazyListWeeklyPricesQuery,
+  useGetQuoteQuery,
+  useLazyGetQuoteQuery,
+  useCreateBookingMutation,
+  useListHoldsQuery,
+  useLazyListHoldsQuery,
+  useGetBookingQuery,
+  useLazyGetBookingQuery,
+  useReleaseHoldMutation,
+  useListOwnerVenuesQuery,
+  useLazyListOwnerVenuesQuery,
+  useCreateCourtMutation,
+  useUpdateCourtMutation,
+  useCreateBlockMutation,
+  useDeleteBlockMutation,
+} = injectedRtkApi;

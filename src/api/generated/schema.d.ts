@@ -1,0 +1,1421 @@
+// Code generated from server/api/openapi.yaml by `npm run generate`. DO NOT EDIT.
+export interface paths {
+  '/health': {
+    parameters: {
+      query?: never;
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    /** Reports whether the database answers. */
+    get: operations['getHealth'];
+    put?: never;
+    post?: never;
+    delete?: never;
+    options?: never;
+    head?: never;
+    patch?: never;
+    trace?: never;
+  };
+  '/auth/email-codes': {
+    parameters: {
+      query?: never;
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    get?: never;
+    put?: never;
+    /** E-mails a 6-digit code that is valid for 10 minutes and 5 attempts. */
+    post: operations['createEmailCode'];
+    delete?: never;
+    options?: never;
+    head?: never;
+    patch?: never;
+    trace?: never;
+  };
+  '/auth/sessions': {
+    parameters: {
+      query?: never;
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    get?: never;
+    put?: never;
+    /** Exchanges an e-mail code for a session token, creating the account on first use. */
+    post: operations['createSession'];
+    delete?: never;
+    options?: never;
+    head?: never;
+    patch?: never;
+    trace?: never;
+  };
+  '/auth/sessions/current': {
+    parameters: {
+      query?: never;
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    get?: never;
+    put?: never;
+    post?: never;
+    /** Revokes the caller's session token. */
+    delete: operations['deleteSession'];
+    options?: never;
+    head?: never;
+    patch?: never;
+    trace?: never;
+  };
+  '/me': {
+    parameters: {
+      query?: never;
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    /** Returns the caller's account. */
+    get: operations['getCurrentUser'];
+    put?: never;
+    post?: never;
+    delete?: never;
+    options?: never;
+    head?: never;
+    patch?: never;
+    trace?: never;
+  };
+  '/me/profile': {
+    parameters: {
+      query?: never;
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    get?: never;
+    /** Stores the caller's name, mobile phone and CPF. Punctuation is optional. */
+    put: operations['updateProfile'];
+    post?: never;
+    delete?: never;
+    options?: never;
+    head?: never;
+    patch?: never;
+    trace?: never;
+  };
+  '/venues': {
+    parameters: {
+      query?: never;
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    /** Lists the live venues near a point. */
+    get: operations['searchVenues'];
+    put?: never;
+    post?: never;
+    delete?: never;
+    options?: never;
+    head?: never;
+    patch?: never;
+    trace?: never;
+  };
+  '/venues/{id}': {
+    parameters: {
+      query?: never;
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    /** Returns a live or paused venue with its courts. Only its owner can read a draft. */
+    get: operations['getVenue'];
+    put?: never;
+    post?: never;
+    delete?: never;
+    options?: never;
+    head?: never;
+    patch?: never;
+    trace?: never;
+  };
+  '/photos/{id}': {
+    parameters: {
+      query?: never;
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    /** Serves a venue photo. */
+    get: operations['getPhoto'];
+    put?: never;
+    post?: never;
+    delete?: never;
+    options?: never;
+    head?: never;
+    patch?: never;
+    trace?: never;
+  };
+  '/courts/{id}/slots': {
+    parameters: {
+      query?: never;
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    /** Lists the slots that open on a date and have not started. */
+    get: operations['listSlots'];
+    put?: never;
+    post?: never;
+    delete?: never;
+    options?: never;
+    head?: never;
+    patch?: never;
+    trace?: never;
+  };
+  '/courts/{id}/next-free-date': {
+    parameters: {
+      query?: never;
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    /** Finds the first bookable date after `date` that has a free slot. */
+    get: operations['getNextFreeDate'];
+    put?: never;
+    post?: never;
+    delete?: never;
+    options?: never;
+    head?: never;
+    patch?: never;
+    trace?: never;
+  };
+  '/courts/{id}/weekly-prices': {
+    parameters: {
+      query?: never;
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    /** Lists each weekday's open hours, merged into bands of equal price. */
+    get: operations['listWeeklyPrices'];
+    put?: never;
+    post?: never;
+    delete?: never;
+    options?: never;
+    head?: never;
+    patch?: never;
+    trace?: never;
+  };
+  '/courts/{id}/quote': {
+    parameters: {
+      query?: never;
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    /** Prices 1 to 8 consecutive slots. It does not check that they are free. */
+    get: operations['getQuote'];
+    put?: never;
+    post?: never;
+    delete?: never;
+    options?: never;
+    head?: never;
+    patch?: never;
+    trace?: never;
+  };
+  '/bookings': {
+    parameters: {
+      query?: never;
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    get?: never;
+    put?: never;
+    /**
+     * Holds consecutive slots and starts their payment.
+     * @description The same `Idempotency-Key` returns the same booking. A request identical to the caller's
+     *     live hold resumes it, and an overlapping one replaces it.
+     */
+    post: operations['createBooking'];
+    delete?: never;
+    options?: never;
+    head?: never;
+    patch?: never;
+    trace?: never;
+  };
+  '/holds': {
+    parameters: {
+      query?: never;
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    /** Lists the caller's bookings that await payment. */
+    get: operations['listHolds'];
+    put?: never;
+    post?: never;
+    delete?: never;
+    options?: never;
+    head?: never;
+    patch?: never;
+    trace?: never;
+  };
+  '/bookings/{id}': {
+    parameters: {
+      query?: never;
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    /** Returns one of the caller's bookings. */
+    get: operations['getBooking'];
+    put?: never;
+    post?: never;
+    delete?: never;
+    options?: never;
+    head?: never;
+    patch?: never;
+    trace?: never;
+  };
+  '/bookings/{id}/release': {
+    parameters: {
+      query?: never;
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    get?: never;
+    put?: never;
+    /** Gives up an unpaid hold. A booking that is no longer held is returned unchanged. */
+    post: operations['releaseHold'];
+    delete?: never;
+    options?: never;
+    head?: never;
+    patch?: never;
+    trace?: never;
+  };
+  '/webhooks/payments': {
+    parameters: {
+      query?: never;
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    get?: never;
+    put?: never;
+    /** Receives an event of the payment partner, whose state is then fetched and applied. */
+    post: operations['receivePaymentEvent'];
+    delete?: never;
+    options?: never;
+    head?: never;
+    patch?: never;
+    trace?: never;
+  };
+  '/owner/venues': {
+    parameters: {
+      query?: never;
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    /** Lists the caller's venues. */
+    get: operations['listOwnerVenues'];
+    put?: never;
+    post?: never;
+    delete?: never;
+    options?: never;
+    head?: never;
+    patch?: never;
+    trace?: never;
+  };
+  '/venues/{id}/courts': {
+    parameters: {
+      query?: never;
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    get?: never;
+    put?: never;
+    /** Adds a court to one of the caller's venues. */
+    post: operations['createCourt'];
+    delete?: never;
+    options?: never;
+    head?: never;
+    patch?: never;
+    trace?: never;
+  };
+  '/courts/{id}': {
+    parameters: {
+      query?: never;
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    get?: never;
+    /** Replaces a court's details, hours and prices. Holds and bookings keep their price. */
+    put: operations['updateCourt'];
+    post?: never;
+    delete?: never;
+    options?: never;
+    head?: never;
+    patch?: never;
+    trace?: never;
+  };
+  '/courts/{id}/blocks': {
+    parameters: {
+      query?: never;
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    get?: never;
+    put?: never;
+    /** Takes a range of up to 90 days off sale. */
+    post: operations['createBlock'];
+    delete?: never;
+    options?: never;
+    head?: never;
+    patch?: never;
+    trace?: never;
+  };
+  '/blocks/{id}': {
+    parameters: {
+      query?: never;
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    get?: never;
+    put?: never;
+    post?: never;
+    /** Puts a blocked range back on sale. */
+    delete: operations['deleteBlock'];
+    options?: never;
+    head?: never;
+    patch?: never;
+    trace?: never;
+  };
+}
+export type webhooks = Record<string, never>;
+export interface components {
+  schemas: {
+    /** @enum {string} */
+    ErrorCode:
+      | 'invalid_request'
+      | 'unauthenticated'
+      | 'forbidden'
+      | 'not_found'
+      | 'request_too_large'
+      | 'rate_limited'
+      | 'service_unavailable'
+      | 'internal_error'
+      | 'invalid_email'
+      | 'email_unavailable'
+      | 'code_incorrect'
+      | 'code_expired'
+      | 'code_attempts_exceeded'
+      | 'invalid_name'
+      | 'invalid_phone'
+      | 'invalid_cpf'
+      | 'profile_incomplete'
+      | 'date_out_of_range'
+      | 'invalid_slot_range'
+      | 'slot_started'
+      | 'slot_taken'
+      | 'price_changed'
+      | 'venue_unavailable'
+      | 'own_court'
+      | 'hold_limit_reached'
+      | 'too_many_unpaid_holds'
+      | 'idempotency_key_reused'
+      | 'deposit_not_allowed'
+      | 'invalid_installments'
+      | 'payment_refused'
+      | 'payment_unavailable'
+      | 'opening_hours_overlap'
+      | 'opening_hours_empty'
+      | 'court_limit_reached'
+      | 'court_has_commitments'
+      | 'invalid_block_range'
+      | 'block_conflict';
+    Problem: {
+      title: string;
+      status: number;
+      code: components['schemas']['ErrorCode'];
+      /** @description Technical English. The app translates `code`. */
+      detail: string;
+      /** @description The parameter or body field that was refused. */
+      field?: string;
+      /** @description Sent with status 429. */
+      retryAfterSeconds?: number;
+      /** @description Sent with `code_incorrect`. */
+      remainingAttemptCount?: number;
+      /** @description The current total, sent with `price_changed`. */
+      totalCents?: number;
+      /** @description Sent with `slot_taken`. */
+      alternatives?: components['schemas']['SlotAlternative'][];
+      /** @description Sent with `block_conflict` and `court_has_commitments`. */
+      conflicts?: components['schemas']['Occupancy'][];
+    };
+    Health: {
+      /** @example ok */
+      status: string;
+    };
+    /** @enum {string} */
+    Language: 'pt' | 'en';
+    /** Format: double */
+    Latitude: number;
+    /** Format: double */
+    Longitude: number;
+    /** Format: date */
+    CalendarDate: string;
+    /** @example 18:00 */
+    TimeOfDay: string;
+    Weekday: number;
+    PriceCents: number;
+    /** @enum {string} */
+    Sport:
+      | 'society'
+      | 'football'
+      | 'futsal'
+      | 'volleyball'
+      | 'beach_volleyball'
+      | 'footvolley'
+      | 'beach_tennis'
+      | 'tennis'
+      | 'padel'
+      | 'basketball'
+      | 'handball'
+      | 'squash'
+      | 'peteca'
+      | 'pickleball';
+    EmailCodeInput: {
+      email: string;
+      language?: components['schemas']['Language'];
+    };
+    SessionInput: {
+      email: string;
+      code: string;
+    };
+    Session: {
+      token: string;
+      user: components['schemas']['User'];
+    };
+    /** @enum {string} */
+    Role: 'player' | 'owner';
+    User: {
+      /** Format: uuid */
+      id: string;
+      email: string;
+      name: string;
+      /** @description Area code and number: 11 digits, or empty. */
+      phone: string;
+      /** @description 11 digits, or empty. */
+      cpf: string;
+      roles: components['schemas']['Role'][];
+      language: components['schemas']['Language'];
+      isProfileComplete: boolean;
+      /** Format: date-time */
+      createdAt: string;
+    };
+    ProfileInput: {
+      name: string;
+      phone: string;
+      cpf: string;
+    };
+    VenueSearchResult: {
+      /** Format: uuid */
+      id: string;
+      name: string;
+      address: string;
+      lat: components['schemas']['Latitude'];
+      lng: components['schemas']['Longitude'];
+      timeZone: string;
+      /** Format: double */
+      distanceKm: number;
+      sports: components['schemas']['Sport'][];
+      /** @description The lowest price of an open hour on a court of the filtered sport. */
+      minPriceCents: number;
+      thumbnailUrl?: string;
+    };
+    VenueSearchPage: {
+      items: components['schemas']['VenueSearchResult'][];
+      totalCount: number;
+      nextCursor?: string;
+    };
+    /** @enum {string} */
+    VenueStatus: 'draft' | 'live' | 'paused';
+    /** @enum {string} */
+    PhotoSize: 'full' | 'thumbnail';
+    /** @enum {string} */
+    Amenity:
+      | 'parking'
+      | 'locker_room'
+      | 'shower'
+      | 'barbecue'
+      | 'bar'
+      | 'lighting'
+      | 'covered'
+      | 'equipment_rental'
+      | 'wifi'
+      | 'wheelchair_access';
+    Venue: {
+      /** Format: uuid */
+      id: string;
+      name: string;
+      /** @description Street and number. */
+      address: string;
+      district: string;
+      city: string;
+      /** @example SP */
+      state: string;
+      lat: components['schemas']['Latitude'];
+      lng: components['schemas']['Longitude'];
+      /** @example America/Sao_Paulo */
+      timeZone: string;
+      /** @description Photo URLs in display order. */
+      photos: string[];
+      thumbnailUrl?: string;
+      amenities: components['schemas']['Amenity'][];
+      allowsDeposit: boolean;
+      allowsMonthly: boolean;
+      status: components['schemas']['VenueStatus'];
+      /** @description Owners cannot book their own courts. */
+      isOwnVenue: boolean;
+      courts: components['schemas']['Court'][];
+    };
+    VenueList: {
+      items: components['schemas']['Venue'][];
+    };
+    VenueSummary: {
+      /** Format: uuid */
+      id: string;
+      name: string;
+      address: string;
+      city: string;
+      lat: components['schemas']['Latitude'];
+      lng: components['schemas']['Longitude'];
+      timeZone: string;
+      photoUrl?: string;
+      thumbnailUrl?: string;
+    };
+    /** @description `close <= open` means that the interval ends on the next day. */
+    OpeningInterval: {
+      open: components['schemas']['TimeOfDay'];
+      close: components['schemas']['TimeOfDay'];
+    };
+    /** @description Intervals by weekday, with keys "0" to "6". A missing weekday is closed. */
+    OpeningHours: {
+      [key: string]: components['schemas']['OpeningInterval'][];
+    };
+    /** @description Matches slots that start in [from, to). `to <= from` wraps past midnight. */
+    PriceRule: {
+      weekdays: components['schemas']['Weekday'][];
+      from: components['schemas']['TimeOfDay'];
+      to: components['schemas']['TimeOfDay'];
+      priceCents: components['schemas']['PriceCents'];
+    };
+    /**
+     * @description The owner's own words, or one of the values that the app translates: synthetic_grass,
+     *     natural_grass, sand, clay, hard_court, wood, concrete, rubber.
+     */
+    Surface: string;
+    CourtInput: {
+      name: string;
+      sports: components['schemas']['Sport'][];
+      surface: components['schemas']['Surface'];
+      openingHours: components['schemas']['OpeningHours'];
+      basePriceCents: components['schemas']['PriceCents'];
+      /** @description The first matching rule wins. */
+      priceRules?: components['schemas']['PriceRule'][];
+    };
+    Court: {
+      /** Format: uuid */
+      id: string;
+      /** Format: uuid */
+      venueId: string;
+      name: string;
+      sports: components['schemas']['Sport'][];
+      surface: components['schemas']['Surface'];
+      openingHours: components['schemas']['OpeningHours'];
+      basePriceCents: number;
+      priceRules: components['schemas']['PriceRule'][];
+      /** @description The lowest price of an open hour. */
+      minPriceCents: number;
+      /** @description The highest price of an open hour. */
+      maxPriceCents: number;
+    };
+    CourtSummary: {
+      /** Format: uuid */
+      id: string;
+      name: string;
+      sports: components['schemas']['Sport'][];
+      surface: components['schemas']['Surface'];
+    };
+    /** @enum {string} */
+    SlotState: 'free' | 'held' | 'booked' | 'blocked';
+    Slot: {
+      /** Format: uuid */
+      courtId: string;
+      /** Format: date-time */
+      start: string;
+      /** Format: date-time */
+      end: string;
+      priceCents: number;
+      state: components['schemas']['SlotState'];
+    };
+    SlotAlternative: {
+      /** Format: uuid */
+      courtId: string;
+      courtName: string;
+      date: components['schemas']['CalendarDate'];
+      /** Format: date-time */
+      start: string;
+      /** Format: date-time */
+      end: string;
+      totalCents: number;
+    };
+    NextFreeDate: {
+      date?: components['schemas']['CalendarDate'];
+    };
+    PriceBand: {
+      from: components['schemas']['TimeOfDay'];
+      to: components['schemas']['TimeOfDay'];
+      priceCents: number;
+    };
+    WeekdayPrices: {
+      weekday: components['schemas']['Weekday'];
+      bands: components['schemas']['PriceBand'][];
+    };
+    Quote: {
+      venue: components['schemas']['VenueSummary'];
+      court: components['schemas']['CourtSummary'];
+      date: components['schemas']['CalendarDate'];
+      /** Format: date-time */
+      start: string;
+      /** Format: date-time */
+      end: string;
+      slotPricesCents: number[];
+      totalCents: number;
+      paymentOptions: components['schemas']['PaymentOption'][];
+      /**
+       * Format: date-time
+       * @description Absent when a cancellation would already refund nothing.
+       */
+      freeCancellationUntil?: string;
+    };
+    /** @enum {string} */
+    PayMode: 'full' | 'deposit';
+    /** @enum {string} */
+    PaymentMethod: 'pix' | 'card' | 'wallet';
+    /** @enum {string} */
+    PaymentStatus: 'pending' | 'paid' | 'failed' | 'refunded' | 'expired';
+    /** @enum {string} */
+    WalletKind: 'apple_pay' | 'google_pay';
+    /** @description Required with method `wallet`. It is passed to the partner and never stored. */
+    WalletToken: {
+      kind: components['schemas']['WalletKind'];
+      token: string;
+      billingAddress: components['schemas']['BillingAddress'];
+    };
+    BillingAddress: {
+      street: string;
+      city: string;
+      state: string;
+      postalCode: string;
+    };
+    InstallmentOption: {
+      count: number;
+      amountsCents: number[];
+    };
+    PaymentOption: {
+      payMode: components['schemas']['PayMode'];
+      dueNowCents: number;
+      /** @description Paid at the court. */
+      balanceCents: number;
+      /** @description The splits that a card allows, starting with one instalment. */
+      installmentOptions: components['schemas']['InstallmentOption'][];
+    };
+    Payment: {
+      /** Format: uuid */
+      id: string;
+      amountCents: number;
+      method: components['schemas']['PaymentMethod'];
+      installments: number;
+      status: components['schemas']['PaymentStatus'];
+      /** @description Absent until the partner has issued it. */
+      pixCode?: string;
+      /** @description Absent until the partner has issued it. */
+      cardPageUrl?: string;
+      /** Format: date-time */
+      expiresAt: string;
+      /** Format: date-time */
+      createdAt: string;
+    };
+    /** @enum {string} */
+    BookingStatus: 'held' | 'confirmed' | 'cancelled' | 'completed' | 'expired';
+    /** @enum {string} */
+    CancellationCause: 'released' | 'replaced' | 'payment_failed' | 'player' | 'owner';
+    BookingInput: {
+      /** Format: uuid */
+      courtId: string;
+      /** Format: date-time */
+      start: string;
+      /** Format: date-time */
+      end: string;
+      payMode: components['schemas']['PayMode'];
+      method: components['schemas']['PaymentMethod'];
+      /** @default 1 */
+      installments: number;
+      /** @description The total that the player saw. */
+      expectedTotalCents: number;
+      wallet?: components['schemas']['WalletToken'];
+    };
+    Booking: {
+      /** Format: uuid */
+      id: string;
+      /** @example K7M2QD */
+      code: string;
+      /** Format: uuid */
+      courtId: string;
+      /** Format: uuid */
+      venueId: string;
+      /** Format: uuid */
+      playerId: string;
+      date: components['schemas']['CalendarDate'];
+      /** Format: date-time */
+      start: string;
+      /** Format: date-time */
+      end: string;
+      totalCents: number;
+      /** @description Paid in the app. */
+      paidCents: number;
+      /** @description Due at the court. */
+      balanceCents: number;
+      /** @description What cancelling now would refund or, once ended, what was refunded. */
+      refundCents: number;
+      payMode: components['schemas']['PayMode'];
+      method: components['schemas']['PaymentMethod'];
+      installments: number;
+      status: components['schemas']['BookingStatus'];
+      cancellationCause?: components['schemas']['CancellationCause'];
+      /** Format: date-time */
+      holdExpiresAt: string;
+      /** Format: uuid */
+      paymentId: string;
+      payment: components['schemas']['Payment'];
+      venue: components['schemas']['VenueSummary'];
+      court: components['schemas']['CourtSummary'];
+      /** Format: date-time */
+      createdAt: string;
+    };
+    /**
+     * @description `customer` is a booking that the owner entered.
+     * @enum {string}
+     */
+    OccupancyKind: 'hold' | 'booking' | 'block' | 'plan' | 'class' | 'customer';
+    Occupancy: {
+      kind: components['schemas']['OccupancyKind'];
+      /** Format: uuid */
+      sourceId: string;
+      /** Format: date-time */
+      start: string;
+      /** Format: date-time */
+      end: string;
+      /**
+       * Format: date-time
+       * @description Set while it awaits payment.
+       */
+      expiresAt?: string;
+    };
+    BlockInput: {
+      /** Format: date-time */
+      start: string;
+      /** Format: date-time */
+      end: string;
+      reason: string;
+    };
+    Block: {
+      /** Format: uuid */
+      id: string;
+      /** Format: uuid */
+      courtId: string;
+      /** Format: date-time */
+      start: string;
+      /** Format: date-time */
+      end: string;
+      reason: string;
+    };
+    /**
+     * @description The first message must be `authenticate`, within 5 seconds; it also subscribes to the
+     *     caller's own changes. A connection may subscribe to 20 venues. Close code 4401 means that
+     *     the token is invalid or revoked.
+     */
+    LiveClientMessage: {
+      /** @enum {string} */
+      type: 'authenticate' | 'subscribe' | 'unsubscribe';
+      token?: string;
+      /** Format: uuid */
+      venueId?: string;
+    };
+    /**
+     * @description `ready` follows authentication, and repeats when messages may have been lost: refetch
+     *     everything. `subscribed` names the venue in `id`. `changed` names a tag of this file in
+     *     `resource`, with the court in `id` for `slots` and the venue for `venues`. `ping` arrives
+     *     every 25 seconds.
+     */
+    LiveServerMessage: {
+      /** @enum {string} */
+      type: 'ready' | 'subscribed' | 'changed' | 'ping';
+      resource?: string;
+      /** Format: uuid */
+      id?: string;
+    };
+  };
+  responses: {
+    /** @description The request failed. */
+    Problem: {
+      headers: {
+        [name: string]: unknown;
+      };
+      content: {
+        'application/problem+json': components['schemas']['Problem'];
+      };
+    };
+    /** @description The caller's account. */
+    User: {
+      headers: {
+        [name: string]: unknown;
+      };
+      content: {
+        'application/json': components['schemas']['User'];
+      };
+    };
+    /** @description The court. */
+    Court: {
+      headers: {
+        [name: string]: unknown;
+      };
+      content: {
+        'application/json': components['schemas']['Court'];
+      };
+    };
+    /** @description The booking. */
+    Booking: {
+      headers: {
+        [name: string]: unknown;
+      };
+      content: {
+        'application/json': components['schemas']['Booking'];
+      };
+    };
+  };
+  parameters: {
+    Id: string;
+    /** @description A date in the venue's time zone. */
+    Date: components['schemas']['CalendarDate'];
+    /** @description The `nextCursor` of the previous page. */
+    Cursor: string;
+    IdempotencyKey: string;
+  };
+  requestBodies: {
+    Court: {
+      content: {
+        'application/json': components['schemas']['CourtInput'];
+      };
+    };
+  };
+  headers: never;
+  pathItems: never;
+}
+export type $defs = Record<string, never>;
+export interface operations {
+  getHealth: {
+    parameters: {
+      query?: never;
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    requestBody?: never;
+    responses: {
+      /** @description The database answers. */
+      200: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['Health'];
+        };
+      };
+      default: components['responses']['Problem'];
+    };
+  };
+  createEmailCode: {
+    parameters: {
+      query?: never;
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    requestBody: {
+      content: {
+        'application/json': components['schemas']['EmailCodeInput'];
+      };
+    };
+    responses: {
+      /** @description The code was sent. */
+      204: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content?: never;
+      };
+      default: components['responses']['Problem'];
+    };
+  };
+  createSession: {
+    parameters: {
+      query?: never;
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    requestBody: {
+      content: {
+        'application/json': components['schemas']['SessionInput'];
+      };
+    };
+    responses: {
+      /** @description The new session. */
+      200: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['Session'];
+        };
+      };
+      default: components['responses']['Problem'];
+    };
+  };
+  deleteSession: {
+    parameters: {
+      query?: never;
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    requestBody?: never;
+    responses: {
+      /** @description The token is revoked. */
+      204: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content?: never;
+      };
+      default: components['responses']['Problem'];
+    };
+  };
+  getCurrentUser: {
+    parameters: {
+      query?: never;
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    requestBody?: never;
+    responses: {
+      200: components['responses']['User'];
+      default: components['responses']['Problem'];
+    };
+  };
+  updateProfile: {
+    parameters: {
+      query?: never;
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    requestBody: {
+      content: {
+        'application/json': components['schemas']['ProfileInput'];
+      };
+    };
+    responses: {
+      200: components['responses']['User'];
+      default: components['responses']['Problem'];
+    };
+  };
+  searchVenues: {
+    parameters: {
+      query: {
+        lat: components['schemas']['Latitude'];
+        lng: components['schemas']['Longitude'];
+        radiusKm?: number;
+        sport?: components['schemas']['Sport'];
+        /** @description The `nextCursor` of the previous page. */
+        cursor?: components['parameters']['Cursor'];
+      };
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    requestBody?: never;
+    responses: {
+      /** @description One page of venues, nearest first. */
+      200: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['VenueSearchPage'];
+        };
+      };
+      default: components['responses']['Problem'];
+    };
+  };
+  getVenue: {
+    parameters: {
+      query?: never;
+      header?: never;
+      path: {
+        id: components['parameters']['Id'];
+      };
+      cookie?: never;
+    };
+    requestBody?: never;
+    responses: {
+      /** @description The venue. */
+      200: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['Venue'];
+        };
+      };
+      default: components['responses']['Problem'];
+    };
+  };
+  getPhoto: {
+    parameters: {
+      query?: {
+        size?: components['schemas']['PhotoSize'];
+      };
+      header?: never;
+      path: {
+        id: components['parameters']['Id'];
+      };
+      cookie?: never;
+    };
+    requestBody?: never;
+    responses: {
+      /** @description The photo, which never changes. */
+      200: {
+        headers: {
+          'Cache-Control': string;
+          [name: string]: unknown;
+        };
+        content: {
+          'image/jpeg': string;
+        };
+      };
+      default: components['responses']['Problem'];
+    };
+  };
+  listSlots: {
+    parameters: {
+      query: {
+        /** @description A date in the venue's time zone. */
+        date: components['parameters']['Date'];
+      };
+      header?: never;
+      path: {
+        id: components['parameters']['Id'];
+      };
+      cookie?: never;
+    };
+    requestBody?: never;
+    responses: {
+      /** @description The slots in start order; empty on a closed day. */
+      200: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['Slot'][];
+        };
+      };
+      default: components['responses']['Problem'];
+    };
+  };
+  getNextFreeDate: {
+    parameters: {
+      query: {
+        /** @description A date in the venue's time zone. */
+        date: components['parameters']['Date'];
+      };
+      header?: never;
+      path: {
+        id: components['parameters']['Id'];
+      };
+      cookie?: never;
+    };
+    requestBody?: never;
+    responses: {
+      /** @description The date, which is absent when no later date has a free slot. */
+      200: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['NextFreeDate'];
+        };
+      };
+      default: components['responses']['Problem'];
+    };
+  };
+  listWeeklyPrices: {
+    parameters: {
+      query?: never;
+      header?: never;
+      path: {
+        id: components['parameters']['Id'];
+      };
+      cookie?: never;
+    };
+    requestBody?: never;
+    responses: {
+      /** @description Seven entries, Sunday first. */
+      200: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['WeekdayPrices'][];
+        };
+      };
+      default: components['responses']['Problem'];
+    };
+  };
+  getQuote: {
+    parameters: {
+      query: {
+        start: string;
+        end: string;
+      };
+      header?: never;
+      path: {
+        id: components['parameters']['Id'];
+      };
+      cookie?: never;
+    };
+    requestBody?: never;
+    responses: {
+      /** @description The quote. */
+      200: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['Quote'];
+        };
+      };
+      default: components['responses']['Problem'];
+    };
+  };
+  createBooking: {
+    parameters: {
+      query?: never;
+      header: {
+        'Idempotency-Key': components['parameters']['IdempotencyKey'];
+      };
+      path?: never;
+      cookie?: never;
+    };
+    requestBody: {
+      content: {
+        'application/json': components['schemas']['BookingInput'];
+      };
+    };
+    responses: {
+      201: components['responses']['Booking'];
+      default: components['responses']['Problem'];
+    };
+  };
+  listHolds: {
+    parameters: {
+      query?: never;
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    requestBody?: never;
+    responses: {
+      /** @description The live holds, first to expire first. */
+      200: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['Booking'][];
+        };
+      };
+      default: components['responses']['Problem'];
+    };
+  };
+  getBooking: {
+    parameters: {
+      query?: never;
+      header?: never;
+      path: {
+        id: components['parameters']['Id'];
+      };
+      cookie?: never;
+    };
+    requestBody?: never;
+    responses: {
+      200: components['responses']['Booking'];
+      default: components['responses']['Problem'];
+    };
+  };
+  releaseHold: {
+    parameters: {
+      query?: never;
+      header?: never;
+      path: {
+        id: components['parameters']['Id'];
+      };
+      cookie?: never;
+    };
+    requestBody?: never;
+    responses: {
+      200: components['responses']['Booking'];
+      default: components['responses']['Problem'];
+    };
+  };
+  receivePaymentEvent: {
+    parameters: {
+      query?: never;
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    requestBody: {
+      content: {
+        'application/json': Record<string, never>;
+      };
+    };
+    responses: {
+      /** @description The event was applied or needs no action. */
+      204: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content?: never;
+      };
+      default: components['responses']['Problem'];
+    };
+  };
+  listOwnerVenues: {
+    parameters: {
+      query?: never;
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    requestBody?: never;
+    responses: {
+      /** @description The venues, oldest first. */
+      200: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['VenueList'];
+        };
+      };
+      default: components['responses']['Problem'];
+    };
+  };
+  createCourt: {
+    parameters: {
+      query?: never;
+      header?: never;
+      path: {
+        id: components['parameters']['Id'];
+      };
+      cookie?: never;
+    };
+    requestBody: components['requestBodies']['Court'];
+    responses: {
+      201: components['responses']['Court'];
+      default: components['responses']['Problem'];
+    };
+  };
+  updateCourt: {
+    parameters: {
+      query?: never;
+      header?: never;
+      path: {
+        id: components['parameters']['Id'];
+      };
+      cookie?: never;
+    };
+    requestBody: components['requestBodies']['Court'];
+    responses: {
+      200: components['responses']['Court'];
+      default: components['responses']['Problem'];
+    };
+  };
+  createBlock: {
+    parameters: {
+      query?: never;
+      header?: never;
+      path: {
+        id: components['parameters']['Id'];
+      };
+      cookie?: never;
+    };
+    requestBody: {
+      content: {
+        'application/json': components['schemas']['BlockInput'];
+      };
+    };
+    responses: {
+      /** @description The block. */
+      201: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['Block'];
+        };
+      };
+      default: components['responses']['Problem'];
+    };
+  };
+  deleteBlock: {
+    parameters: {
+      query?: never;
+      header?: never;
+      path: {
+        id: components['parameters']['Id'];
+      };
+      cookie?: never;
+    };
+    requestBody?: never;
+    responses: {
+      /** @description The block is deleted. */
+      204: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content?: never;
+      };
+      default: components['responses']['Problem'];
+    };
+  };
+}

@@ -1,0 +1,18 @@
+import { generatedApi } from './generated/endpoints';
+
+const provideTagById =
+  type =>
+  (_result, _error, { id }) => [{ type, id }];
+
+/** Endpoints provide the tags of openapi.yaml. Those that live updates name by ID add that ID. */
+export const api = generatedApi.enhanceEndpoints({
+  endpoints: {
+    getVenue: { providesTags: provideTagById('venues') },
+    listSlots: { providesTags: provideTagById('slots') },
+    getNextFreeDate: { providesTags: provideTagById('slots') },
+    getQuote: { providesTags: provideTagById('slots') },
+    listWeeklyPrices: { providesTags: provideTagById('slots') },
+  },
+});
+
+export * from './generated/endpoints';

@@ -1,0 +1,51 @@
+import { View } from 'react-native';
+
+import { useAnnouncement } from '../hooks/useAnnouncement';
+import { createStyles, radii, sizes, spacing } from '../theme';
+import { Icon } from './Icon';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+/** A dark strip for a condition that affects the whole screen. */
+export function Banner({ icon, title, message, actionLabel, onAction, style }) {
+  const styles = useStyles();
+  useAnnouncement([title, message].filter(Boolean).join(' '));
+
+  return (
+    <View role="alert" style={[styles.banner, style]}>
+      <Icon name={icon} size={19} color="onStrong" />
+      <Text variant="caption" color="onStrong" style={styles.message}>
+        {title ? (
+          <Text variant="captionStrong" color="onStrong">
+            {title}{' '}
+          </Text>
+        ) : null}
+        {message}
+      </Text>
+      {onAction && (
+        <Touchable onPress={onAction} style={styles.action}>
+          <Text variant="captionStrong" color="onStrong" style={styles.actionLabel}>
+            {actionLabel}
+          </Text>
+        </Touchable>
+      )}
+    </View>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  banner: {
+    minHeight: sizes.touchTarget,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.md,
+    borderRadius: radii.tile,
+    borderWidth: 1,
+    borderColor: colors.strongBorder,
+    backgroundColor: colors.strong,
+  },
+  message: { flex: 1, paddingVertical: spacing.sm },
+  action: { minHeight: sizes.touchTarget, maxWidth: '40%', justifyContent: 'center' },
+  actionLabel: { textDecorationLine: 'underline' },
+}));

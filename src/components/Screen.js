@@ -1,0 +1,86 @@
+import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import { useContext, useState } from 'react';
+import { View } from 'react-native';
+import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { createStyles, spacing } from '../theme';
+import { OfflineBanner } from './OfflineBanner';
+
+/**
+ * The frame of a screen: safe areas, header, Offline banner, content and footer. Scrolling content
+ * and the footer stay clear of the keyboard.
+ *
+ * @param {object} props
+ * @param {import('react').ReactNode} [props.header] A `ScreenHeader` or a `TabHeader`.
+ * @param {import('react').ReactNode} [props.footer] The main actions, fixed at the bottom.
+ * @param {string} [props.offlineMessage] What being offline means for this screen.
+ * @param {boolean} [props.isScrollable] False when the content is its own list, with its own padding.
+ */
+export function Screen({
+  header,
+  footer,
+  offlineMessage,
+  isScrollable = true,
+  refreshControl,
+  children,
+}) {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const isAboveTabBar = useContext(BottomTabBarHeightContext) !== undefined;
+  const bottomInset = isAboveTabBar ? 0 : insets.bottom;
+  const [footerHeight, setFooterHeight] = useState(0);
+
+  return (
+    <View style={[styles.screen, { paddingTop: insets.top }]}>
+      {header}
+      <OfflineBanner message={offlineMessage} style={styles.offlineBanner} />
+      {isScrollable ? (
+        <KeyboardAwareScrollView
+          bottomOffset={footerHeight + spacing.xxl}
+          keyboardShouldPersistTaps="handled"
+          refreshControl={refreshControl}
+          style={styles.body}
+          contentContainerStyle={[
+            styles.content,
+            { paddingBottom: spacing.lg + (footer ? 0 : bottomInset) },
+          ]}
+        >
+          {children}
+        </KeyboardAwareScrollView>
+      ) : (
+        <View style={styles.body}>{children}</View>
+      )}
+      {footer ? (
+        <KeyboardStickyView offset={{ opened: bottomInset }}>
+          <View
+            onLayout={event => setFooterHeight(event.nativeEvent.layout.height)}
+            style={[styles.footer, { paddingBottom: Math.max(bottomInset, spacing.md) }]}
+          >
+            {footer}
+          </View>
+        </KeyboardStickyView>
+      ) : null}
+    </View>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  screen: { flex: 1, backgroundColor: colors.background },
+  offlineBanner: { marginHorizontal: spacing.gutter, marginBottom: spacing.sm },
+  body: { flex: 1 },
+  content: {
+    flexGrow: 1,
+    gap: spacing.lg,
+    paddingHorizontal: spacing.gutter,
+    paddingTop: spacing.xs,
+  },
+  footer: {
+    gap: spacing.sm,
+    paddingHorizontal: spacing.gutter,
+    paddingTop: spacing.md,
+    borderTopWidth: 1,
+    borderTopColor: colors.border,
+    backgroundColor: colors.background,
+  },
+}));

@@ -1,0 +1,39 @@
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useSelector } from 'react-redux';
+
+import { useGetCurrentUserQuery } from '../api';
+import { firstProfileRoutes, signInRoutes } from '../features/auth/routes';
+import { checkoutRoutes } from '../features/checkout/routes';
+import { venueRoutes } from '../features/venue/routes';
+import { selectSessionUser, selectToken } from '../state/sessionSlice';
+import { PlayerTabs } from './PlayerTabs';
+
+const Stack = createNativeStackNavigator();
+
+const signedInRoutes = {
+  Home: PlayerTabs,
+  ...venueRoutes,
+  ...checkoutRoutes,
+};
+
+function selectRoutes(user) {
+  if (!user) {
+    return signInRoutes;
+  }
+  return user.isProfileComplete ? signedInRoutes : firstProfileRoutes;
+}
+
+export function RootNavigator() {
+  const user = useSelector(selectSessionUser);
+  const token = useSelector(selectToken);
+  // Refreshes the session's user, and ends a session whose token was revoked.
+  useGetCurrentUserQuery(undefined, { skip: !token });
+
+  return (
+    <Stack.Navigator screenOptions={{ headerShown: false }}>
+      {Object.entries(selectRoutes(user)).map(([name, component]) => (
+        <Stack.Screen key={name} name={name} component={component} />
+      ))}
+    </Stack.Navigator>
+  );
+}

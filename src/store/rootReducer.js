@@ -1,0 +1,18 @@
+import { combineSlices } from '@reduxjs/toolkit';
+
+import { api } from '../api';
+import { networkSlice } from '../state/networkSlice';
+import { endSession, sessionSlice } from '../state/sessionSlice';
+import { settingsSlice } from '../state/settingsSlice';
+
+const combinedReducer = combineSlices(api, networkSlice, sessionSlice, settingsSlice);
+
+/** Ending a session drops everything that belongs to the account. */
+export function rootReducer(state, action) {
+  if (endSession.match(action)) {
+    const { network, settings } = state;
+    // The API slice clears itself through `resetApiState`, which also stops its timers.
+    return combinedReducer({ network, settings, api: state.api }, action);
+  }
+  return combinedReducer(state, action);
+}

@@ -1,0 +1,4 @@
+export { tones } from './colors';
+export { createStyles } from './createStyles';
+export { ThemeProvider, useTheme } from './ThemeProvider';
+export { durations, fonts, radii, shadows, sizes, spacing, typography } from './tokens';
