@@ -29,7 +29,7 @@ type cardForm struct {
 	CVV        string
 }
 
-// cardPage is the data of card.html. Its Errors has a message in place of each invalid value.
+// cardPage is the data of card.gohtml. Its Errors has a message in place of each invalid value.
 type cardPage struct {
 	Description      string
 	Total            string
@@ -45,7 +45,7 @@ func formatCents(cents int) string {
 
 func newCardPage(statusCode int, link paymentLink, values, errors cardForm) page {
 	largestInstallmentCents := (link.AmountCents + link.Installments - 1) / link.Installments
-	return page{statusCode: statusCode, templateName: "card.html", data: cardPage{
+	return page{statusCode: statusCode, templateName: "card.gohtml", data: cardPage{
 		Description:      link.Name,
 		Total:            formatCents(link.AmountCents),
 		InstallmentCount: link.Installments,

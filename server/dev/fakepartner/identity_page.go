@@ -6,7 +6,7 @@ func (s *Server) showIdentityPage(request *http.Request) page {
 	recipient := s.store.recipients[request.PathValue("id")]
 	switch {
 	case recipient.KYCStatus == kycPartiallyDenied:
-		return page{statusCode: http.StatusOK, templateName: "identity.html", data: recipient}
+		return page{statusCode: http.StatusOK, templateName: "identity.gohtml", data: recipient}
 	case recipient.Status == recipientActive:
 		return newResultPage(pageResult{IsSuccess: true, Title: "Identidade confirmada", Text: "Você já pode voltar ao aplicativo."})
 	case recipient.Status == recipientRefused:

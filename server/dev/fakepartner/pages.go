@@ -7,10 +7,10 @@ import (
 	"net/http"
 )
 
-//go:embed templates/*.html
+//go:embed templates/*.gohtml
 var templateFiles embed.FS
 
-var templates = template.Must(template.ParseFS(templateFiles, "templates/*.html"))
+var templates = template.Must(template.ParseFS(templateFiles, "templates/*.gohtml"))
 
 // page is a template to render or, with statusCode 303, a redirect to the requested path.
 type page struct {
@@ -27,7 +27,7 @@ var reloadPage = page{statusCode: http.StatusSeeOther}
 
 var notFoundPage = page{
 	statusCode:   http.StatusNotFound,
-	templateName: "result.html",
+	templateName: "result.gohtml",
 	data:         pageResult{Title: "Página não encontrada", Text: "Volte ao aplicativo e tente de novo."},
 }
 
@@ -38,7 +38,7 @@ type pageResult struct {
 }
 
 func newResultPage(result pageResult) page {
-	return page{statusCode: http.StatusOK, templateName: "result.html", data: result}
+	return page{statusCode: http.StatusOK, templateName: "result.gohtml", data: result}
 }
 
 func (s *Server) wrapPage(handler pageHandler) http.Handler {
