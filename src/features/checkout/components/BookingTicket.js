@@ -1,0 +1,98 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import Svg, { Line } from 'react-native-svg';
+
+import { Card } from '../../../components/Card';
+import { DetailRow } from '../../../components/DetailRow';
+import { Text } from '../../../components/Text';
+import { VenueSummary } from '../../../components/VenueSummaryCard';
+import { createStyles, radii, shadows, spacing, useTheme } from '../../../theme';
+import { formatShortDate, formatTimeRange } from '../../../utils/datetime';
+import { formatAmount } from '../../../utils/money';
+import { formatMethod } from '../paymentTexts';
+
+/** @param {{booking: import('../purchases').Schemas['Booking']}} props */
+export function BookingTicket({ booking }) {
+  const { t } = useTranslation('checkout');
+  const styles = useStyles();
+  const { venue, court, start, end, code, method, installments } = booking;
+  const paidLabel = t(installments > 1 ? 'ticket.paidInInstallments' : 'ticket.paid', {
+    method: formatMethod(method),
+    installmentCount: installments,
+  });
+
+  return (
+    <Card style={styles.ticket}>
+      <VenueSummary venue={venue} subtitle={`${court.name} · ${venue.address}`} photoSize={60} />
+      <View style={styles.schedule}>
+        <TicketField label={t('ticket.date')} value={formatShortDate(start)} align="left" />
+        <TicketField label={t('ticket.time')} value={formatTimeRange(start, end)} align="right" />
+      </View>
+      <DashedDivider />
+      <View accessible accessibilityLabel={`${t('ticket.code')}: ${[...code].join(' ')}`}>
+        <Text variant="overline" color="textMuted" align="center">
+          {t('ticket.code')}
+        </Text>
+        <Text variant="display" align="center" maxFontSizeMultiplier={1.1} style={styles.code}>
+          {code}
+        </Text>
+      </View>
+      <DetailRow label={paidLabel} value={formatAmount(booking.paidCents)} />
+      {booking.balanceCents > 0 ? (
+        <DetailRow
+          label={t('ticket.balance')}
+          value={formatAmount(booking.balanceCents)}
+          labelColor="warning"
+          valueColor="warning"
+          style={styles.balance}
+        />
+      ) : (
+        <Text variant="bodyStrong" color="success" style={[styles.balance, styles.settled]}>
+          {t('ticket.noBalance')}
+        </Text>
+      )}
+    </Card>
+  );
+}
+
+function TicketField({ label, value, align }) {
+  const styles = useStyles();
+  return (
+    <View accessible style={styles.field}>
+      <Text variant="overline" color="textMuted" align={align}>
+        {label}
+      </Text>
+      <Text variant="subheading" align={align}>
+        {value}
+      </Text>
+    </View>
+  );
+}
+
+// iOS does not draw a dashed border on a single side.
+function DashedDivider() {
+  const styles = useStyles();
+  const { colors } = useTheme();
+  return (
+    <View aria-hidden style={styles.divider}>
+      <Svg width="100%" height={2}>
+        <Line x2="100%" y1={1} y2={1} stroke={colors.border} strokeWidth={2} strokeDasharray="6" />
+      </Svg>
+    </View>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  ticket: { gap: spacing.md, boxShadow: shadows.raised },
+  schedule: { flexDirection: 'row', gap: spacing.md },
+  field: { flex: 1 },
+  divider: { marginHorizontal: -spacing.lg },
+  code: { letterSpacing: 6 },
+  balance: {
+    paddingHorizontal: spacing.md,
+    paddingVertical: 10,
+    borderRadius: radii.tile,
+    backgroundColor: colors.warningSoft,
+  },
+  settled: { textAlign: 'center', backgroundColor: colors.successSoft },
+}));
