@@ -1,4 +1,6 @@
-import { createStyles, radii, shadows, sizes } from '../theme';
+import { ActivityIndicator } from 'react-native';
+
+import { createStyles, radii, shadows, sizes, useTheme } from '../theme';
 import { Icon } from './Icon';
 import { Touchable } from './Touchable';
 
@@ -7,18 +9,27 @@ export function IconButton({
   icon,
   label,
   isFloating = false,
+  isBusy = false,
+  isDisabled = false,
   style,
   children,
   ...touchableProps
 }) {
   const styles = useStyles();
+  const { colors } = useTheme();
   return (
     <Touchable
       aria-label={label}
+      aria-busy={isBusy}
+      isDisabled={isDisabled || isBusy}
       style={[styles.button, isFloating && styles.floating, style]}
       {...touchableProps}
     >
-      <Icon name={icon} color={touchableProps.isDisabled ? 'textMuted' : 'text'} />
+      {isBusy ? (
+        <ActivityIndicator aria-hidden color={colors.text} />
+      ) : (
+        <Icon name={icon} color={isDisabled ? 'textMuted' : 'text'} />
+      )}
       {children}
     </Touchable>
   );

@@ -1,3 +1,4 @@
+import { useImperativeHandle } from 'react';
 import { View } from 'react-native';
 
 import { Touchable } from '../components/Touchable';
@@ -12,7 +13,8 @@ export function createMemoryStorage(initialItems = {}) {
   };
 }
 
-function TestMapView({ markers }) {
+function TestMapView({ ref, markers }) {
+  useImperativeHandle(ref, () => ({ animateToRegion: jest.fn() }), []);
   return markers.map(marker => (
     <Touchable key={marker.id} aria-label={marker.accessibilityLabel} onPress={marker.onPress}>
       {marker.content}

@@ -1,0 +1,59 @@
+import { useId } from 'react';
+import { Image, ScrollView, useWindowDimensions, View } from 'react-native';
+import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
+
+import welcomePhoto from '../../../../assets/images/welcome.jpg';
+import { createStyles, useTheme } from '../../../theme';
+
+const PHOTO_ASPECT_RATIO = 1.5;
+const PHOTO_HEIGHT_RATIO = 0.72;
+// The ball's horizontal position, as a fraction of the photo's width and of the screen's.
+const BALL_PHOTO_X = 0.275;
+const BALL_SCREEN_X = 0.4;
+const FADE_HEIGHT = 150;
+
+function Fade({ topOpacity, bottomOpacity }) {
+  const { colors } = useTheme();
+  const gradientId = useId();
+  return (
+    <Svg aria-hidden width="100%" height={FADE_HEIGHT}>
+      <Defs>
+        <LinearGradient id={gradientId} x1="0" y1="0" x2="0" y2="1">
+          <Stop offset="0" stopColor={colors.background} stopOpacity={topOpacity} />
+          <Stop offset="1" stopColor={colors.background} stopOpacity={bottomOpacity} />
+        </LinearGradient>
+      </Defs>
+      <Rect width="100%" height="100%" fill={`url(#${gradientId})`} />
+    </Svg>
+  );
+}
+
+/** A photo that fades into the background behind `children`, whatever their height. */
+export function WelcomeBackdrop({ children }) {
+  const styles = useStyles();
+  const screen = useWindowDimensions();
+  const height = Math.max(screen.height * PHOTO_HEIGHT_RATIO, screen.width);
+  const width = height * PHOTO_ASPECT_RATIO;
+  const left = screen.width * BALL_SCREEN_X - width * BALL_PHOTO_X;
+
+  return (
+    <View style={styles.backdrop}>
+      <Image aria-hidden source={welcomePhoto} style={[styles.photo, { width, height, left }]} />
+      <ScrollView bounces={false} contentContainerStyle={styles.scrollContent}>
+        <Fade topOpacity={0.7} bottomOpacity={0} />
+        <View style={styles.spacer} />
+        <Fade topOpacity={0} bottomOpacity={1} />
+        <View style={styles.panel}>{children}</View>
+      </ScrollView>
+    </View>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  backdrop: { flex: 1, overflow: 'hidden', backgroundColor: colors.background },
+  photo: { position: 'absolute', top: 0 },
+  scrollContent: { flexGrow: 1 },
+  spacer: { flexGrow: 1 },
+  // The overlap hides the seam that pixel rounding leaves under the fade.
+  panel: { marginTop: -1, backgroundColor: colors.background },
+}));

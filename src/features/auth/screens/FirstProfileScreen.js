@@ -1,0 +1,66 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useSelector } from 'react-redux';
+
+import { useUpdateProfileMutation } from '../../../api';
+import { Button } from '../../../components/Button';
+import { Logo } from '../../../components/Logo';
+import { ErrorNotice } from '../../../components/Notice';
+import { ProfileFields } from '../../../components/ProfileFields';
+import { Screen } from '../../../components/Screen';
+import { useApiForm } from '../../../hooks/useApiForm';
+import { useSignOut } from '../../../hooks/useSignOut';
+import { selectSessionUser } from '../../../state/sessionSlice';
+import { spacing } from '../../../theme';
+import { profileSchema } from '../../../utils/profileSchema';
+import { StepHeading } from '../components/StepHeading';
+
+/** Saving completes the session's user, which makes the root navigator replace this screen. */
+export function FirstProfileScreen() {
+  const { t } = useTranslation('auth');
+  const sessionUser = useSelector(selectSessionUser);
+  const { signOut, isSigningOut } = useSignOut();
+  const [updateProfile] = useUpdateProfileMutation();
+  const { form, submit, isSubmitting, requestError } = useApiForm({
+    schema: profileSchema,
+    defaultValues: { name: sessionUser?.name ?? '', phone: '', cpf: '' },
+    sendRequest: profileInput => updateProfile({ profileInput }),
+  });
+
+  return (
+    <Screen
+      header={
+        <View style={styles.header}>
+          <Logo />
+          <Button
+            variant="quiet"
+            icon="logout"
+            label={t('firstProfile.signOut')}
+            isBusy={isSigningOut}
+            onPress={signOut}
+          />
+        </View>
+      }
+      offlineMessage={t('firstProfile.offlineMessage')}
+      footer={
+        <>
+          <ErrorNotice error={requestError} />
+          <Button label={t('common:actions.continue')} isBusy={isSubmitting} onPress={submit} />
+        </>
+      }
+    >
+      <StepHeading title={t('firstProfile.title')}>{t('firstProfile.message')}</StepHeading>
+      <ProfileFields form={form} onSubmit={submit} />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    paddingHorizontal: spacing.gutter,
+    paddingVertical: spacing.sm,
+  },
+});

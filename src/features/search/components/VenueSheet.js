@@ -1,0 +1,105 @@
+import BottomSheet from '@gorhom/bottom-sheet';
+import { useEffect, useMemo, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
+
+import { Button } from '../../../components/Button';
+import { SheetBackground, SheetHandle } from '../../../components/Sheet';
+import { Skeleton } from '../../../components/Skeleton';
+import { Text } from '../../../components/Text';
+import { sizes, spacing } from '../../../theme';
+import { VenueList } from './VenueList';
+
+const SNAP_INDEXES = { collapsed: 0, resting: 1, expanded: 2 };
+const COLLAPSED_HEIGHT = 72;
+const RESTING_HEIGHT_RATIO = 0.39;
+// The height of an empty or error state with one row of buttons.
+const MESSAGE_HEIGHT = 330;
+const MAP_ACTION_OFFSET = sizes.touchTarget + spacing.lg;
+
+/** Returns the sheet's height before the user drags it. */
+export function useRestingSheetHeight({ isLoading, venues }) {
+  const listHeight = Math.round(useWindowDimensions().height * RESTING_HEIGHT_RATIO);
+  const hasMessage = !isLoading && venues.length === 0;
+  return hasMessage ? Math.max(listHeight, MESSAGE_HEIGHT) : listHeight;
+}
+
+/** The results over the map. `mapAction` is a round button that follows the sheet's top edge. */
+export function VenueSheet({ search, restingHeight, selectedVenueId, mapAction, onOpenVenue }) {
+  const { t } = useTranslation('search');
+  const sheetRef = useRef(null);
+  const [snapIndex, setSnapIndex] = useState(SNAP_INDEXES.resting);
+  const snapPoints = useMemo(() => [COLLAPSED_HEIGHT, restingHeight, '100%'], [restingHeight]);
+  const isExpanded = snapIndex === SNAP_INDEXES.expanded;
+
+  // Near the top, the sheet slides over the button.
+  const sheetTop = useSharedValue(0);
+  const mapActionStyle = useAnimatedStyle(() => ({
+    opacity: sheetTop.get() > MAP_ACTION_OFFSET / 2 ? 1 : 0,
+    transform: [{ translateY: Math.max(sheetTop.get() - MAP_ACTION_OFFSET, 0) }],
+  }));
+
+  useEffect(() => {
+    if (selectedVenueId) {
+      sheetRef.current.snapToIndex(SNAP_INDEXES.resting);
+    }
+  }, [selectedVenueId]);
+
+  function toggleExpanded() {
+    sheetRef.current.snapToIndex(isExpanded ? SNAP_INDEXES.resting : SNAP_INDEXES.expanded);
+  }
+
+  return (
+    <View style={styles.container}>
+      <Animated.View style={[styles.mapAction, mapActionStyle]}>{mapAction}</Animated.View>
+      <BottomSheet
+        ref={sheetRef}
+        accessible={false}
+        accessibilityRole="none"
+        accessibilityLabel={null}
+        index={SNAP_INDEXES.resting}
+        snapPoints={snapPoints}
+        animateOnMount={false}
+        enableDynamicSizing={false}
+        animatedPosition={sheetTop}
+        backgroundComponent={SheetBackground}
+        handleComponent={SheetHandle}
+        onChange={setSnapIndex}
+      >
+        {search.isLoading && (
+          <View style={styles.header}>
+            <Skeleton width="50%" height={20} />
+          </View>
+        )}
+        {search.totalCount > 0 && (
+          <View style={styles.header}>
+            <Text role="heading" variant="subheading" style={styles.title}>
+              {t('list.title', { count: search.totalCount })}
+            </Text>
+            <Button
+              variant="link"
+              label={t(isExpanded ? 'list.showMap' : 'list.showList')}
+              trailingIcon={isExpanded ? 'chevron-down' : 'chevron-up'}
+              onPress={toggleExpanded}
+            />
+          </View>
+        )}
+        <VenueList search={search} selectedVenueId={selectedVenueId} onOpenVenue={onOpenVenue} />
+      </BottomSheet>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { flex: 1, pointerEvents: 'box-none' },
+  mapAction: { position: 'absolute', top: 0, right: spacing.gutter },
+  header: {
+    minHeight: sizes.touchTarget,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingHorizontal: spacing.gutter,
+  },
+  title: { flex: 1 },
+});
