@@ -1,5 +1,6 @@
 import { useState } from 'react';
 
+import { LiveProvider } from './api/live';
 import { AppProviders } from './AppProviders';
 import { NavigationProvider } from './navigation/NavigationProvider';
 import { RootNavigator } from './navigation/RootNavigator';
@@ -10,9 +11,11 @@ export function App({ services }) {
   const [store] = useState(() => createStore(services));
   return (
     <AppProviders services={services} store={store}>
-      <NavigationProvider>
-        <RootNavigator />
-      </NavigationProvider>
+      <LiveProvider>
+        <NavigationProvider>
+          <RootNavigator />
+        </NavigationProvider>
+      </LiveProvider>
     </AppProviders>
   );
 }

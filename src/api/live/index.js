@@ -1,0 +1,2 @@
+export { useLiveChanges, useLiveVenue } from './LiveContext';
+export { LiveProvider } from './LiveProvider';

@@ -1,0 +1,56 @@
+import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import Animated, { FadeIn } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { FocusedStatusBar } from '../../../components/FocusedStatusBar';
+import { IconButton } from '../../../components/IconButton';
+import { ScreenHeader } from '../../../components/ScreenHeader';
+import { createStyles, durations, sizes, spacing } from '../../../theme';
+
+/** The height of a `ScreenHeader`. */
+export const HEADER_HEIGHT = sizes.touchTarget + spacing.lg;
+
+/** A back button over the photos, which becomes the compact header while `isCollapsed`. */
+export const CollapsingHeader = memo(function CollapsingHeaderView({ title, isCollapsed }) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const navigation = useNavigation();
+  const insets = useSafeAreaInsets();
+
+  if (isCollapsed) {
+    return (
+      <Animated.View
+        entering={FadeIn.duration(durations.short)}
+        style={[styles.compact, { paddingTop: insets.top }]}
+      >
+        <ScreenHeader title={title} />
+      </Animated.View>
+    );
+  }
+  return (
+    <View style={[styles.floating, { top: insets.top + spacing.sm }]}>
+      <FocusedStatusBar barStyle="light-content" />
+      <IconButton
+        isFloating
+        icon="arrow-left"
+        label={t('actions.back')}
+        onPress={() => navigation.goBack()}
+      />
+    </View>
+  );
+});
+
+const useStyles = createStyles(({ colors }) => ({
+  compact: {
+    position: 'absolute',
+    top: 0,
+    left: 0,
+    right: 0,
+    zIndex: 1,
+    backgroundColor: colors.background,
+  },
+  floating: { position: 'absolute', left: spacing.gutter, zIndex: 1 },
+}));

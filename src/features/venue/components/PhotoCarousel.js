@@ -1,0 +1,77 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FlatList, StyleSheet, View } from 'react-native';
+import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
+
+import { Badge } from '../../../components/Badge';
+import { Photo } from '../../../components/Photo';
+import { spacing, useTheme } from '../../../theme';
+
+/** Keeps the light status bar legible over a bright photo. */
+function StatusBarScrim() {
+  const { colors } = useTheme();
+  return (
+    <View aria-hidden style={styles.scrim}>
+      <Svg width="100%" height="100%">
+        <Defs>
+          <LinearGradient id="statusBarScrim" x1="0" y1="0" x2="0" y2="1">
+            <Stop offset="0" stopColor={colors.backdrop} stopOpacity={0.55} />
+            <Stop offset="1" stopColor={colors.backdrop} stopOpacity={0} />
+          </LinearGradient>
+        </Defs>
+        <Rect width="100%" height="100%" fill="url(#statusBarScrim)" />
+      </Svg>
+    </View>
+  );
+}
+
+/** Pages through `photoUrls`. `bottomInset` is the part of `height` that another view covers. */
+export function PhotoCarousel({ photoUrls, height, bottomInset }) {
+  const { t } = useTranslation('venue');
+  const [width, setWidth] = useState(0);
+  const [pageIndex, setPageIndex] = useState(0);
+  const total = photoUrls.length;
+  const position = Math.max(1, Math.min(pageIndex + 1, total));
+
+  function handleScroll({ nativeEvent: { contentOffset, layoutMeasurement } }) {
+    setPageIndex(Math.round(contentOffset.x / layoutMeasurement.width));
+  }
+
+  return (
+    <Photo style={{ height }}>
+      <FlatList
+        horizontal
+        pagingEnabled
+        role="group"
+        aria-label={t('photos')}
+        data={photoUrls}
+        keyExtractor={url => url}
+        renderItem={({ item: url }) => <Photo url={url} style={{ width, height }} />}
+        getItemLayout={(_data, index) => ({ index, length: width, offset: width * index })}
+        initialNumToRender={1}
+        windowSize={3}
+        showsHorizontalScrollIndicator={false}
+        scrollEventThrottle={16}
+        onLayout={event => setWidth(event.nativeEvent.layout.width)}
+        onScroll={handleScroll}
+        style={StyleSheet.absoluteFill}
+      />
+      <StatusBarScrim />
+      {total > 1 && (
+        <View
+          accessible
+          role="img"
+          aria-label={t('photoPosition', { position, total })}
+          style={[styles.counter, { bottom: bottomInset + spacing.md }]}
+        >
+          <Badge tone="photo" label={`${position} / ${total}`} />
+        </View>
+      )}
+    </Photo>
+  );
+}
+
+const styles = StyleSheet.create({
+  scrim: { position: 'absolute', top: 0, left: 0, right: 0, height: 110, pointerEvents: 'none' },
+  counter: { position: 'absolute', right: spacing.gutter },
+});

@@ -1,0 +1,3 @@
+import { VenueScreen } from './screens/VenueScreen';
+
+export const venueRoutes = { Venue: VenueScreen };

@@ -1,0 +1,49 @@
+import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { useCallback, useEffect, useMemo } from 'react';
+
+import { useListHoldsQuery, useListSlotsQuery } from '../../api';
+import { useIsOffline } from '../../hooks/useIsOffline';
+import { markOwnHolds } from './slots';
+
+export const POLL_INTERVAL_MS = 15000;
+const NO_HOLDS = [];
+
+/** Returns the query options that poll while the screen is visible, covering a lost live message. */
+export function usePollingOptions() {
+  return { pollingInterval: useIsFocused() ? POLL_INTERVAL_MS : 0, skipPollingIfUnfocused: true };
+}
+
+/**
+ * Loads the slots of `courtId` on `date` with the player's holds marked, and refetches both on a
+ * timer and on focus. The API layer adds live messages, foreground and reconnection.
+ */
+export function useCourtSlots(courtId, date) {
+  const navigation = useNavigation();
+  const isOffline = useIsOffline();
+  const pollingOptions = usePollingOptions();
+  const slotsQuery = useListSlotsQuery({ id: courtId, date }, pollingOptions);
+  const holdsQuery = useListHoldsQuery(undefined, pollingOptions);
+  const { currentData: apiSlots, refetch: refetchSlots } = slotsQuery;
+  const { refetch: refetchHolds } = holdsQuery;
+
+  const refetch = useCallback(() => {
+    refetchSlots();
+    refetchHolds();
+  }, [refetchSlots, refetchHolds]);
+  useEffect(() => navigation.addListener('focus', refetch), [navigation, refetch]);
+
+  // Without `holds` the player's own hold would read as taken. A failure must not hide the grid.
+  const holds = holdsQuery.currentData ?? (holdsQuery.error && NO_HOLDS);
+  const slots = useMemo(
+    () => apiSlots && holds && markOwnHolds(apiSlots, holds),
+    [apiSlots, holds],
+  );
+
+  return {
+    query: { ...slotsQuery, currentData: slots, refetch },
+    holds: holds ?? NO_HOLDS,
+    /** False while one response may be newer than the other. */
+    isSettled: slots !== undefined && !slotsQuery.isFetching && !holdsQuery.isFetching,
+    isStale: slots !== undefined && (isOffline || slotsQuery.error !== undefined),
+  };
+}
