@@ -27,7 +27,8 @@ export function useUserLocation() {
     setIsBlocked(false);
     setIsLocating(true);
     try {
-      setPosition(await location.getPosition());
+      // A new object recentres the map even when the coordinates are the same.
+      setPosition({ ...(await location.getPosition()) });
     } catch {
       showToast({ icon: 'crosshairs-off', message: t('location.unavailable') });
     }

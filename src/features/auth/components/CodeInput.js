@@ -24,7 +24,7 @@ export function CodeInput({ label, value, errorMessage, onChange, ...inputProps 
               key={index}
               style={[
                 styles.box,
-                errorMessage && styles.invalid,
+                errorMessage && value === '' && styles.invalid,
                 index === activeIndex && styles.active,
               ]}
             >

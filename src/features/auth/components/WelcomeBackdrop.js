@@ -1,9 +1,8 @@
-import { useId } from 'react';
 import { Image, ScrollView, useWindowDimensions, View } from 'react-native';
-import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
 
 import welcomePhoto from '../../../../assets/images/welcome.jpg';
-import { createStyles, useTheme } from '../../../theme';
+import { Fade } from '../../../components/Fade';
+import { createStyles } from '../../../theme';
 
 const PHOTO_ASPECT_RATIO = 1.5;
 const PHOTO_HEIGHT_RATIO = 0.72;
@@ -11,22 +10,6 @@ const PHOTO_HEIGHT_RATIO = 0.72;
 const BALL_PHOTO_X = 0.275;
 const BALL_SCREEN_X = 0.4;
 const FADE_HEIGHT = 150;
-
-function Fade({ topOpacity, bottomOpacity }) {
-  const { colors } = useTheme();
-  const gradientId = useId();
-  return (
-    <Svg aria-hidden width="100%" height={FADE_HEIGHT}>
-      <Defs>
-        <LinearGradient id={gradientId} x1="0" y1="0" x2="0" y2="1">
-          <Stop offset="0" stopColor={colors.background} stopOpacity={topOpacity} />
-          <Stop offset="1" stopColor={colors.background} stopOpacity={bottomOpacity} />
-        </LinearGradient>
-      </Defs>
-      <Rect width="100%" height="100%" fill={`url(#${gradientId})`} />
-    </Svg>
-  );
-}
 
 /** A photo that fades into the background behind `children`, whatever their height. */
 export function WelcomeBackdrop({ children }) {
@@ -40,9 +23,9 @@ export function WelcomeBackdrop({ children }) {
     <View style={styles.backdrop}>
       <Image aria-hidden source={welcomePhoto} style={[styles.photo, { width, height, left }]} />
       <ScrollView bounces={false} contentContainerStyle={styles.scrollContent}>
-        <Fade topOpacity={0.7} bottomOpacity={0} />
+        <Fade opacities={[0.7, 0]} height={FADE_HEIGHT} />
         <View style={styles.spacer} />
-        <Fade topOpacity={0} bottomOpacity={1} />
+        <Fade opacities={[0, 1]} height={FADE_HEIGHT} />
         <View style={styles.panel}>{children}</View>
       </ScrollView>
     </View>

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useSelector } from 'react-redux';
 
@@ -13,11 +13,17 @@ import { spacing, ThemeProvider } from '../../../theme';
 import { WelcomeBackdrop } from '../components/WelcomeBackdrop';
 
 const MAX_HEADLINE_FONT_SCALE = 1.3;
+// In a narrower window, a line of the headline wraps at the `display` size.
+const MIN_DISPLAY_WIDTH = 360;
 
 export function WelcomeScreen({ navigation }) {
   const { t } = useTranslation('auth');
   const insets = useSafeAreaInsets();
   const hasSessionExpired = useSelector(selectHasSessionExpired);
+  const headlineProps = {
+    variant: useWindowDimensions().width < MIN_DISPLAY_WIDTH ? 'title' : 'display',
+    maxFontSizeMultiplier: MAX_HEADLINE_FONT_SCALE,
+  };
 
   return (
     <ThemeProvider preference="dark">
@@ -28,10 +34,10 @@ export function WelcomeScreen({ navigation }) {
             <Logo />
             <Text variant="headline">temquadra</Text>
           </View>
-          <Text role="heading" variant="display" maxFontSizeMultiplier={MAX_HEADLINE_FONT_SCALE}>
+          <Text role="heading" {...headlineProps}>
             {t('welcome.headline')}
             {'\n'}
-            <Text variant="display" color="accent" maxFontSizeMultiplier={MAX_HEADLINE_FONT_SCALE}>
+            <Text color="accent" {...headlineProps}>
               {t('welcome.headlineAccent')}
             </Text>
           </Text>

@@ -17,6 +17,7 @@ export function NoVenues({ filters, onChangeFilters }) {
     <EmptyState icon="magnify" title={t('empty.title')} message={message}>
       {canWidenRadius && (
         <Button
+          isCompact={Boolean(sport)}
           label={t('empty.widenRadius', { radiusKm: MAX_RADIUS_KM })}
           onPress={() => onChangeFilters({ radiusKm: MAX_RADIUS_KM })}
         />
@@ -24,6 +25,7 @@ export function NoVenues({ filters, onChangeFilters }) {
       {sport && (
         <Button
           variant={canWidenRadius ? 'secondary' : 'primary'}
+          isCompact={canWidenRadius}
           label={t('empty.clearSport')}
           onPress={() => onChangeFilters({ sport: null })}
         />

@@ -4,6 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Chip } from '../../../components/Chip';
 import { ChipRow } from '../../../components/ChipRow';
+import { Fade } from '../../../components/Fade';
 import { Icon } from '../../../components/Icon';
 import { OfflineBanner } from '../../../components/OfflineBanner';
 import { PendingPaymentBanner } from '../../../components/PendingPaymentBanner';
@@ -12,6 +13,9 @@ import { createStyles, radii, shadows, sizes, spacing } from '../../../theme';
 import { SPORT_ICONS, SPORTS } from '../../../utils/sports';
 
 const MAX_FONT_SCALE = 1.4;
+// The fade keeps pins from competing with the status bar and the chips.
+const FADE_OPACITIES = [1, 0.92, 0.75, 0];
+const FADE_HEIGHT = 130;
 
 /** Floats over the map: the searched area, the sport chips and the banners. */
 export function SearchHeader({ areaName, filters, onChangeFilters, onLayout }) {
@@ -21,6 +25,7 @@ export function SearchHeader({ areaName, filters, onChangeFilters, onLayout }) {
 
   return (
     <View onLayout={onLayout} style={[styles.header, { paddingTop: insets.top + spacing.xs }]}>
+      <Fade opacities={FADE_OPACITIES} height={insets.top + FADE_HEIGHT} style={styles.fade} />
       <View accessible style={styles.area}>
         <Icon name="map-marker-outline" />
         <View style={styles.areaTexts}>
@@ -48,7 +53,7 @@ export function SearchHeader({ areaName, filters, onChangeFilters, onLayout }) {
           />
         ))}
       </ChipRow>
-      <OfflineBanner message={t('offlineMessage')} />
+      <OfflineBanner message={t('common:offline.savedData')} />
       <PendingPaymentBanner />
     </View>
   );
@@ -61,6 +66,7 @@ const useStyles = createStyles(({ colors }) => ({
     paddingBottom: spacing.sm,
     pointerEvents: 'box-none',
   },
+  fade: { position: 'absolute', top: 0, left: 0, right: 0 },
   area: {
     minHeight: sizes.field,
     flexDirection: 'row',

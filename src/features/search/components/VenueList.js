@@ -1,5 +1,5 @@
 import { BottomSheetFlatList } from '@gorhom/bottom-sheet';
-import { useMemo } from 'react';
+import { useEffect, useMemo, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
@@ -35,6 +35,7 @@ function NextPageStatus({ query }) {
 export function VenueList({ search, selectedVenueId, onOpenVenue }) {
   const { t } = useTranslation('search');
   const { query, venues, filters, updateFilters } = search;
+  const listRef = useRef(null);
   const orderedVenues = useMemo(
     () => [
       ...venues.filter(venue => venue.id === selectedVenueId),
@@ -42,6 +43,12 @@ export function VenueList({ search, selectedVenueId, onOpenVenue }) {
     ],
     [venues, selectedVenueId],
   );
+
+  useEffect(() => {
+    if (selectedVenueId) {
+      listRef.current.scrollToOffset({ offset: 0, animated: false });
+    }
+  }, [selectedVenueId]);
 
   function loadNextPage() {
     if (query.hasNextPage && !query.isFetching && !query.isFetchNextPageError) {
@@ -51,6 +58,7 @@ export function VenueList({ search, selectedVenueId, onOpenVenue }) {
 
   return (
     <BottomSheetFlatList
+      ref={listRef}
       role="group"
       aria-label={t('list.label')}
       data={orderedVenues}

@@ -10,10 +10,9 @@ import { PositionDot } from './PositionDot';
 import { PricePin } from './PricePin';
 
 // Framing every result would pile the nearest pins on top of each other.
-const FRAMED_VENUE_COUNT = 5;
+const FRAMED_VENUE_COUNT = 4;
 const FRAME_MARGIN_RATIO = 1.15;
 const MIN_FRAME_RADIUS_KM = 1.5;
-const Z_INDEXES = { position: 1, pin: 2, selectedPin: 3 };
 
 function getFrameRadiusKm(venues) {
   const distancesKm = venues.slice(0, FRAMED_VENUE_COUNT).map(venue => venue.distanceKm);
@@ -50,7 +49,7 @@ export function VenueMap({
     }
   }, [center, frameRadiusKm, isLoading]);
 
-  function createVenueMarker(venue) {
+  function createVenueMarker(venue, index) {
     const isSelected = venue.id === selectedVenueId;
     const price = formatPrice(venue.minPriceCents);
     const pinSport = sport ?? venue.sports[0];
@@ -60,7 +59,8 @@ export function VenueMap({
       content: <PricePin sport={pinSport} price={price} isSelected={isSelected} />,
       contentKey: [pinSport, price, isSelected, isDark].join(),
       accessibilityLabel: t('map.pin', { name: venue.name, price }),
-      zIndex: isSelected ? Z_INDEXES.selectedPin : Z_INDEXES.pin,
+      // Where pins overlap, the selected one is on top, then the earlier result.
+      zIndex: isSelected ? venues.length + 1 : venues.length - index,
       onPress: () => onSelectVenue(venue.id),
     };
   }
@@ -73,7 +73,7 @@ export function VenueMap({
       content: <PositionDot />,
       contentKey: 'userPosition',
       accessibilityLabel: t('map.userPosition'),
-      zIndex: Z_INDEXES.position,
+      zIndex: 0,
     });
   }
 

@@ -12,7 +12,7 @@ import { sizes, spacing } from '../../../theme';
 import { VenueList } from './VenueList';
 
 const SNAP_INDEXES = { collapsed: 0, resting: 1, expanded: 2 };
-const COLLAPSED_HEIGHT = 72;
+const COLLAPSED_HEIGHT = 66;
 const RESTING_HEIGHT_RATIO = 0.39;
 // The height of an empty or error state with one row of buttons.
 const MESSAGE_HEIGHT = 330;

@@ -1,4 +1,5 @@
 import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
+import { useImperativeHandle } from 'react';
 import { AppState } from 'react-native';
 
 import { createServiceError } from '../../../services/serviceError';
@@ -99,7 +100,7 @@ describe('results', () => {
     await user.press(screen.getByRole('radio', { name: 'Squash' }));
     await screen.findByText('Não achamos Squash em até 10 km.');
 
-    await user.press(getButton('Outros esportes'));
+    await user.press(getButton('Ver todos'));
 
     expect(await screen.findByText(ARENA.name)).toBeOnTheScreen();
   });
@@ -183,6 +184,23 @@ describe('location', () => {
 
     expect(listQueries()).toEqual([RECIFE_QUERY]);
     expect(screen.getByLabelText('Sua localização')).toBeOnTheScreen();
+  });
+
+  test('recentring moves the camera again when the position is unchanged', async () => {
+    const animateToRegion = jest.fn();
+    function MapView({ ref }) {
+      useImperativeHandle(ref, () => ({ animateToRegion }));
+      return null;
+    }
+    mockRoute('GET /venues', createPage([ARENA]));
+    const { user, services } = await renderMap({ MapView });
+    await screen.findByText(ARENA.name);
+    animateToRegion.mockClear();
+
+    await user.press(getButton('Ir para minha localização'));
+
+    const expectedRegion = expect.objectContaining(await services.location.getPosition());
+    await waitFor(() => expect(animateToRegion).toHaveBeenCalledWith(expectedRegion));
   });
 
   test('explains before it asks, then searches around the user', async () => {
