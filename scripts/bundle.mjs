@@ -41,10 +41,10 @@ function buildBundle(platform) {
     '--minify=false',
     `--bundle-output=${bundlePath}`,
     `--sourcemap-output=${sourceMapPath}`,
-    `--sourcemap-sources-root=${rootDirectory}`,
   ]);
   const { sources } = JSON.parse(readFileSync(sourceMapPath, 'utf8'));
-  assertNoMatch(`The ${platform} bundle`, sources, DEVELOPMENT_SOURCE);
+  const sourcePaths = sources.map(source => path.relative(rootDirectory, source));
+  assertNoMatch(`The ${platform} bundle`, sourcePaths, DEVELOPMENT_SOURCE);
 
   runCommand(hermescPath, ['-O', '-w', '-emit-binary', '-out', bytecodePath, bundlePath]);
   return statSync(bytecodePath).size;
