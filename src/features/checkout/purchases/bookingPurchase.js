@@ -4,16 +4,13 @@ import {
   useGetQuoteQuery,
   useReleaseHoldMutation,
 } from '../../../api';
-import { useLiveVenue } from '../../../api/live';
 import { i18n } from '../../../i18n';
 import { formatDateAndTimeRange } from '../../../utils/datetime';
 import { formatPrice } from '../../../utils/money';
 import { formatSurface } from '../../../utils/sports';
 
 function useQuoteQuery({ courtId, start, end }) {
-  const query = useGetQuoteQuery({ id: courtId, start, end });
-  useLiveVenue(query.data?.venue.id);
-  return query;
+  return useGetQuoteQuery({ id: courtId, start, end });
 }
 
 function getSummary({ venue, court, start, end }) {
@@ -71,6 +68,7 @@ export const bookingPurchase = {
     status: getPurchaseStatus(booking),
     summary: getSummary(booking),
   }),
+  cacheTags: ['bookings', 'slots'],
   useReleaseMutation: useReleaseHoldMutation,
   getSuccessRoute: booking => ({ name: 'BookingConfirmed', params: { bookingId: booking.id } }),
   getSelectionRoute: ({ venue, court, date, start, end }) => ({

@@ -18,6 +18,7 @@
  *   argument, without `Idempotency-Key`.
  * @property {(argument: {id: string}, options: object) => object} useRecordQuery
  * @property {(record: object) => Purchase} toPurchase
+ * @property {string[]} cacheTags What the outcome of a payment makes stale.
  * @property {() => [Function, object]} useReleaseMutation Takes `{id}`; resolves to the record.
  * @property {(record: object) => Route} getSuccessRoute Replaces the payment stack.
  * @property {(quoteOrRecord: object) => Route} getSelectionRoute The screen where the player chose

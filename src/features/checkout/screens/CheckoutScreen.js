@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
+import { useLiveVenue } from '../../../api/live';
 import { QueryView } from '../../../components/QueryView';
 import { Screen } from '../../../components/Screen';
 import { ScreenHeader } from '../../../components/ScreenHeader';
@@ -72,6 +73,7 @@ export function CheckoutScreen({ navigation, route }) {
       <QueryView query={quoteQuery} skeleton={<CardSkeletons heights={[90, 120, 62, 62, 56]} />}>
         {() => (
           <>
+            <VenueSubscription venueId={quote.venue.id} />
             <VenueSummaryCard {...flow.getSummary(quote)} />
             <PayModePicker
               options={quote.paymentOptions}
@@ -99,4 +101,10 @@ export function CheckoutScreen({ navigation, route }) {
       </QueryView>
     </Screen>
   );
+}
+
+/** Keeps the quote current. It is a component because the venue is unknown until the quote loads. */
+function VenueSubscription({ venueId }) {
+  useLiveVenue(venueId);
+  return null;
 }

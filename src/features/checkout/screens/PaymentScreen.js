@@ -1,6 +1,8 @@
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useDispatch } from 'react-redux';
 
+import { api } from '../../../api';
 import { QueryView } from '../../../components/QueryView';
 import { Screen } from '../../../components/Screen';
 import { ScreenHeader } from '../../../components/ScreenHeader';
@@ -20,11 +22,20 @@ const POLL_OPTIONS = { pollingInterval: 5000, skipPollingIfUnfocused: true };
 export function PaymentScreen({ navigation, route }) {
   const { purchaseKind, purchaseId, isResumed } = route.params;
   const { t } = useTranslation('checkout');
+  const dispatch = useDispatch();
   const flow = getPurchaseFlow(purchaseKind);
   const recordQuery = flow.useRecordQuery({ id: purchaseId }, POLL_OPTIONS);
   const record = recordQuery.currentData;
   const purchase = record && flow.toPurchase(record);
-  const isConfirmed = purchase?.status === 'confirmed';
+  const status = purchase?.status;
+  const isConfirmed = status === 'confirmed';
+
+  // An outcome found by polling comes without the live update that refreshes other screens.
+  useEffect(() => {
+    if (status && status !== 'pending') {
+      dispatch(api.util.invalidateTags(flow.cacheTags));
+    }
+  }, [status, flow, dispatch]);
 
   useEffect(() => {
     if (isConfirmed) {

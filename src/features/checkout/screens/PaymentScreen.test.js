@@ -151,6 +151,17 @@ describe('outcomes', () => {
     expect(screen.queryByText('Pagamento', { includeHiddenElements: true })).toBeNull();
   });
 
+  test('an outcome found by polling refreshes the pending payments', async () => {
+    const holdRequests = mockRoute('GET /holds', []);
+    const { store } = await renderPayment(createHold());
+    await act(() => store.dispatch(api.endpoints.listHolds.initiate()));
+    await screen.findByText(PIX_CODE);
+
+    mockRoute('GET /bookings/:id', createBooking());
+
+    await waitFor(() => expect(holdRequests).toHaveLength(2));
+  });
+
   test.each([
     ['O tempo para pagar acabou', { status: 'expired' }],
     ['Pagamento não aprovado', { status: 'cancelled', cancellationCause: 'payment_failed' }],

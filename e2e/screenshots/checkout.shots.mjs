@@ -1,0 +1,180 @@
+import {
+  createHold,
+  getButton,
+  getCardPage,
+  getHeading,
+  getPayButton,
+  getRadio,
+  PIX_HOLD_SECONDS,
+  selectRange,
+  startPayment,
+  submitCardPage,
+  test,
+} from '../support/booking.mjs';
+import {
+  capture,
+  createUniqueEmail,
+  expect,
+  getSystemSheet,
+  setOffline,
+} from '../support/index.mjs';
+
+const QUOTE_URL = /\/quote\?/;
+const BOOKING_URL = /\/bookings\/[^/]+$/;
+
+test.use({ serverName: 'checkoutShots' });
+
+async function captureWith(page, locator, name) {
+  await expect(locator).toBeInViewport({ ratio: 0.99 });
+  await capture(page, name);
+}
+
+/** Merges `changes` into the payment of every booking that the page reads from now on. */
+function overridePayment(page, changes) {
+  return page.route(BOOKING_URL, async route => {
+    const response = await route.fetch();
+    const booking = await response.json();
+    const payment = { ...booking.payment, ...changes };
+    await route.fulfill({ response, json: { ...booking, status: 'held', payment } });
+  });
+}
+
+test('PIX from Checkout to the confirmation', async ({ openCheckout, control }) => {
+  const { page, api } = await openCheckout();
+  await getRadio(page, '50%').click();
+  await capture(page, 'checkout');
+
+  const hold = await startPayment(page, api);
+  await capture(page, 'payment-pix');
+
+  await getButton(page, /Desistir|Give up/).click();
+  const keepButton = getButton(page, /Continuar pagando|Keep paying/);
+  await captureWith(page, keepButton, 'payment-release');
+  await keepButton.click();
+  await expect(keepButton).toBeHidden();
+
+  await getButton(page, /Copiar|Copy/).click();
+  await capture(page, 'payment-pix-copied');
+
+  await page.reload();
+  const resumeButton = getButton(page, /Falta pagar|Payment due/);
+  await captureWith(page, resumeButton, 'map-pending-payment');
+  await resumeButton.click();
+
+  await control.sendPaymentEvent(hold.paymentId, 'paid');
+  await captureWith(page, getHeading(page, /Tem quadra|You have a court/), 'booking-confirmed');
+});
+
+test('loading, then error', async ({ openApp, court }) => {
+  const page = await openApp({ email: createUniqueEmail() });
+  await selectRange(page, court);
+  let failRequests;
+  const failure = new Promise(resolve => (failRequests = () => resolve({ status: 503 })));
+  await page.route(QUOTE_URL, async route => route.fulfill(await failure));
+
+  await getButton(page, /^(Continuar|Continue)$/).click();
+  await captureWith(page, page.getByRole('progressbar'), 'checkout-loading');
+
+  failRequests();
+  await captureWith(page, getButton(page, /Tentar de novo|Try again/), 'checkout-error');
+});
+
+test('price change, then offline', async ({ openCheckout, court }) => {
+  const { page } = await openCheckout();
+  await court.setPrice(18000);
+  await captureWith(page, page.getByRole('alert'), 'checkout-price-changed');
+
+  await setOffline(page, true);
+  await expect(getPayButton(page)).toBeDisabled();
+  await capture(page, 'checkout-offline');
+});
+
+test('slot taken', async ({ openCheckout, createApi, court }) => {
+  const { page } = await openCheckout();
+  await createHold(await createApi(createUniqueEmail()), court);
+
+  await getPayButton(page).click();
+  await captureWith(page, getButton(page, /Ver todos|See all/), 'checkout-slot-taken');
+});
+
+test('hold limit', async ({ openCheckout, court }) => {
+  const { page, api } = await openCheckout();
+  for (const hour of [10, 14]) {
+    const [start, end] = [hour, hour + 1].map(value => court.start.replace('T18', `T${value}`));
+    await createHold(api, { id: court.id, start, end }, 10000);
+  }
+
+  await getPayButton(page).click();
+  await expect(getButton(page, /Falta pagar|Payment due/)).toHaveCount(2);
+  await captureWith(page, getButton(page, /Fechar|Close/), 'checkout-hold-limit');
+});
+
+test('card, declined', async ({ openCheckout }) => {
+  const { page, api } = await openCheckout();
+  await getRadio(page, /Cartão|Credit card/).click();
+  await getRadio(page, /^3(x| ×)/).click();
+  await capture(page, 'checkout-card');
+
+  await startPayment(page, api);
+  await expect(getCardPage(page).getByLabel('CVV')).toBeVisible();
+  await expect(page.getByRole('progressbar')).toBeHidden();
+  await capture(page, 'payment-card');
+
+  await submitCardPage(page, 'recusado');
+  await captureWith(page, getHeading(page, /não aprovado|declined/), 'payment-failed');
+});
+
+test('card page loading', async ({ openCheckout }) => {
+  const { page, api } = await openCheckout();
+  await getRadio(page, /Cartão|Credit card/).click();
+  await overridePayment(page, { cardPageUrl: undefined });
+  await startPayment(page, api);
+  await capture(page, 'payment-card-loading');
+});
+
+test('card page error', async ({ openCheckout }) => {
+  const { page, api } = await openCheckout();
+  await getRadio(page, /Cartão|Credit card/).click();
+  await startPayment(page, api);
+  await getButton(page, /^(Voltar|Back)$/).click();
+  await getButton(page, /^(Voltar|Back)$/).click();
+  const resumeButton = getButton(page, /Guardado para você até|for you until/);
+  await expect(resumeButton).toBeVisible();
+
+  await setOffline(page, true);
+  await resumeButton.click();
+  await expect(getHeading(page, /não abriu|didn't open/)).toBeVisible();
+  await capture(page, 'payment-card-error');
+});
+
+test('wallet', async ({ openCheckout }) => {
+  const { page } = await openCheckout();
+  await getRadio(page, 'Apple Pay').click();
+  await overridePayment(page, { status: 'pending' });
+  await getPayButton(page).click();
+  await getButton(getSystemSheet(page, 'Apple Pay'), 'Pay').click();
+  await captureWith(page, page.getByRole('timer'), 'payment-wallet');
+
+  await page.unrouteAll({ behavior: 'wait' });
+  await captureWith(page, getHeading(page, /Tem quadra|You have/), 'booking-confirmed-in-full');
+});
+
+test('waiting for the PIX code, expired, then refunded', async ({
+  openCheckout,
+  control,
+  createApi,
+  court,
+}) => {
+  const { page, api } = await openCheckout();
+  await overridePayment(page, { pixCode: undefined });
+  const hold = await startPayment(page, api);
+  await capture(page, 'payment-pix-waiting');
+  await page.unrouteAll({ behavior: 'wait' });
+
+  await control.advanceClock(PIX_HOLD_SECONDS);
+  await captureWith(page, getHeading(page, /acabou|ran out/), 'payment-expired');
+
+  await createHold(await createApi(createUniqueEmail()), court);
+  await control.sendPaymentEvent(hold.paymentId, 'paid');
+  await captureWith(page, getHeading(page, /tarde|too late/), 'payment-refunded');
+});
