@@ -1,13 +1,17 @@
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import Animated, { FadeInDown } from 'react-native-reanimated';
 
-import { createStyles, durations, radii, shadows, spacing } from '../theme';
+import { createStyles, durations, radii, shadows, spacing, ThemeProvider } from '../theme';
 import { Button } from './Button';
 import { Text } from './Text';
+
+/** On a narrower screen the arrow would make a date and time range wrap. */
+const ARROW_MIN_SCREEN_WIDTH = 360;
 
 /** A dark bar with what is selected (`caption`), its `value` and the action that follows. */
 export function SummaryBar({ caption, value, actionLabel, isDisabled = false, onAction }) {
   const styles = useStyles();
+  const hasArrow = useWindowDimensions().width >= ARROW_MIN_SCREEN_WIDTH && !isDisabled;
   return (
     <Animated.View entering={FadeInDown.duration(durations.short)} style={styles.bar}>
       <View accessible role="status" aria-live="polite" style={styles.summary}>
@@ -18,13 +22,16 @@ export function SummaryBar({ caption, value, actionLabel, isDisabled = false, on
           {value}
         </Text>
       </View>
-      <Button
-        label={actionLabel}
-        trailingIcon={isDisabled ? undefined : 'arrow-right'}
-        isDisabled={isDisabled}
-        onPress={onAction}
-        style={[styles.action, isDisabled && styles.disabledAction]}
-      />
+      {/* The bar is dark in both themes. */}
+      <ThemeProvider preference="dark">
+        <Button
+          label={actionLabel}
+          trailingIcon={hasArrow ? 'arrow-right' : undefined}
+          isDisabled={isDisabled}
+          onPress={onAction}
+          style={[styles.action, isDisabled && styles.disabledAction]}
+        />
+      </ThemeProvider>
     </Animated.View>
   );
 }

@@ -1,4 +1,5 @@
-import { createOwnHold, createSlot, TUESDAY } from '../../testing/venueFixtures';
+import { createHold } from '../../testing/bookingFixtures';
+import { createSlot, TUESDAY } from '../../testing/venueFixtures';
 import { groupByPeriod, markOwnHolds } from './slots';
 
 test.each([
@@ -24,7 +25,7 @@ test.each([
   ['of another court', 19, { state: 'held', courtId: 'court-2' }, 'held'],
   ['that was already paid', 19, { state: 'booked' }, 'booked'],
 ])('markOwnHolds gives a slot %s its expected state', (_name, hour, overrides, expectedState) => {
-  const [slot] = markOwnHolds([createSlot(hour, overrides)], [createOwnHold()]);
+  const [slot] = markOwnHolds([createSlot(hour, overrides)], [createHold()]);
 
   expect(slot.state).toBe(expectedState);
 });

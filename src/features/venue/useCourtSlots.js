@@ -5,7 +5,7 @@ import { useListHoldsQuery, useListSlotsQuery } from '../../api';
 import { useIsOffline } from '../../hooks/useIsOffline';
 import { markOwnHolds } from './slots';
 
-export const POLL_INTERVAL_MS = 15000;
+const POLL_INTERVAL_MS = 15000;
 const NO_HOLDS = [];
 
 /** Returns the query options that poll while the screen is visible, covering a lost live message. */
@@ -41,7 +41,6 @@ export function useCourtSlots(courtId, date) {
 
   return {
     query: { ...slotsQuery, currentData: slots, refetch },
-    holds: holds ?? NO_HOLDS,
     /** False while one response may be newer than the other. */
     isSettled: slots !== undefined && !slotsQuery.isFetching && !holdsQuery.isFetching,
     isStale: slots !== undefined && (isOffline || slotsQuery.error !== undefined),

@@ -42,7 +42,7 @@ export function useSlotGrid(venue, params) {
   const today = useVenueToday(venue.timeZone);
   const court = findCourt(venue.courts, state.courtId, params.sport);
   const date = isBookableDate(state.date, today) ? state.date : today;
-  const { query, holds, isSettled, isStale } = useCourtSlots(court.id, date);
+  const { query, isSettled, isStale } = useCourtSlots(court.id, date);
   const slots = query.currentData;
   const restriction = getRestriction(venue);
 
@@ -59,7 +59,6 @@ export function useSlotGrid(venue, params) {
     query,
     isStale,
     restriction,
-    holds: holds.filter(hold => hold.venueId === venue.id),
     selection: restriction ? EMPTY_SELECTION : state.selection,
     scrollTarget: state.scrollTarget,
     selectCourt: useCallback(courtId => dispatch({ type: 'courtSelected', courtId }), []),

@@ -1,27 +1,18 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
-import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
 
 import { Badge } from '../../../components/Badge';
+import { Fade } from '../../../components/Fade';
 import { Photo } from '../../../components/Photo';
-import { spacing, useTheme } from '../../../theme';
+import { spacing, ThemeProvider } from '../../../theme';
 
 /** Keeps the light status bar legible over a bright photo. */
 function StatusBarScrim() {
-  const { colors } = useTheme();
   return (
-    <View aria-hidden style={styles.scrim}>
-      <Svg width="100%" height="100%">
-        <Defs>
-          <LinearGradient id="statusBarScrim" x1="0" y1="0" x2="0" y2="1">
-            <Stop offset="0" stopColor={colors.backdrop} stopOpacity={0.55} />
-            <Stop offset="1" stopColor={colors.backdrop} stopOpacity={0} />
-          </LinearGradient>
-        </Defs>
-        <Rect width="100%" height="100%" fill="url(#statusBarScrim)" />
-      </Svg>
-    </View>
+    <ThemeProvider preference="dark">
+      <Fade opacities={[0.6, 0]} height={110} style={styles.scrim} />
+    </ThemeProvider>
   );
 }
 
@@ -72,6 +63,6 @@ export function PhotoCarousel({ photoUrls, height, bottomInset }) {
 }
 
 const styles = StyleSheet.create({
-  scrim: { position: 'absolute', top: 0, left: 0, right: 0, height: 110, pointerEvents: 'none' },
+  scrim: { position: 'absolute', top: 0, left: 0, right: 0 },
   counter: { position: 'absolute', right: spacing.gutter },
 });

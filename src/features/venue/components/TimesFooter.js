@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { Notice } from '../../../components/Notice';
+import { PendingPaymentBanner } from '../../../components/PendingPaymentBanner';
 import { SummaryBar } from '../../../components/SummaryBar';
 import { useIsOffline } from '../../../hooks/useIsOffline';
 import { shadows } from '../../../theme';
@@ -11,7 +12,8 @@ import { formatDateAndTimeRange } from '../../../utils/datetime';
 import { formatPrice } from '../../../utils/money';
 import { getRange, sumPriceCents } from '../selection';
 import { formatSelectionNotice } from '../selectionNotice';
-import { OwnHoldBar } from './OwnHoldBar';
+
+const OwnHolds = memo(PendingPaymentBanner);
 
 const SelectionSummary = memo(function SelectionSummaryView({
   courtId,
@@ -50,22 +52,20 @@ const SelectionSummary = memo(function SelectionSummaryView({
  *
  * @param {{grid: import('../useSlotGrid').SlotGrid}} props
  */
-export function TimesFooter({ grid: { court, holds, selection, isStale } }) {
+export function TimesFooter({ grid: { court, selection, isStale } }) {
   // A notice is spoken when it mounts, which must not happen under Checkout.
   const isFocused = useIsFocused();
   const { selectedSlots, notice } = selection;
   return (
     <>
-      {holds.map(hold => (
-        <OwnHoldBar key={hold.id} hold={hold} />
-      ))}
+      <OwnHolds style={styles.floating} />
       {notice && isFocused && (
         <Notice
           isAlert
           tone="warning"
           icon="alert-circle-outline"
           message={formatSelectionNotice(selection)}
-          style={styles.notice}
+          style={styles.floating}
         />
       )}
       {selectedSlots.length > 0 && (
@@ -81,5 +81,5 @@ export function TimesFooter({ grid: { court, holds, selection, isStale } }) {
 }
 
 const styles = StyleSheet.create({
-  notice: { boxShadow: shadows.floating },
+  floating: { boxShadow: shadows.floating },
 });

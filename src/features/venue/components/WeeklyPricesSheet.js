@@ -21,7 +21,7 @@ function formatWeekdays(weekdays, t) {
   if (weekdays.length === 7) {
     return t('prices.everyDay');
   }
-  return t('prices.weekdayRange', {
+  return t(weekdays.length === 2 ? 'prices.weekdayPair' : 'prices.weekdayRange', {
     first: formatWeekday(weekdays[0]),
     last: formatWeekday(weekdays.at(-1)),
   });

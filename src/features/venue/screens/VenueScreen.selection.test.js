@@ -1,13 +1,9 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 
+import { createHold } from '../../../testing/bookingFixtures';
 import { mockRoute } from '../../../testing/mockApi';
-import {
-  createDaySlots,
-  createHourRange,
-  createOwnHold,
-  TUESDAY,
-} from '../../../testing/venueFixtures';
+import { createDaySlots, createHourRange, TUESDAY } from '../../../testing/venueFixtures';
 import { findSlot, listSelectedTimes, mockSlots, renderVenue } from '../../../testing/renderVenue';
 
 const HELD_SLOTS = createDaySlots({ 18: { state: 'held' }, 19: { state: 'held' } });
@@ -100,7 +96,7 @@ describe('a change to a selected slot', () => {
 
 describe("the player's own hold", () => {
   test('reads as theirs and stays selectable', async () => {
-    const { pressSlots } = await renderVenue({ slots: HELD_SLOTS, holds: [createOwnHold()] });
+    const { pressSlots } = await renderVenue({ slots: HELD_SLOTS, holds: [createHold()] });
 
     await pressSlots('18:00, Seu horário');
 
@@ -110,10 +106,10 @@ describe("the player's own hold", () => {
   test('resumes its payment', async () => {
     const { user, getCurrentRoute } = await renderVenue({
       slots: HELD_SLOTS,
-      holds: [createOwnHold()],
+      holds: [createHold()],
     });
 
-    await user.press(await screen.findByText('Guardado para você até 10:15'));
+    await user.press(await screen.findByRole('button', { name: /Ter, 2 mar · 18:00 – 20:00/ }));
 
     expect(getCurrentRoute()).toMatchObject({
       name: 'Payment',
@@ -131,7 +127,7 @@ describe("the player's own hold", () => {
 
     await invalidateTags(['slots', 'bookings']);
     await findSlot('06:00, Reservado');
-    resolveHolds([createOwnHold()]);
+    resolveHolds([createHold()]);
     await findSlot('18:00, Seu horário');
 
     expect(listSelectedTimes()).toEqual(['18:00', '19:00']);
