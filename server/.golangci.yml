@@ -36,6 +36,11 @@ linters:
             - '**/internal/{apperror,brazil,clock,config,database,geocode,idempotency,mail,objectstore,ratelimit,timerange}/*.go'
           deny:
             - pkg: temquadra/server/internal/
+          # The exception: these three are the base of the first layer.
+          allow:
+            - temquadra/server/internal/apperror
+            - temquadra/server/internal/clock
+            - temquadra/server/internal/database
         layer-2:
           list-mode: lax
           files:
@@ -47,6 +52,7 @@ linters:
             - pkg: temquadra/server/internal/notification$
             - pkg: temquadra/server/internal/payout$
             - pkg: temquadra/server/internal/venue$
+            - pkg: temquadra/server/internal/checkout$
             - pkg: temquadra/server/internal/schedule$
             - pkg: temquadra/server/internal/booking$
             - pkg: temquadra/server/internal/search$
@@ -69,6 +75,7 @@ linters:
             - pkg: temquadra/server/internal/notification$
             - pkg: temquadra/server/internal/payout$
             - pkg: temquadra/server/internal/venue$
+            - pkg: temquadra/server/internal/checkout$
             - pkg: temquadra/server/internal/schedule$
             - pkg: temquadra/server/internal/booking$
             - pkg: temquadra/server/internal/search$
@@ -87,6 +94,7 @@ linters:
           files:
             - '**/internal/venue/*.go'
           deny:
+            - pkg: temquadra/server/internal/checkout$
             - pkg: temquadra/server/internal/schedule$
             - pkg: temquadra/server/internal/booking$
             - pkg: temquadra/server/internal/search$
@@ -103,8 +111,10 @@ linters:
         layer-5:
           list-mode: lax
           files:
-            - '**/internal/schedule/*.go'
+            - '**/internal/{checkout,schedule}/*.go'
           deny:
+            - pkg: temquadra/server/internal/checkout$
+            - pkg: temquadra/server/internal/schedule$
             - pkg: temquadra/server/internal/booking$
             - pkg: temquadra/server/internal/search$
             - pkg: temquadra/server/internal/subscription$
