@@ -79,7 +79,11 @@ paths:
       tags: [user]
       summary: Returns the caller's account.
       responses:
-        '200': { $ref: '#/components/responses/User' }
+        '200':
+          description: The caller's account.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/User' }
         default: { $ref: '#/components/responses/Problem' }
   /me/profile:
     put:
@@ -92,7 +96,11 @@ paths:
           application/json:
             schema: { $ref: '#/components/schemas/ProfileInput' }
       responses:
-        '200': { $ref: '#/components/responses/User' }
+        '200':
+          description: The caller's account.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/User' }
         default: { $ref: '#/components/responses/Problem' }
 
   # Search
@@ -227,7 +235,11 @@ paths:
           application/json:
             schema: { $ref: '#/components/schemas/BookingInput' }
       responses:
-        '201': { $ref: '#/components/responses/Booking' }
+        '201':
+          description: The booking.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Booking' }
         default: { $ref: '#/components/responses/Problem' }
   /holds:
     get:
@@ -248,7 +260,11 @@ paths:
       summary: Returns one of the caller's bookings.
       parameters: [{ $ref: '#/components/parameters/Id' }]
       responses:
-        '200': { $ref: '#/components/responses/Booking' }
+        '200':
+          description: The booking.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Booking' }
         default: { $ref: '#/components/responses/Problem' }
   /bookings/{id}/release:
     post:
@@ -257,7 +273,29 @@ paths:
       summary: Gives up an unpaid hold. A booking that is no longer held is returned unchanged.
       parameters: [{ $ref: '#/components/parameters/Id' }]
       responses:
-        '200': { $ref: '#/components/responses/Booking' }
+        '200':
+          description: The booking.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Booking' }
+        default: { $ref: '#/components/responses/Problem' }
+  /bookings/{id}/cancel:
+    post:
+      operationId: cancelBooking
+      tags: [bookings, slots, search]
+      summary: Cancels the caller's booking. It is refunded in full until 24 hours before it starts.
+      parameters: [{ $ref: '#/components/parameters/Id' }]
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/CancellationInput' }
+      responses:
+        '200':
+          description: The booking.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Booking' }
         default: { $ref: '#/components/responses/Problem' }
 
   # Payments
@@ -296,9 +334,17 @@ paths:
       tags: [venues]
       summary: Adds a court to one of the caller's venues.
       parameters: [{ $ref: '#/components/parameters/Id' }]
-      requestBody: { $ref: '#/components/requestBodies/Court' }
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/CourtInput' }
       responses:
-        '201': { $ref: '#/components/responses/Court' }
+        '201':
+          description: The court.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Court' }
         default: { $ref: '#/components/responses/Problem' }
   /courts/{id}:
     put:
@@ -306,9 +352,17 @@ paths:
       tags: [venues, slots]
       summary: Replaces a court's details, hours and prices. Holds and bookings keep their price.
       parameters: [{ $ref: '#/components/parameters/Id' }]
-      requestBody: { $ref: '#/components/requestBodies/Court' }
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/CourtInput' }
       responses:
-        '200': { $ref: '#/components/responses/Court' }
+        '200':
+          description: The court.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Court' }
         default: { $ref: '#/components/responses/Problem' }
 
   # Owner: schedule
@@ -364,14 +418,6 @@ components:
       required: true
       schema: { type: string, minLength: 1, maxLength: 100 }
 
-  requestBodies:
-    Court:
-      x-go-name: CourtRequestBody
-      required: true
-      content:
-        application/json:
-          schema: { $ref: '#/components/schemas/CourtInput' }
-
   responses:
     Problem:
       x-go-name: ProblemResponse
@@ -379,24 +425,6 @@ components:
       content:
         application/problem+json:
           schema: { $ref: '#/components/schemas/Problem' }
-    User:
-      x-go-name: UserResponse
-      description: The caller's account.
-      content:
-        application/json:
-          schema: { $ref: '#/components/schemas/User' }
-    Court:
-      x-go-name: CourtResponse
-      description: The court.
-      content:
-        application/json:
-          schema: { $ref: '#/components/schemas/Court' }
-    Booking:
-      x-go-name: BookingResponse
-      description: The booking.
-      content:
-        application/json:
-          schema: { $ref: '#/components/schemas/Booking' }
 
   schemas:
     # Errors
@@ -438,6 +466,8 @@ components:
         - invalid_installments
         - payment_refused
         - payment_unavailable
+        - booking_not_cancellable
+        - refund_changed
         # Owner: venues and courts
         - opening_hours_overlap
         - opening_hours_empty
@@ -458,6 +488,7 @@ components:
         retryAfterSeconds: { type: integer, description: Sent with status 429. }
         remainingAttemptCount: { type: integer, description: Sent with `code_incorrect`. }
         totalCents: { type: integer, description: 'The current total, sent with `price_changed`.' }
+        refundCents: { type: integer, description: 'The current refund, sent with `refund_changed`.' }
         alternatives:
           description: Sent with `slot_taken`.
           type: array
@@ -863,6 +894,15 @@ components:
           maximum: 100000000
           description: The total that the player saw.
         wallet: { $ref: '#/components/schemas/WalletToken' }
+    CancellationInput:
+      type: object
+      required: [expectedRefundCents]
+      properties:
+        expectedRefundCents:
+          type: integer
+          minimum: 0
+          maximum: 100000000
+          description: The refund that the player saw.
     Booking:
       type: object
       required:

@@ -1,0 +1,24 @@
+package app
+
+import (
+	"time"
+
+	"temquadra/server/internal/httpapi"
+	"temquadra/server/internal/jobs"
+)
+
+// listJobs orders the jobs so that one pass settles everything: payments first, deliveries last.
+func listJobs(services httpapi.Services) []*jobs.Job {
+	return []*jobs.Job{
+		{Name: "poll payments", Interval: 5 * time.Second, Run: services.Settlement.PollPayments},
+		{Name: "expire payments", Interval: time.Second, Run: services.Settlement.ExpirePayments},
+		{Name: "complete bookings", Interval: time.Minute, Run: services.Bookings.CompleteEndedBookings},
+
+		{Name: "send refunds", Interval: 2 * time.Second, Run: services.Settlement.SendRefunds},
+		{Name: "send e-mails", Interval: 2 * time.Second, Run: services.Notifications.SendEmails},
+
+		{Name: "delete expired credentials", Interval: 10 * time.Minute, Run: services.Accounts.DeleteExpiredCredentials},
+		{Name: "delete expired idempotency keys", Interval: time.Hour, Run: services.Checkout.DeleteExpiredKeys},
+		{Name: "delete old payment events", Interval: time.Hour, Run: services.Settlement.DeleteOldEvents},
+	}
+}

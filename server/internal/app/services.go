@@ -1,0 +1,63 @@
+package app
+
+import (
+	"log/slog"
+
+	"gorm.io/gorm"
+
+	"temquadra/server/internal/account"
+	"temquadra/server/internal/booking"
+	"temquadra/server/internal/checkout"
+	"temquadra/server/internal/clock"
+	"temquadra/server/internal/config"
+	"temquadra/server/internal/httpapi"
+	"temquadra/server/internal/mail"
+	"temquadra/server/internal/notification"
+	"temquadra/server/internal/objectstore"
+	"temquadra/server/internal/payment"
+	"temquadra/server/internal/payment/pagarme"
+	"temquadra/server/internal/realtime"
+	"temquadra/server/internal/schedule"
+	"temquadra/server/internal/search"
+	"temquadra/server/internal/settlement"
+	"temquadra/server/internal/venue"
+	"temquadra/server/internal/venueadmin"
+)
+
+// newServices builds the services in dependency order.
+func newServices(settings config.Config, db *gorm.DB, serverClock clock.Clock, live *realtime.Publisher, logger *slog.Logger) (httpapi.Services, error) {
+	mailSender, err := mail.NewSender(settings.SMTPURL, settings.MailFrom)
+	if err != nil {
+		return httpapi.Services{}, err
+	}
+	photoStore := objectstore.New(objectstore.Config(settings.S3))
+	gateway := pagarme.NewClient(pagarme.Config{
+		BaseURL:             settings.Payments.BaseURL,
+		PaymentLinkBaseURL:  settings.Payments.PaymentLinkBaseURL,
+		SecretKey:           settings.Payments.SecretKey,
+		GooglePayMerchantID: settings.Payments.GooglePayMerchantID,
+		ApplePayMerchantID:  settings.Payments.ApplePayMerchantID,
+		ReadsPerMinute:      settings.Payments.ReadsPerMinute,
+	})
+
+	var s httpapi.Services
+	s.Accounts = &account.Service{DB: db, Clock: serverClock, Mail: mailSender, SessionSecret: []byte(settings.SessionSecret)}
+	s.Payments = &payment.Service{DB: db, Clock: serverClock, Gateway: gateway, Logger: logger}
+	s.Notifications = &notification.Service{DB: db, Clock: serverClock, Mail: mailSender, Live: live}
+	s.Venues = &venue.Service{DB: db, Photos: photoStore, Live: live}
+	s.Schedule = &schedule.Service{DB: db, Clock: serverClock, Venues: s.Venues}
+	s.Checkout = &checkout.Service{DB: db, Clock: serverClock, Payments: s.Payments}
+	s.Bookings = &booking.Service{
+		DB: db, Clock: serverClock, Schedule: s.Schedule, Checkout: s.Checkout, Payments: s.Payments,
+		Notifications: s.Notifications, Live: live,
+	}
+	s.Search = &search.Service{DB: db}
+	s.Settlement = &settlement.Service{
+		DB: db, Clock: serverClock, Gateway: gateway, Payments: s.Payments, Live: live,
+		Subjects: map[payment.SubjectKind]payment.Subject{
+			booking.SubjectKind: s.Bookings,
+		},
+	}
+	s.VenueAdmin = &venueadmin.Service{DB: db, Clock: serverClock, Venues: s.Venues, Schedule: s.Schedule}
+	return s, nil
+}

@@ -1,0 +1,28 @@
+package httpapi
+
+import (
+	"temquadra/server/internal/account"
+	"temquadra/server/internal/booking"
+	"temquadra/server/internal/checkout"
+	"temquadra/server/internal/notification"
+	"temquadra/server/internal/payment"
+	"temquadra/server/internal/schedule"
+	"temquadra/server/internal/search"
+	"temquadra/server/internal/settlement"
+	"temquadra/server/internal/venue"
+	"temquadra/server/internal/venueadmin"
+)
+
+// Services holds the domain services.
+type Services struct {
+	Accounts      *account.Service
+	Bookings      *booking.Service
+	Checkout      *checkout.Service
+	Notifications *notification.Service
+	Payments      *payment.Service
+	Schedule      *schedule.Service
+	Search        *search.Service
+	Settlement    *settlement.Service
+	VenueAdmin    *venueadmin.Service
+	Venues        *venue.Service
+}

@@ -1,0 +1,94 @@
+package httpapi
+
+import (
+	"errors"
+	"net/http"
+	"strings"
+	"sync"
+
+	"github.com/getkin/kin-openapi/openapi3"
+	"github.com/getkin/kin-openapi/openapi3filter"
+	"github.com/getkin/kin-openapi/routers"
+	"github.com/labstack/echo/v5"
+
+	"temquadra/server/api"
+	"temquadra/server/internal/apperror"
+)
+
+// RouteKey names a route by its method and Echo path, such as GET and /courts/:id/slots.
+type RouteKey struct {
+	Method string
+	Path   string
+}
+
+// ContractRoutes holds the operations of openapi.yaml.
+type ContractRoutes map[RouteKey]*routers.Route
+
+// LoadContractRoutes parses openapi.yaml on its first call.
+var LoadContractRoutes = sync.OnceValues(func() (ContractRoutes, error) {
+	contract, err := openapi3.NewLoader().LoadFromData(api.Contract)
+	if err != nil {
+		return nil, err
+	}
+	toEchoPath := strings.NewReplacer("{", ":", "}", "")
+	routes := ContractRoutes{}
+	for path, pathItem := range contract.Paths.Map() {
+		for method, operation := range pathItem.Operations() {
+			routes[RouteKey{method, toEchoPath.Replace(path)}] = &routers.Route{
+				Spec: contract, Path: path, PathItem: pathItem, Method: method, Operation: operation,
+			}
+		}
+	}
+	return routes, nil
+})
+
+// find reuses Echo's match, which spares the validator a router of its own.
+func (routes ContractRoutes) find(c *echo.Context) *routers.Route {
+	return routes[RouteKey{c.Request().Method, c.Path()}]
+}
+
+// validateRequest refuses a request that breaks the contract, and fills in the contract's defaults.
+func validateRequest(routes ContractRoutes) echo.MiddlewareFunc {
+	options := &openapi3filter.Options{AuthenticationFunc: openapi3filter.NoopAuthenticationFunc, KeepValidatedValue: true}
+	return func(next echo.HandlerFunc) echo.HandlerFunc {
+		return func(c *echo.Context) error {
+			pathParameters := map[string]string{}
+			for _, pathValue := range c.PathValues() {
+				pathParameters[pathValue.Name] = pathValue.Value
+			}
+			err := openapi3filter.ValidateRequest(c.Request().Context(), &openapi3filter.RequestValidationInput{
+				Request: c.Request(), PathParams: pathParameters, Route: routes.find(c), Options: options,
+			})
+			if err != nil {
+				return describeValidationError(err)
+			}
+			return next(c)
+		}
+	}
+}
+
+// describeValidationError names the refused field. The validator's own message would dump the schema.
+func describeValidationError(err error) error {
+	if sizeError, isTooLarge := errors.AsType[*http.MaxBytesError](err); isTooLarge {
+		return apperror.New(apperror.TooLarge, "request_too_large", "the body exceeds %d bytes", sizeError.Limit)
+	}
+	requestError, isRequestError := errors.AsType[*openapi3filter.RequestError](err)
+	if !isRequestError {
+		return apperror.New(apperror.Invalid, "invalid_request", "the request could not be read")
+	}
+
+	field, reason := "body", requestError.Reason
+	if requestError.Err != nil {
+		reason = requestError.Err.Error()
+	}
+	if schemaError, isSchemaError := errors.AsType[*openapi3.SchemaError](err); isSchemaError {
+		reason = schemaError.Reason
+		if path := schemaError.JSONPointer(); len(path) > 0 {
+			field = strings.Join(path, ".")
+		}
+	}
+	if requestError.Parameter != nil {
+		field = requestError.Parameter.Name
+	}
+	return apperror.NewInvalidField(field, "invalid_request", "%s: %s", field, reason)
+}

@@ -1,0 +1,126 @@
+// Package venue has venues, their courts, opening hours, prices and photos.
+package venue
+
+import (
+	"context"
+	"time"
+
+	"github.com/google/uuid"
+	"gorm.io/gorm"
+
+	"temquadra/server/internal/apperror"
+	"temquadra/server/internal/brazil"
+	"temquadra/server/internal/database"
+	"temquadra/server/internal/objectstore"
+	"temquadra/server/internal/realtime"
+	"temquadra/server/internal/timerange"
+)
+
+// Status says who sees a venue. Only a live venue is searched and takes new bookings.
+type Status string
+
+// The venue statuses.
+const (
+	StatusDraft  Status = "draft"
+	StatusLive   Status = "live"
+	StatusPaused Status = "paused"
+)
+
+// Venue is a place with courts.
+type Venue struct {
+	ID            uuid.UUID
+	OwnerID       uuid.UUID
+	Name          string
+	Address       string
+	District      string
+	City          string
+	State         string
+	Lat           float64
+	Lng           float64
+	TimeZone      string
+	PhotoIDs      []uuid.UUID `gorm:"column:photo_ids;serializer:json;not null"`
+	Amenities     []string    `gorm:"serializer:json;not null"`
+	AllowsDeposit bool
+	AllowsMonthly bool
+	Status        Status
+	CreatedAt     time.Time
+	Courts        []Court
+}
+
+// Location returns the venue's time zone.
+func (v *Venue) Location() *time.Location {
+	return brazil.GetLocation(v.TimeZone)
+}
+
+// GetDateAt returns the venue's calendar date at instant.
+func (v *Venue) GetDateAt(instant time.Time) timerange.Date {
+	return timerange.DateOf(instant.In(v.Location()))
+}
+
+// CheckVisibleTo hides a draft from everyone but its owner.
+func (v *Venue) CheckVisibleTo(userID uuid.UUID) error {
+	if v.Status == StatusDraft && v.OwnerID != userID {
+		return apperror.NewNotFound("venue")
+	}
+	return nil
+}
+
+// CheckOwnedBy refuses everyone but the venue's owner.
+func (v *Venue) CheckOwnedBy(userID uuid.UUID) error {
+	if err := v.CheckVisibleTo(userID); err != nil {
+		return err
+	}
+	if v.OwnerID != userID {
+		return apperror.New(apperror.Forbidden, "forbidden", "venue %s belongs to another owner", v.ID)
+	}
+	return nil
+}
+
+// Service reads and edits venues.
+type Service struct {
+	DB     *gorm.DB
+	Photos *objectstore.Store
+	Live   *realtime.Publisher
+}
+
+// GetVenue returns a venue that viewerID may see, with its courts.
+func (s *Service) GetVenue(ctx context.Context, viewerID, venueID uuid.UUID) (Venue, error) {
+	venue, err := Find(s.DB.WithContext(ctx).Scopes(PreloadCourts), venueID)
+	if err != nil {
+		return Venue{}, err
+	}
+	return venue, venue.CheckVisibleTo(viewerID)
+}
+
+// ListOwnerVenues returns an owner's venues with their courts, oldest first.
+func (s *Service) ListOwnerVenues(ctx context.Context, ownerID uuid.UUID) ([]Venue, error) {
+	var venues []Venue
+	err := s.DB.WithContext(ctx).Scopes(PreloadCourts).Order("id").Find(&venues, "owner_id = ?", ownerID).Error
+	return venues, err
+}
+
+// Find returns a venue by ID.
+func Find(db *gorm.DB, venueID uuid.UUID) (Venue, error) {
+	var venue Venue
+	err := db.Take(&venue, "id = ?", venueID).Error
+	return venue, database.TranslateNotFound(err, "venue")
+}
+
+// LockOwnedVenue locks and returns a venue of ownerID.
+func LockOwnedVenue(tx *database.Tx, ownerID, venueID uuid.UUID) (Venue, error) {
+	venue, err := Find(tx.LockRows(), venueID)
+	if err != nil {
+		return Venue{}, err
+	}
+	return venue, venue.CheckOwnedBy(ownerID)
+}
+
+// PreloadCourts is a query scope that fills Venue.Courts, oldest first.
+func PreloadCourts(db *gorm.DB) *gorm.DB {
+	return db.Preload("Courts", func(courts *gorm.DB) *gorm.DB { return courts.Order("id") })
+}
+
+// PublishChange tells the viewers of a venue, after tx commits, that its details or courts changed.
+func (s *Service) PublishChange(tx *database.Tx, venueID uuid.UUID) {
+	s.Live.PublishToVenue(tx, venueID, "venues", venueID)
+}

@@ -1,0 +1,18 @@
+// Package venueadmin has the owner's actions that affect players' commitments.
+package venueadmin
+
+import (
+	"gorm.io/gorm"
+
+	"temquadra/server/internal/clock"
+	"temquadra/server/internal/schedule"
+	"temquadra/server/internal/venue"
+)
+
+// Service runs the owner's actions.
+type Service struct {
+	DB       *gorm.DB
+	Clock    clock.Clock
+	Venues   *venue.Service
+	Schedule *schedule.Service
+}
