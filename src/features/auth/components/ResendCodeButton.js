@@ -10,19 +10,18 @@ import { useSendEmailCode } from '../useSendEmailCode';
 const RESEND_DELAY_MS = 30000;
 const TICK_INTERVAL_MS = 1000;
 
-/** Sends another code to `email`, after a delay that `isImmediate` skips. */
+/** Sends another code to `email`, after a delay from its mount that `isImmediate` skips. */
 export function ResendCodeButton({ email, isImmediate, onSent }) {
   const { t } = useTranslation('auth');
   const [sendEmailCode, { isLoading, error }] = useSendEmailCode();
   const nowMs = useServerTime(TICK_INTERVAL_MS);
-  const [sentAtMs, setSentAtMs] = useState(nowMs);
-  const remainingMs = isImmediate ? 0 : sentAtMs + RESEND_DELAY_MS - nowMs;
+  const [mountedAtMs] = useState(nowMs);
+  const remainingMs = isImmediate ? 0 : mountedAtMs + RESEND_DELAY_MS - nowMs;
   const isWaiting = remainingMs > 0;
 
   async function resendCode() {
     const result = await sendEmailCode(email);
     if (!result.error) {
-      setSentAtMs(nowMs);
       onSent();
     }
   }

@@ -22,6 +22,7 @@ export function CodeScreen({ route }) {
   const showToast = useShowToast();
   const inputRef = useRef(null);
   const [code, setCode] = useState('');
+  const [resendCount, setResendCount] = useState(0);
   const [createSession, { isLoading, error, reset: clearError }] = useCreateSessionMutation();
 
   async function submitCode(completeCode) {
@@ -45,6 +46,7 @@ export function CodeScreen({ route }) {
   }
 
   function handleCodeSent() {
+    setResendCount(resendCount + 1);
     clearError();
     setCode('');
     inputRef.current?.focus();
@@ -82,6 +84,7 @@ export function CodeScreen({ route }) {
         {t('code.hint')}
       </Text>
       <ResendCodeButton
+        key={resendCount}
         email={email}
         isImmediate={isNewCodeRequired(error)}
         onSent={handleCodeSent}
