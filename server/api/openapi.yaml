@@ -394,6 +394,16 @@ paths:
         '204': { description: The block is deleted. }
         default: { $ref: '#/components/responses/Problem' }
 
+  # Owner: dashboard and payouts
+
+  # Monthly plans
+
+  # Classes
+
+  # Notifications
+
+  # Privacy and support
+
 components:
   securitySchemes:
     bearerAuth: { type: http, scheme: bearer, bearerFormat: JWT }
@@ -476,6 +486,10 @@ components:
         # Owner: schedule
         - invalid_block_range
         - block_conflict
+        # Owner: dashboard and payouts
+        # Monthly plans
+        # Classes
+        # Privacy and support
     Problem:
       type: object
       required: [title, status, code, detail]
@@ -985,6 +999,16 @@ components:
         start: { type: string, format: date-time }
         end: { type: string, format: date-time }
         reason: { type: string }
+
+    # Owner: dashboard and payouts
+
+    # Monthly plans
+
+    # Classes
+
+    # Notifications
+
+    # Privacy and support
 
     # Live updates
     LiveClientMessage:

@@ -2,10 +2,11 @@ import { combineSlices } from '@reduxjs/toolkit';
 
 import { api } from '../api';
 import { networkSlice } from '../state/networkSlice';
+import { ownerSlice } from '../state/ownerSlice';
 import { endSession, sessionSlice } from '../state/sessionSlice';
 import { settingsSlice } from '../state/settingsSlice';
 
-const combinedReducer = combineSlices(api, networkSlice, sessionSlice, settingsSlice);
+const combinedReducer = combineSlices(api, networkSlice, ownerSlice, sessionSlice, settingsSlice);
 
 /** Ending a session drops everything that belongs to the account. */
 export function rootReducer(state, action) {
