@@ -138,7 +138,7 @@ test('card page error', async ({ openCheckout }) => {
   await startPayment(page, api);
   await getButton(page, /^(Voltar|Back)$/).click();
   await getButton(page, /^(Voltar|Back)$/).click();
-  const resumeButton = getButton(page, /Guardado para você até|for you until/);
+  const resumeButton = getButton(page, /Falta pagar|Payment due/);
   await expect(resumeButton).toBeVisible();
 
   await setOffline(page, true);
