@@ -61,6 +61,6 @@ export function FullDayCard({ grid }) {
 }
 
 const styles = StyleSheet.create({
-  emptyDay: { flexGrow: 0, paddingVertical: 0 },
+  emptyDay: { paddingVertical: 0 },
   card: { gap: spacing.sm },
 });

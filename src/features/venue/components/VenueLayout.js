@@ -87,7 +87,9 @@ export function VenueLayout({ venue, distanceKm, stickyContent, footer, children
             },
           ]}
         >
-          <ScrollContext value={scrollToView}>{children}</ScrollContext>
+          <View style={styles.content}>
+            <ScrollContext value={scrollToView}>{children}</ScrollContext>
+          </View>
         </View>
       </ScrollView>
       <View
@@ -105,7 +107,9 @@ const useStyles = createStyles(({ colors }) => ({
   // ScrollView gives its sticky children a `zIndex` of 10.
   overview: { zIndex: 11 },
   sticky: { backgroundColor: colors.background },
-  body: { gap: spacing.md, paddingHorizontal: spacing.gutter },
+  body: { paddingHorizontal: spacing.gutter },
+  // An empty state centred in the whole body would start below the visible area.
+  content: { gap: spacing.md },
   footer: {
     position: 'absolute',
     left: spacing.md,
