@@ -35,7 +35,7 @@ func NewScratchURL(namePrefix string) (string, error) {
 
 // CreateIfMissing creates the database of databaseURL.
 func CreateIfMissing(ctx context.Context, databaseURL string) error {
-	return runOnServer(ctx, databaseURL, func(connection *pgx.Conn, name string) error {
+	return RunOnServer(ctx, databaseURL, func(connection *pgx.Conn, name string) error {
 		var exists bool
 		err := connection.QueryRow(ctx, "SELECT EXISTS (SELECT FROM pg_database WHERE datname = $1)", name).Scan(&exists)
 		if err != nil || exists {
@@ -48,14 +48,14 @@ func CreateIfMissing(ctx context.Context, databaseURL string) error {
 
 // Drop deletes the database of databaseURL, closing its connections.
 func Drop(ctx context.Context, databaseURL string) error {
-	return runOnServer(ctx, databaseURL, func(connection *pgx.Conn, name string) error {
+	return RunOnServer(ctx, databaseURL, func(connection *pgx.Conn, name string) error {
 		_, err := connection.Exec(ctx, "DROP DATABASE IF EXISTS "+pgx.Identifier{name}.Sanitize()+" WITH (FORCE)")
 		return err
 	})
 }
 
-// runOnServer gives action a connection to the server's maintenance database.
-func runOnServer(ctx context.Context, databaseURL string, action func(connection *pgx.Conn, name string) error) error {
+// RunOnServer gives action a connection to the server's maintenance database.
+func RunOnServer(ctx context.Context, databaseURL string, action func(connection *pgx.Conn, name string) error) error {
 	connectionConfig, err := database.ParseURL(databaseURL)
 	if err != nil {
 		return err

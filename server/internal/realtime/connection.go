@@ -92,7 +92,6 @@ func (h *Hub) ServeHTTP(writer http.ResponseWriter, request *http.Request) {
 		return
 	}
 	defer h.unregister(client)
-	client.send(serverMessage{Type: typeReady})
 
 	var writerGroup sync.WaitGroup
 	writerGroup.Go(func() { h.writeMessages(ctx, client, firstMessage.Token) })

@@ -30,6 +30,7 @@ type Hub struct {
 	mutex              sync.RWMutex
 	connections        map[*connection]bool
 	connectionsByTopic map[topic]map[*connection]bool
+	isListening        bool
 }
 
 // NewHub returns a hub that delivers changes while Run runs.
@@ -48,11 +49,16 @@ func (h *Hub) Run(ctx context.Context) {
 	listener := pgxlisten.Listener{
 		Connect:        h.connectToDatabase,
 		ReconnectDelay: listenRetryDelay,
-		LogError:       h.logListenError,
+		LogError:       h.handleListenError,
 	}
 	listener.Handle(channelName, h)
-	h.logListenError(ctx, listener.Listen(ctx))
-	h.forEachConnection((*connection).close)
+	_ = listener.Listen(ctx) // It returns only the error of ctx.
+
+	h.mutex.RLock()
+	defer h.mutex.RUnlock()
+	for client := range h.connections {
+		client.close()
+	}
 }
 
 func (h *Hub) connectToDatabase(ctx context.Context) (*pgx.Conn, error) {
@@ -63,7 +69,10 @@ func (h *Hub) connectToDatabase(ctx context.Context) (*pgx.Conn, error) {
 	return pgx.ConnectConfig(ctx, connectionConfig)
 }
 
-func (h *Hub) logListenError(ctx context.Context, err error) {
+func (h *Hub) handleListenError(ctx context.Context, err error) {
+	h.mutex.Lock()
+	defer h.mutex.Unlock()
+	h.isListening = false
 	if !errors.Is(ctx.Err(), context.Canceled) {
 		h.logger.Warn("listening for live changes failed", "error", err)
 	}
@@ -72,7 +81,12 @@ func (h *Hub) logListenError(ctx context.Context, err error) {
 // HandleBacklog implements pgxlisten.BacklogHandler. Changes published while the hub was not
 // listening are lost, so every client is told to refetch.
 func (h *Hub) HandleBacklog(context.Context, string, *pgx.Conn) error {
-	h.forEachConnection(func(client *connection) { client.send(serverMessage{Type: typeReady}) })
+	h.mutex.Lock()
+	defer h.mutex.Unlock()
+	h.isListening = true
+	for client := range h.connections {
+		client.send(serverMessage{Type: typeReady})
+	}
 	return nil
 }
 
@@ -90,15 +104,8 @@ func (h *Hub) HandleNotification(_ context.Context, notification *pgconn.Notific
 	return nil
 }
 
-func (h *Hub) forEachConnection(action func(*connection)) {
-	h.mutex.RLock()
-	defer h.mutex.RUnlock()
-	for client := range h.connections {
-		action(client)
-	}
-}
-
-// register adds an authenticated connection, unless its user has too many.
+// register adds an authenticated connection, unless its user has too many. The client is told that
+// it is ready only once the hub is listening.
 func (h *Hub) register(client *connection, userTopic topic) (isRegistered bool) {
 	h.mutex.Lock()
 	defer h.mutex.Unlock()
@@ -107,6 +114,9 @@ func (h *Hub) register(client *connection, userTopic topic) (isRegistered bool) 
 	}
 	h.connections[client] = true
 	h.addToTopic(client, userTopic)
+	if h.isListening {
+		client.send(serverMessage{Type: typeReady})
+	}
 	return true
 }
 
