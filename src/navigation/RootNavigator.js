@@ -5,13 +5,19 @@ import { useGetCurrentUserQuery } from '../api';
 import { firstProfileRoutes, signInRoutes } from '../features/auth/routes';
 import { checkoutRoutes } from '../features/checkout/routes';
 import { venueRoutes } from '../features/venue/routes';
+import { selectIsOwnerMode } from '../state/ownerSlice';
 import { selectSessionUser, selectToken } from '../state/sessionSlice';
+import { OwnerTabs } from './OwnerTabs';
 import { PlayerTabs } from './PlayerTabs';
 
 const Stack = createNativeStackNavigator();
 
+function HomeTabs() {
+  return useSelector(selectIsOwnerMode) ? <OwnerTabs /> : <PlayerTabs />;
+}
+
 const signedInRoutes = {
-  Home: PlayerTabs,
+  Home: HomeTabs,
   ...venueRoutes,
   ...checkoutRoutes,
 };

@@ -1,3 +1,15 @@
+import { number } from 'yup';
+
+const MIN_PRICE_CENTS = 100;
+const MAX_PRICE_CENTS = 1_000_000;
+const CURRENCY_AND_SPACES = /R?\$|\s/gi;
+// Each pattern captures the whole part and the fraction.
+const AMOUNT_PATTERNS = [
+  /^(\d+)(?:[.,](\d{0,2}))?$/,
+  /^([1-9]\d{0,2}(?:\.\d{3})+)(?:,(\d{0,2}))?$/,
+  /^([1-9]\d{0,2}(?:,\d{3})+)\.(\d{1,2})$/,
+];
+
 const createFormat = fractionDigitCount =>
   new Intl.NumberFormat('pt-BR', {
     style: 'currency',
@@ -18,3 +30,34 @@ export function formatAmount(cents) {
 export function formatPrice(cents) {
   return cents % 100 === 0 ? wholeFormat.format(cents / 100) : formatAmount(cents);
 }
+
+/** Formats an amount as the initial text of a `MoneyField`: `1.200,00`. */
+export function formatAmountInput(cents) {
+  return formatAmount(cents).replace(CURRENCY_AND_SPACES, '');
+}
+
+/**
+ * Reads a typed amount: `129,95`, `129.95`, `1200`, `1.200` or `R$ 1.200,00`. `1,200` is
+ * ambiguous, because its comma separates thousands in English and decimals in Portuguese.
+ *
+ * @returns {{cents: number} | {errorCode: 'empty' | 'ambiguous' | 'invalid'}}
+ */
+export function parseAmount(text) {
+  const amountText = text.replace(CURRENCY_AND_SPACES, '');
+  const match = AMOUNT_PATTERNS.map(pattern => pattern.exec(amountText)).find(Boolean);
+  if (match) {
+    const [, wholePart, fractionPart = ''] = match;
+    return { cents: Number(wholePart.replace(/\D/g, '') + fractionPart.padEnd(2, '0')) };
+  }
+  if (amountText === '') {
+    return { errorCode: 'empty' };
+  }
+  return { errorCode: /^\d+[.,]\d{3}$/.test(amountText) ? 'ambiguous' : 'invalid' };
+}
+
+/** Casts the text of a `MoneyField` to the API's `PriceCents`. */
+export const priceSchema = number()
+  .transform((_, text) => parseAmount(text).cents ?? NaN)
+  .typeError(({ originalValue }) => `common:amountErrors.${parseAmount(originalValue).errorCode}`)
+  .min(MIN_PRICE_CENTS, 'common:amountErrors.tooLow')
+  .max(MAX_PRICE_CENTS, 'common:amountErrors.tooHigh');
