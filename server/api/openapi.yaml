@@ -257,7 +257,7 @@ paths:
     get:
       operationId: getBooking
       tags: [bookings]
-      summary: Returns one of the caller's bookings.
+      summary: Returns a booking to its player or, with `player`, to its venue's owner.
       parameters: [{ $ref: '#/components/parameters/Id' }]
       responses:
         '200':
@@ -366,11 +366,118 @@ paths:
         default: { $ref: '#/components/responses/Problem' }
 
   # Owner: schedule
+  /venues/{id}/schedule:
+    get:
+      operationId: getSchedule
+      x-owner-only: true
+      tags: [slots, bookings, venues]
+      summary: Returns the open hours and entries of a venue's courts on 1 to 7 dates, past ones too.
+      parameters:
+        - { $ref: '#/components/parameters/Id' }
+        - { $ref: '#/components/parameters/Date' }
+        - { name: dayCount, in: query, schema: { type: integer, minimum: 1, maximum: 7, default: 1 } }
+        - { name: courtId, in: query, description: Leaves out the other courts., schema: { type: string, format: uuid } }
+      responses:
+        '200':
+          description: The schedule.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Schedule' }
+        default: { $ref: '#/components/responses/Problem' }
+  /venues/{id}/booking-by-code:
+    get:
+      operationId: findBookingByCode
+      x-owner-only: true
+      tags: [bookings]
+      summary: Finds a venue's booking by its code, in any case and with any spaces or punctuation.
+      parameters:
+        - { $ref: '#/components/parameters/Id' }
+        - { name: code, in: query, required: true, schema: { type: string, maxLength: 30 } }
+      responses:
+        '200':
+          description: The booking.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Booking' }
+        default: { $ref: '#/components/responses/Problem' }
+  /bookings/{id}/balance-payment:
+    post:
+      operationId: markBalancePaid
+      x-owner-only: true
+      tags: [bookings]
+      summary: Records that the balance was paid at the court. Repeating it changes nothing.
+      parameters: [{ $ref: '#/components/parameters/Id' }]
+      responses:
+        '200':
+          description: The booking.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Booking' }
+        default: { $ref: '#/components/responses/Problem' }
+  /bookings/{id}/owner-cancellation:
+    post:
+      operationId: cancelBookingByOwner
+      x-owner-only: true
+      tags: [bookings, slots]
+      summary: Cancels a booking that has not ended, and refunds everything paid in the app.
+      parameters: [{ $ref: '#/components/parameters/Id' }]
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/OwnerCancellationInput' }
+      responses:
+        '200':
+          description: The booking.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Booking' }
+        default: { $ref: '#/components/responses/Problem' }
+  /courts/{id}/customer-bookings:
+    post:
+      operationId: createCustomerBooking
+      x-owner-only: true
+      tags: [slots]
+      summary: Enters a booking taken outside the app, once or weekly. It carries no payment.
+      parameters: [{ $ref: '#/components/parameters/Id' }]
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/CustomerBookingInput' }
+      responses:
+        '201':
+          description: The customer's booking.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/CustomerBooking' }
+        default: { $ref: '#/components/responses/Problem' }
+  /customer-bookings/{id}/cancel:
+    post:
+      operationId: cancelCustomerBooking
+      x-owner-only: true
+      tags: [slots]
+      summary: Frees one date of a customer's booking, or that date and all later ones.
+      parameters: [{ $ref: '#/components/parameters/Id' }]
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/CustomerCancellationInput' }
+      responses:
+        '204': { description: The dates are free. }
+        default: { $ref: '#/components/responses/Problem' }
   /courts/{id}/blocks:
     post:
       operationId: createBlock
-      tags: [slots]
+      x-owner-only: true
+      tags: [slots, bookings]
       summary: Takes a range of up to 90 days off sale.
+      description: |
+        A range that covers bookings, customers or class dates is refused with `block_conflict`
+        unless `confirmedSourceIds` names them all; they are then cancelled, with a full refund.
+        A live hold or another block always refuses it. An unpaid plan date is skipped. The block
+        starts after any entry in its range that has already ended.
       parameters: [{ $ref: '#/components/parameters/Id' }]
       requestBody:
         required: true
@@ -387,6 +494,7 @@ paths:
   /blocks/{id}:
     delete:
       operationId: deleteBlock
+      x-owner-only: true
       tags: [slots]
       summary: Puts a blocked range back on sale.
       parameters: [{ $ref: '#/components/parameters/Id' }]
@@ -486,6 +594,10 @@ components:
         # Owner: schedule
         - invalid_block_range
         - block_conflict
+        - no_balance_due
+        - invalid_customer_range
+        - outside_opening_hours
+        - customer_conflict
         # Owner: dashboard and payouts
         # Monthly plans
         # Classes
@@ -511,6 +623,11 @@ components:
           description: Sent with `block_conflict` and `court_has_commitments`.
           type: array
           items: { $ref: '#/components/schemas/Occupancy' }
+        isConfirmable:
+          type: boolean
+          description: |
+            Sent with `block_conflict` and `customer_conflict`, whose `conflicts` are ScheduleEntry
+            objects. True if repeating the request with their `confirmedSourceIds` resolves them.
 
     # Common values
     Health:
@@ -931,6 +1048,7 @@ components:
         - totalCents
         - paidCents
         - balanceCents
+        - paidOnSiteCents
         - refundCents
         - payMode
         - method
@@ -954,6 +1072,10 @@ components:
         totalCents: { type: integer }
         paidCents: { type: integer, description: Paid in the app. }
         balanceCents: { type: integer, description: Due at the court. }
+        paidOnSiteCents: { type: integer, description: "Collected at the court, and the owner's to return." }
+        paidOnSiteAt: { type: string, format: date-time }
+        cancellationReason: { type: string, description: The owner's words to the player. }
+        player: { $ref: '#/components/schemas/PlayerContact' }
         refundCents:
           type: integer
           description: What cancelling now would refund or, once ended, what was refunded.
@@ -983,6 +1105,98 @@ components:
         start: { type: string, format: date-time }
         end: { type: string, format: date-time }
         expiresAt: { type: string, format: date-time, description: Set while it awaits payment. }
+    ScheduleEntry:
+      allOf:
+        - { $ref: '#/components/schemas/Occupancy' }
+        - type: object
+          properties:
+            name: { type: string, description: 'The player, customer or teacher.' }
+            phone: { type: string, description: The customer's. }
+            isWeekly: { type: boolean, description: Set on a weekly customer. }
+            reason: { type: string, description: The block's. }
+            bookingId: { type: string, format: uuid, description: Set on a booking and on a plan's paid date. }
+            paidCents: { type: integer, description: Set with `bookingId`. }
+            balanceCents: { type: integer, description: Set with `bookingId`. }
+            paidOnSiteCents: { type: integer, description: Set with `bookingId`. }
+            sport: { $ref: '#/components/schemas/Sport' }
+            enrolledCount: { type: integer, description: The class's. }
+            capacity: { type: integer, description: The class's. }
+      x-go-type: venueadmin.Entry
+      x-go-type-import: { path: temquadra/server/internal/venueadmin }
+    Period:
+      type: object
+      required: [start, end]
+      properties:
+        start: { type: string, format: date-time }
+        end: { type: string, format: date-time }
+    ScheduleDay:
+      type: object
+      description: It runs from midnight to midnight, or from closing time when that is later.
+      required: [date, start, end, openSlots, entries]
+      properties:
+        date: { $ref: '#/components/schemas/CalendarDate' }
+        start: { type: string, format: date-time }
+        end: { type: string, format: date-time }
+        openSlots: { type: array, items: { $ref: '#/components/schemas/Period' } }
+        entries:
+          type: array
+          description: What overlaps the day, in start order. A block keeps its whole range.
+          items: { $ref: '#/components/schemas/ScheduleEntry' }
+    CourtSchedule:
+      type: object
+      required: [court, days]
+      properties:
+        court: { $ref: '#/components/schemas/CourtSummary' }
+        days: { type: array, items: { $ref: '#/components/schemas/ScheduleDay' } }
+    Schedule:
+      type: object
+      required: [courts]
+      properties:
+        courts: { type: array, items: { $ref: '#/components/schemas/CourtSchedule' } }
+    PlayerContact:
+      type: object
+      description: Sent only to the venue's owner, once the booking was paid.
+      required: [name, phone]
+      properties:
+        name: { type: string }
+        phone: { type: string }
+    OwnerCancellationInput:
+      type: object
+      required: [reason]
+      properties:
+        reason: { type: string, minLength: 1, maxLength: 200, description: The player reads it. }
+        shouldBlock: { type: boolean, description: Blocks the range instead of putting it back on sale. }
+    ConfirmedSourceIds:
+      type: array
+      description: The `sourceId` of each conflict that the owner saw and confirmed.
+      maxItems: 1000
+      items: { type: string, format: uuid }
+    CustomerBookingInput:
+      type: object
+      description: A weekly booking skips the later dates whose conflicts are confirmed.
+      required: [start, end, name]
+      properties:
+        start: { type: string, format: date-time }
+        end: { type: string, format: date-time }
+        name: { type: string, minLength: 1, maxLength: 64 }
+        phone: { type: string, maxLength: 30 }
+        isWeekly: { type: boolean }
+        confirmedSourceIds: { $ref: '#/components/schemas/ConfirmedSourceIds' }
+    CustomerBooking:
+      type: object
+      required: [id, courtId, name, phone, isWeekly]
+      properties:
+        id: { type: string, format: uuid }
+        courtId: { type: string, format: uuid }
+        name: { type: string }
+        phone: { type: string, description: 'Area code and number: 11 digits, or empty.' }
+        isWeekly: { type: boolean }
+    CustomerCancellationInput:
+      type: object
+      required: [start]
+      properties:
+        start: { type: string, format: date-time, description: The start of the entry to remove. }
+        includesLaterDates: { type: boolean }
     BlockInput:
       type: object
       required: [start, end, reason]
@@ -990,6 +1204,7 @@ components:
         start: { type: string, format: date-time }
         end: { type: string, format: date-time }
         reason: { type: string, minLength: 1, maxLength: 200 }
+        confirmedSourceIds: { $ref: '#/components/schemas/ConfirmedSourceIds' }
     Block:
       type: object
       required: [id, courtId, start, end, reason]

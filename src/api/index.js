@@ -10,6 +10,13 @@ export const api = generatedApi.enhanceEndpoints({
     getVenue: { providesTags: provideTagById('venues') },
     listSlots: { providesTags: provideTagById('slots') },
     getNextFreeDate: { providesTags: provideTagById('slots') },
+    getSchedule: {
+      providesTags: (schedule, _error, { id }) => [
+        'bookings',
+        { type: 'venues', id },
+        ...(schedule?.courts ?? []).map(({ court }) => ({ type: 'slots', id: court.id })),
+      ],
+    },
     getQuote: { providesTags: provideTagById('slots') },
     listWeeklyPrices: { providesTags: provideTagById('slots') },
   },

@@ -77,6 +77,7 @@ export function createHold({ payment, method = 'pix', ...overrides } = {}) {
     totalCents: 30000,
     paidCents: 0,
     balanceCents: 15000,
+    paidOnSiteCents: 0,
     refundCents: 0,
     payMode: 'deposit',
     method,

@@ -49,6 +49,7 @@ func FillIfEmpty(ctx context.Context, server *app.App, fakeServices *fakes.Servi
 			s.createPlayers,
 			func() error { return s.createVenues(photoIDsByVenue) },
 			s.createBlocks,
+			s.createCustomerBookings,
 			s.createBookings,
 		}
 		for _, step := range steps {

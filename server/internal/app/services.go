@@ -58,6 +58,8 @@ func newServices(settings config.Config, db *gorm.DB, serverClock clock.Clock, l
 			booking.SubjectKind: s.Bookings,
 		},
 	}
-	s.VenueAdmin = &venueadmin.Service{DB: db, Clock: serverClock, Venues: s.Venues, Schedule: s.Schedule}
+	s.VenueAdmin = &venueadmin.Service{
+		DB: db, Clock: serverClock, Venues: s.Venues, Schedule: s.Schedule, Bookings: s.Bookings, Notifications: s.Notifications,
+	}
 	return s, nil
 }

@@ -82,6 +82,12 @@ type Booking struct {
 	HoldExpiresAt     time.Time
 	CreatedAt         time.Time
 
+	// PaidOnSiteCents was collected at the court. It is never part of PaidCents or of a refund.
+	PaidOnSiteCents int
+	PaidOnSiteAt    *time.Time
+	// CancellationReason is what the owner told the player.
+	CancellationReason *string
+
 	// These are filled by PreloadDetails.
 	Court   venue.Court
 	Payment payment.Payment
@@ -158,9 +164,10 @@ func Lock(tx *database.Tx, bookingID uuid.UUID) (Booking, error) {
 	return booking, err
 }
 
-// GetBooking returns a booking of playerID with its details.
-func (s *Service) GetBooking(ctx context.Context, playerID, bookingID uuid.UUID) (Booking, error) {
-	return Find(s.DB.WithContext(ctx).Scopes(PreloadDetails).Where("bookings.player_id = ?", playerID), bookingID)
+// GetBooking returns a booking, with its details, to its player or its venue's owner.
+func (s *Service) GetBooking(ctx context.Context, viewerID, bookingID uuid.UUID) (Booking, error) {
+	return Find(s.DB.WithContext(ctx).Scopes(PreloadDetails).
+		Where(`? IN (bookings.player_id, "Court__Venue".owner_id)`, viewerID), bookingID)
 }
 
 // Insert stores a new booking under a code that is unique in its venue.
@@ -185,9 +192,10 @@ func GenerateCode() string {
 	return string(code)
 }
 
-// Save stores a booking that Lock returned, and tells the player's devices.
+// Save stores a booking that Lock returned, and tells the player's and the owner's devices.
 func (s *Service) Save(tx *database.Tx, booking Booking) error {
 	s.Live.PublishToUser(tx, booking.PlayerID, "bookings")
+	s.Live.PublishToUser(tx, booking.Court.Venue.OwnerID, "bookings")
 	return tx.Omit(clause.Associations).Save(&booking).Error
 }
 

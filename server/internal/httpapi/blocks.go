@@ -5,11 +5,15 @@ import (
 
 	"temquadra/server/internal/httpapi/openapi"
 	"temquadra/server/internal/timerange"
+	"temquadra/server/internal/venueadmin"
 )
 
 func (s *Server) CreateBlock(ctx context.Context, request openapi.CreateBlockRequestObject) (openapi.CreateBlockResponseObject, error) {
-	period := timerange.Range{Start: request.Body.Start, End: request.Body.End}
-	block, err := s.VenueAdmin.CreateBlock(ctx, getUserID(ctx), request.ID, period, request.Body.Reason)
+	block, err := s.VenueAdmin.CreateBlock(ctx, getUserID(ctx), request.ID, venueadmin.BlockRequest{
+		Period:             timerange.Range{Start: request.Body.Start, End: request.Body.End},
+		Reason:             request.Body.Reason,
+		ConfirmedSourceIDs: getValue(request.Body.ConfirmedSourceIds),
+	})
 	if err != nil {
 		return nil, err
 	}

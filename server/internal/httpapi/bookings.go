@@ -5,6 +5,7 @@ import (
 
 	"temquadra/server/internal/booking"
 	"temquadra/server/internal/httpapi/openapi"
+	"temquadra/server/internal/schedule"
 	"temquadra/server/internal/timerange"
 )
 
@@ -37,7 +38,8 @@ func (s *Server) GetBooking(ctx context.Context, request openapi.GetBookingReque
 	if err != nil {
 		return nil, err
 	}
-	return openapi.GetBooking200JSONResponse(s.toBooking(foundBooking)), nil
+	response, err := s.toViewerBooking(ctx, foundBooking)
+	return openapi.GetBooking200JSONResponse(response), err
 }
 
 func (s *Server) ReleaseHold(ctx context.Context, request openapi.ReleaseHoldRequestObject) (openapi.ReleaseHoldResponseObject, error) {
@@ -83,5 +85,9 @@ func (s *Server) toBooking(source booking.Booking) openapi.Booking {
 		Venue:             s.toVenueSummary(source.Court.Venue),
 		Court:             toCourtSummary(source.Court),
 		CreatedAt:         source.CreatedAt.In(location),
+
+		PaidOnSiteCents:    source.PaidOnSiteCents,
+		PaidOnSiteAt:       schedule.ConvertOptionalTime(source.PaidOnSiteAt, location),
+		CancellationReason: source.CancellationReason,
 	}
 }

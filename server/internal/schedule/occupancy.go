@@ -109,7 +109,8 @@ func KeepFirstPerSource(occupancies []Occupancy) []Occupancy {
 	})
 }
 
-func convertOptionalTime(instant *time.Time, location *time.Location) *time.Time {
+// ConvertOptionalTime returns instant in location, or nil.
+func ConvertOptionalTime(instant *time.Time, location *time.Location) *time.Time {
 	if instant == nil {
 		return nil
 	}

@@ -38,7 +38,7 @@ func (r Reservation) toOccupancy(location *time.Location) Occupancy {
 		SourceID:  r.SourceID,
 		Start:     r.StartsAt.In(location),
 		End:       r.EndsAt.In(location),
-		ExpiresAt: convertOptionalTime(r.ExpiresAt, location),
+		ExpiresAt: ConvertOptionalTime(r.ExpiresAt, location),
 	}
 }
 

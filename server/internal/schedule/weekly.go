@@ -63,7 +63,7 @@ func (r WeeklyReservation) listOccupancies(window timerange.Range, location *tim
 		period := r.GetPeriod(date, location)
 		occupancies = append(occupancies, Occupancy{
 			Kind: r.Kind, SourceID: r.SourceID, Start: period.Start, End: period.End,
-			ExpiresAt: convertOptionalTime(r.ExpiresAt, location),
+			ExpiresAt: ConvertOptionalTime(r.ExpiresAt, location),
 		})
 	}
 	return occupancies

@@ -4,15 +4,19 @@ package venueadmin
 import (
 	"gorm.io/gorm"
 
+	"temquadra/server/internal/booking"
 	"temquadra/server/internal/clock"
+	"temquadra/server/internal/notification"
 	"temquadra/server/internal/schedule"
 	"temquadra/server/internal/venue"
 )
 
 // Service runs the owner's actions.
 type Service struct {
-	DB       *gorm.DB
-	Clock    clock.Clock
-	Venues   *venue.Service
-	Schedule *schedule.Service
+	DB            *gorm.DB
+	Clock         clock.Clock
+	Venues        *venue.Service
+	Schedule      *schedule.Service
+	Bookings      *booking.Service
+	Notifications *notification.Service
 }

@@ -1,0 +1,120 @@
+package venueadmin
+
+import (
+	"errors"
+	"slices"
+
+	"github.com/google/uuid"
+	"gorm.io/gorm"
+
+	"temquadra/server/internal/apperror"
+	"temquadra/server/internal/schedule"
+)
+
+// Entry is an occupancy with what its owner sees of it. It is the ScheduleEntry schema of openapi.yaml.
+type Entry struct {
+	schedule.Occupancy
+	EntryLabel
+	*EntryPayment
+}
+
+// EntryLabel says who or what takes the court.
+type EntryLabel struct {
+	Name     string `json:"name,omitempty"`
+	Phone    string `json:"phone,omitempty"`
+	IsWeekly bool   `json:"isWeekly,omitempty"`
+	Reason   string `json:"reason,omitempty"`
+}
+
+// EntryPayment is the money of an entry that was paid in the app.
+type EntryPayment struct {
+	BookingID       uuid.UUID `json:"bookingId"`
+	PaidCents       int       `json:"paidCents"`
+	BalanceCents    int       `json:"balanceCents"`
+	PaidOnSiteCents int       `json:"paidOnSiteCents"`
+}
+
+type bookingSource struct {
+	EntryPayment
+	PlayerName string
+}
+
+// entrySources holds the rows behind some occupancies, by source ID.
+type entrySources struct {
+	bookings  map[uuid.UUID]bookingSource
+	blocks    map[uuid.UUID]schedule.Block
+	customers map[uuid.UUID]CustomerBooking
+}
+
+// loadEntrySources runs at most one query for each kind of occupancy.
+func (s *Service) loadEntrySources(db *gorm.DB, occupancies []schedule.Occupancy) (entrySources, error) {
+	idsByKind := map[schedule.Kind][]uuid.UUID{}
+	for _, occupancy := range schedule.KeepFirstPerSource(occupancies) {
+		idsByKind[occupancy.Kind] = append(idsByKind[occupancy.Kind], occupancy.SourceID)
+	}
+
+	bookingQuery := db.Table("bookings").Joins("JOIN users ON users.id = player_id").
+		Select("bookings.id AS booking_id, paid_cents, balance_cents, paid_on_site_cents, users.name AS player_name")
+	bookings, bookingErr := findByIDs(bookingQuery, "bookings.id", idsByKind[schedule.KindBooking],
+		func(row bookingSource) uuid.UUID { return row.BookingID })
+	blocks, blockErr := findByIDs(db, "id", idsByKind[schedule.KindBlock],
+		func(row schedule.Block) uuid.UUID { return row.ID })
+	customers, customerErr := findByIDs(db, "id", idsByKind[schedule.KindCustomer],
+		func(row CustomerBooking) uuid.UUID { return row.ID })
+	return entrySources{bookings: bookings, blocks: blocks, customers: customers}, errors.Join(bookingErr, blockErr, customerErr)
+}
+
+func findByIDs[Row any](query *gorm.DB, idColumn string, ids []uuid.UUID, getID func(Row) uuid.UUID) (map[uuid.UUID]Row, error) {
+	if len(ids) == 0 {
+		return nil, nil
+	}
+	var rows []Row
+	err := query.Where(idColumn+" IN ?", ids).Find(&rows).Error
+	rowsByID := make(map[uuid.UUID]Row, len(rows))
+	for _, row := range rows {
+		rowsByID[getID(row)] = row
+	}
+	return rowsByID, err
+}
+
+// buildEntries labels the occupancies of one court. The daily rows of a long block become one entry.
+func (sources entrySources) buildEntries(occupancies []schedule.Occupancy) []Entry {
+	var entries []Entry
+	for _, occupancy := range occupancies {
+		entry := sources.buildEntry(occupancy)
+		isRepeat := slices.ContainsFunc(entries, func(other Entry) bool {
+			return other.SourceID == entry.SourceID && other.Start.Equal(entry.Start)
+		})
+		if !isRepeat {
+			entries = append(entries, entry)
+		}
+	}
+	return entries
+}
+
+func (sources entrySources) buildEntry(occupancy schedule.Occupancy) Entry {
+	entry := Entry{Occupancy: occupancy}
+	if source, isBooking := sources.bookings[occupancy.SourceID]; isBooking {
+		entry.Name, entry.EntryPayment = source.PlayerName, &source.EntryPayment
+	}
+	if block, isBlock := sources.blocks[occupancy.SourceID]; isBlock {
+		location := occupancy.Start.Location()
+		entry.Reason, entry.Start, entry.End = block.Reason, block.StartsAt.In(location), block.EndsAt.In(location)
+	}
+	if customer, isCustomer := sources.customers[occupancy.SourceID]; isCustomer {
+		entry.EntryLabel = EntryLabel{Name: customer.Name, Phone: customer.Phone, IsWeekly: customer.IsWeekly}
+	}
+	return entry
+}
+
+// listEntries labels the occupancies of one court.
+func (s *Service) listEntries(db *gorm.DB, occupancies []schedule.Occupancy) ([]Entry, error) {
+	sources, err := s.loadEntrySources(db, occupancies)
+	return sources.buildEntries(occupancies), err
+}
+
+// newConflictError lists the entries that refuse a range. isConfirmable says that the owner may confirm them.
+func newConflictError(code string, conflicts []Entry, isConfirmable bool) error {
+	return apperror.New(apperror.Conflict, code, "the range overlaps %d reservations", len(conflicts)).
+		With("conflicts", conflicts).With("isConfirmable", isConfirmable)
+}
