@@ -110,8 +110,18 @@ paths:
       tags: [search]
       summary: Lists the live venues near a point.
       parameters:
-        - { name: lat, in: query, required: true, schema: { $ref: '#/components/schemas/Latitude' } }
-        - { name: lng, in: query, required: true, schema: { $ref: '#/components/schemas/Longitude' } }
+        - {
+            name: lat,
+            in: query,
+            required: true,
+            schema: { $ref: '#/components/schemas/Latitude' },
+          }
+        - {
+            name: lng,
+            in: query,
+            required: true,
+            schema: { $ref: '#/components/schemas/Longitude' },
+          }
         - name: radiusKm
           in: query
           schema: { type: number, format: double, minimum: 0.1, maximum: 50, default: 10 }
@@ -504,6 +514,67 @@ paths:
 
   # Owner: dashboard and payouts
 
+  # Renewals of monthly plans and enrolments
+  /subscriptions/{id}/renewal-quote:
+    get:
+      operationId: getRenewalQuote
+      tags: [bookings]
+      summary: Prices the open renewal of one of the caller's plans or enrolments.
+      parameters: [{ $ref: '#/components/parameters/Id' }]
+      responses:
+        '200':
+          description: The quote.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/RenewalQuote' }
+        default: { $ref: '#/components/responses/Problem' }
+  /subscriptions/{id}/renewals:
+    post:
+      operationId: createRenewal
+      tags: [bookings]
+      summary: Starts the payment of an open renewal, resuming or replacing a pending one.
+      parameters:
+        - { $ref: '#/components/parameters/Id' }
+        - { $ref: '#/components/parameters/IdempotencyKey' }
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/RenewalInput' }
+      responses:
+        '201':
+          description: The renewal.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Renewal' }
+        default: { $ref: '#/components/responses/Problem' }
+  /renewals/{id}:
+    get:
+      operationId: getRenewal
+      tags: [bookings]
+      summary: Returns one of the caller's attempts to pay a renewal.
+      parameters: [{ $ref: '#/components/parameters/Id' }]
+      responses:
+        '200':
+          description: The renewal.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Renewal' }
+        default: { $ref: '#/components/responses/Problem' }
+  /renewals/{id}/release:
+    post:
+      operationId: releaseRenewal
+      tags: [bookings]
+      summary: Gives up a pending payment. The renewal stays open.
+      parameters: [{ $ref: '#/components/parameters/Id' }]
+      responses:
+        '200':
+          description: The renewal.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Renewal' }
+        default: { $ref: '#/components/responses/Problem' }
+
   # Monthly plans
 
   # Classes
@@ -600,6 +671,8 @@ components:
         - customer_conflict
         # Owner: dashboard and payouts
         # Monthly plans
+        - renewal_not_due
+        - renewal_in_progress
         # Classes
         # Privacy and support
     Problem:
@@ -614,7 +687,8 @@ components:
         retryAfterSeconds: { type: integer, description: Sent with status 429. }
         remainingAttemptCount: { type: integer, description: Sent with `code_incorrect`. }
         totalCents: { type: integer, description: 'The current total, sent with `price_changed`.' }
-        refundCents: { type: integer, description: 'The current refund, sent with `refund_changed`.' }
+        refundCents:
+          { type: integer, description: 'The current refund, sent with `refund_changed`.' }
         alternatives:
           description: Sent with `slot_taken`.
           type: array
@@ -1216,6 +1290,76 @@ components:
         reason: { type: string }
 
     # Owner: dashboard and payouts
+
+    # Renewals of monthly plans and enrolments
+    SubscriptionKind: { type: string, enum: [plan, enrollment] }
+    SubscriptionStatus: { type: string, enum: [held, active, cancelling, ended] }
+    SubscriptionEndCause:
+      type: string
+      enum: [expired, payment_failed, released, replaced, unpaid, player, owner]
+    SavedCard:
+      type: object
+      description: The card that the next renewal is charged to.
+      required: [brand, lastFourDigits]
+      properties:
+        brand: { type: string }
+        lastFourDigits: { type: string }
+    Subscription:
+      type: object
+      description: The billing state of a plan or a paid enrolment, whose ID it shares.
+      required: [id, kind, status, priceCents, paidCycleCount, paidUntil, payment]
+      properties:
+        id: { type: string, format: uuid }
+        kind: { $ref: '#/components/schemas/SubscriptionKind' }
+        status: { $ref: '#/components/schemas/SubscriptionStatus' }
+        endCause: { $ref: '#/components/schemas/SubscriptionEndCause' }
+        priceCents: { type: integer, description: 'The price of the next cycle, if it is whole.' }
+        laterPriceCents: { type: integer, description: Applies from the cycle after the next. }
+        paidCycleCount: { type: integer }
+        paidUntil: { type: string, format: date-time }
+        nextChargeAt: { type: string, format: date-time, description: Absent if it will not renew. }
+        graceEndsAt:
+          type: string
+          format: date-time
+          description: Present while a renewal awaits the player's payment.
+        savedCard: { $ref: '#/components/schemas/SavedCard' }
+        payment: { $ref: '#/components/schemas/Payment' }
+    RenewalQuote:
+      type: object
+      required:
+        [subscriptionId, kind, venue, court, cycleStart, cycleEnd, totalCents, paymentOptions]
+      properties:
+        subscriptionId: { type: string, format: uuid }
+        kind: { $ref: '#/components/schemas/SubscriptionKind' }
+        venue: { $ref: '#/components/schemas/VenueSummary' }
+        court: { $ref: '#/components/schemas/CourtSummary' }
+        cycleStart: { type: string, format: date-time }
+        cycleEnd: { type: string, format: date-time }
+        totalCents: { type: integer }
+        paymentOptions: { type: array, items: { $ref: '#/components/schemas/PaymentOption' } }
+    RenewalInput:
+      type: object
+      required: [method, expectedTotalCents]
+      properties:
+        method: { $ref: '#/components/schemas/PaymentMethod' }
+        installments: { type: integer, minimum: 1, maximum: 6, default: 1 }
+        expectedTotalCents: { type: integer, minimum: 0, maximum: 100000000 }
+        wallet: { $ref: '#/components/schemas/WalletToken' }
+    Renewal:
+      type: object
+      description: One attempt to pay a renewal. Its ID is that of its payment.
+      required: [id, subscriptionId, kind, venue, court, cycleStart, cycleEnd, isDelivered, payment]
+      properties:
+        id: { type: string, format: uuid }
+        subscriptionId: { type: string, format: uuid }
+        kind: { $ref: '#/components/schemas/SubscriptionKind' }
+        venue: { $ref: '#/components/schemas/VenueSummary' }
+        court: { $ref: '#/components/schemas/CourtSummary' }
+        cycleStart: { type: string, format: date-time }
+        cycleEnd: { type: string, format: date-time }
+        isDelivered:
+          { type: boolean, description: A paid renewal that is not delivered is refunded. }
+        payment: { $ref: '#/components/schemas/Payment' }
 
     # Monthly plans
 

@@ -12,6 +12,7 @@ func listJobs(services httpapi.Services) []*jobs.Job {
 	return []*jobs.Job{
 		{Name: "poll payments", Interval: 5 * time.Second, Run: services.Settlement.PollPayments},
 		{Name: "expire payments", Interval: time.Second, Run: services.Settlement.ExpirePayments},
+		{Name: "renew subscriptions", Interval: 5 * time.Second, Run: services.Subscriptions.ProcessDueSubscriptions},
 		{Name: "complete bookings", Interval: time.Minute, Run: services.Bookings.CompleteEndedBookings},
 
 		{Name: "send refunds", Interval: 2 * time.Second, Run: services.Settlement.SendRefunds},

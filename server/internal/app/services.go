@@ -20,6 +20,7 @@ import (
 	"temquadra/server/internal/schedule"
 	"temquadra/server/internal/search"
 	"temquadra/server/internal/settlement"
+	"temquadra/server/internal/subscription"
 	"temquadra/server/internal/venue"
 	"temquadra/server/internal/venueadmin"
 )
@@ -51,11 +52,17 @@ func newServices(settings config.Config, db *gorm.DB, serverClock clock.Clock, l
 		DB: db, Clock: serverClock, Schedule: s.Schedule, Checkout: s.Checkout, Payments: s.Payments,
 		Notifications: s.Notifications, Live: live,
 	}
+	s.Subscriptions = &subscription.Service{
+		DB: db, Clock: serverClock, Checkout: s.Checkout, Payments: s.Payments, Notifications: s.Notifications, Live: live,
+		Products: map[payment.SubjectKind]subscription.Product{},
+	}
 	s.Search = &search.Service{DB: db}
 	s.Settlement = &settlement.Service{
 		DB: db, Clock: serverClock, Gateway: gateway, Payments: s.Payments, Live: live,
 		Subjects: map[payment.SubjectKind]payment.Subject{
-			booking.SubjectKind: s.Bookings,
+			booking.SubjectKind:         s.Bookings,
+			subscription.KindPlan:       s.Subscriptions,
+			subscription.KindEnrollment: s.Subscriptions,
 		},
 	}
 	s.VenueAdmin = &venueadmin.Service{

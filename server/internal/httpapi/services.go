@@ -9,6 +9,7 @@ import (
 	"temquadra/server/internal/schedule"
 	"temquadra/server/internal/search"
 	"temquadra/server/internal/settlement"
+	"temquadra/server/internal/subscription"
 	"temquadra/server/internal/venue"
 	"temquadra/server/internal/venueadmin"
 )
@@ -23,6 +24,7 @@ type Services struct {
 	Schedule      *schedule.Service
 	Search        *search.Service
 	Settlement    *settlement.Service
+	Subscriptions *subscription.Service
 	VenueAdmin    *venueadmin.Service
 	Venues        *venue.Service
 }
