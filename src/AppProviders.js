@@ -36,6 +36,10 @@ function SettingsProvider({ children }) {
     i18n.changeLanguage(language);
   }, [language]);
 
+  useLayoutEffect(() => {
+    device.setTheme(themePreference);
+  }, [device, themePreference]);
+
   return <ThemeProvider preference={themePreference}>{children}</ThemeProvider>;
 }
 

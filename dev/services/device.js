@@ -13,6 +13,8 @@ export const device = {
     updateDeviceState({ clipboardText });
     navigator.clipboard.writeText(clipboardText).catch(console.warn);
   },
+  // The preview's system sheets follow the browser's theme.
+  setTheme: () => {},
   // The preview has no splash screen to hide.
   hideSplash: async () => {},
 };

@@ -4,7 +4,7 @@ import { formatCpf, formatPhone } from '../utils/identifiers';
 import { FormTextField } from './TextField';
 
 /** The name, phone and CPF fields of a `form` that uses `profileSchema`. */
-export function ProfileFields({ form, onSubmit }) {
+export function ProfileFields({ form, hasCpfField = true, onSubmit }) {
   const { t } = useTranslation('auth');
   return (
     <>
@@ -28,22 +28,24 @@ export function ProfileFields({ form, onSubmit }) {
         formatText={formatPhone}
         autoComplete="tel"
         inputMode="tel"
-        enterKeyHint="next"
+        enterKeyHint={hasCpfField ? 'next' : 'done'}
         submitBehavior="submit"
-        onSubmitEditing={() => form.setFocus('cpf')}
+        onSubmitEditing={hasCpfField ? () => form.setFocus('cpf') : onSubmit}
       />
-      <FormTextField
-        control={form.control}
-        name="cpf"
-        label={t('profileFields.cpf')}
-        hint={t('profileFields.cpfHint')}
-        placeholder="000.000.000-00"
-        formatText={formatCpf}
-        autoComplete="off"
-        inputMode="numeric"
-        enterKeyHint="done"
-        onSubmitEditing={onSubmit}
-      />
+      {hasCpfField && (
+        <FormTextField
+          control={form.control}
+          name="cpf"
+          label={t('profileFields.cpf')}
+          hint={t('profileFields.cpfHint')}
+          placeholder="000.000.000-00"
+          formatText={formatCpf}
+          autoComplete="off"
+          inputMode="numeric"
+          enterKeyHint="done"
+          onSubmitEditing={onSubmit}
+        />
+      )}
     </>
   );
 }

@@ -1,4 +1,5 @@
 import { OwnerVenuesScreen } from '../features/owner/venues/screens/OwnerVenuesScreen';
+import { profileTab } from '../features/profile/routes';
 import { Tabs } from './Tabs';
 
 const OWNER_TABS = [
@@ -8,6 +9,7 @@ const OWNER_TABS = [
     icon: 'stadium-outline',
     component: OwnerVenuesScreen,
   },
+  profileTab,
 ];
 
 export function OwnerTabs() {

@@ -1,5 +1,5 @@
 import Clipboard from '@react-native-clipboard/clipboard';
-import { Linking, Platform } from 'react-native';
+import { Appearance, Linking, Platform } from 'react-native';
 import BootSplash from 'react-native-bootsplash';
 import { getModel, getSystemName, getSystemVersion, getVersion } from 'react-native-device-info';
 import { findBestLanguageTag } from 'react-native-localize';
@@ -25,5 +25,6 @@ export const device = {
   openDirections: target => Linking.openURL(buildDirectionsUrl(target)),
   openUrl: url => Linking.openURL(url),
   copyText: text => Clipboard.setString(text),
+  setTheme: theme => Appearance.setColorScheme(theme === 'system' ? 'unspecified' : theme),
   hideSplash: () => BootSplash.hide({ fade: true }),
 };

@@ -71,6 +71,8 @@
  * @property {(target: Coordinates & {label: string}) => Promise<void>} device.openDirections
  * @property {(url: string) => Promise<void>} device.openUrl
  * @property {(text: string) => void} device.copyText
+ * @property {(theme: 'system' | 'light' | 'dark') => void} device.setTheme Applies to the system's
+ *   own views inside the app, such as pickers and share sheets.
  * @property {() => Promise<void>} device.hideSplash
  * @property {object} share Each call resolves to false when the user cancels.
  * @property {(message: string) => Promise<boolean>} share.shareText

@@ -47,6 +47,7 @@ export function createTestServices(overrides = {}) {
       openDirections: createResolvingMock(),
       openUrl: createResolvingMock(),
       copyText: jest.fn(),
+      setTheme: jest.fn(),
       hideSplash: createResolvingMock(),
     },
     share: { shareText: createResolvingMock(true), shareJsonFile: createResolvingMock(true) },
