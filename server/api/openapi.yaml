@@ -513,6 +513,65 @@ paths:
         default: { $ref: '#/components/responses/Problem' }
 
   # Owner: dashboard and payouts
+  /owner/payout-account:
+    get:
+      operationId: getPayoutAccount
+      tags: [payouts]
+      x-owner-only: true
+      summary: Returns the status of the caller's payout account.
+      responses:
+        '200':
+          description: The account.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/PayoutAccount' }
+        default: { $ref: '#/components/responses/Problem' }
+    post:
+      operationId: createPayoutAccount
+      tags: [payouts, venues]
+      x-owner-only: true
+      summary: Registers the caller at the payment partner, replacing a rejected account.
+      description: The details are never stored. The same `Idempotency-Key` returns the same account.
+      parameters: [{ $ref: '#/components/parameters/IdempotencyKey' }]
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/PayoutAccountInput' }
+      responses:
+        '201':
+          description: The account.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/PayoutAccount' }
+        default: { $ref: '#/components/responses/Problem' }
+  /owner/payout-account/identity-check-links:
+    post:
+      operationId: createIdentityCheckLink
+      tags: [payouts]
+      x-owner-only: true
+      summary: Returns a short-lived link to the partner's identity check.
+      responses:
+        '201':
+          description: The link.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/IdentityCheckLink' }
+        default: { $ref: '#/components/responses/Problem' }
+  /owner/payouts:
+    get:
+      operationId: listPayouts
+      tags: [payouts]
+      x-owner-only: true
+      summary: Lists the transfers to the caller's bank account.
+      parameters: [{ $ref: '#/components/parameters/Cursor' }]
+      responses:
+        '200':
+          description: One page of payouts, newest first.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/PayoutPage' }
+        default: { $ref: '#/components/responses/Problem' }
 
   # Renewals of monthly plans and enrolments
   /subscriptions/{id}/renewal-quote:
@@ -670,6 +729,11 @@ components:
         - outside_opening_hours
         - customer_conflict
         # Owner: dashboard and payouts
+        - invalid_payout_details
+        - payout_details_refused
+        - bank_account_required
+        - payout_account_exists
+        - identity_check_not_needed
         # Monthly plans
         - renewal_not_due
         - renewal_in_progress
@@ -684,6 +748,10 @@ components:
         code: { $ref: '#/components/schemas/ErrorCode' }
         detail: { type: string, description: Technical English. The app translates `code`. }
         field: { type: string, description: The parameter or body field that was refused. }
+        fields:
+          description: The dotted paths of the payout account's fields that were refused.
+          type: array
+          items: { type: string }
         retryAfterSeconds: { type: integer, description: Sent with status 429. }
         remainingAttemptCount: { type: integer, description: Sent with `code_incorrect`. }
         totalCents: { type: integer, description: 'The current total, sent with `price_changed`.' }
@@ -1290,6 +1358,96 @@ components:
         reason: { type: string }
 
     # Owner: dashboard and payouts
+    PayoutAccountStatus: { type: string, enum: [none, pending, identity_check, verified, rejected] }
+    PayoutAccount:
+      type: object
+      required: [status]
+      properties:
+        id: { type: string, format: uuid, description: Absent with status `none`. }
+        status: { $ref: '#/components/schemas/PayoutAccountStatus' }
+    PayoutAccountInput:
+      type: object
+      description: |
+        Has exactly one of `individual` and `corporation`, and at least one of `bankAccount` and
+        `pixKey`. Punctuation is optional.
+      properties:
+        individual: { $ref: '#/components/schemas/PayoutPerson' }
+        corporation: { $ref: '#/components/schemas/PayoutCorporation' }
+        bankAccount: { $ref: '#/components/schemas/BankAccount' }
+        pixKey: { $ref: '#/components/schemas/PixKey' }
+    IncomeCents: { type: integer, minimum: 100, maximum: 100000000000 }
+    PayoutPerson:
+      type: object
+      required: [name, cpf, email, phone, birthDate, monthlyIncomeCents, occupation, address]
+      properties:
+        name: { type: string, maxLength: 100 }
+        cpf: { type: string, maxLength: 30 }
+        email: { type: string, maxLength: 254 }
+        phone: { type: string, maxLength: 30 }
+        birthDate: { $ref: '#/components/schemas/CalendarDate' }
+        monthlyIncomeCents: { $ref: '#/components/schemas/IncomeCents' }
+        occupation: { type: string, maxLength: 100 }
+        address: { $ref: '#/components/schemas/PostalAddress' }
+    PayoutCorporation:
+      type: object
+      required: [legalName, tradeName, cnpj, email, phone, annualRevenueCents, address, representative]
+      properties:
+        legalName: { type: string, maxLength: 100 }
+        tradeName: { type: string, maxLength: 100 }
+        cnpj: { type: string, maxLength: 30 }
+        email: { type: string, maxLength: 254 }
+        phone: { type: string, maxLength: 30 }
+        annualRevenueCents: { $ref: '#/components/schemas/IncomeCents' }
+        address: { $ref: '#/components/schemas/PostalAddress' }
+        representative: { $ref: '#/components/schemas/PayoutPerson' }
+    PostalAddress:
+      type: object
+      required: [street, number, district, city, state, postalCode]
+      properties:
+        street: { type: string, maxLength: 100 }
+        number: { type: string, maxLength: 100 }
+        complement: { type: string, maxLength: 100 }
+        district: { type: string, maxLength: 100 }
+        city: { type: string, maxLength: 100 }
+        state: { type: string, maxLength: 10, example: SP }
+        postalCode: { type: string, maxLength: 20 }
+    BankAccount:
+      type: object
+      description: Its holder is the individual or the corporation.
+      required: [bankCode, branchNumber, accountNumber, accountCheckDigit, type]
+      properties:
+        bankCode: { type: string, maxLength: 10, example: '341' }
+        branchNumber: { type: string, maxLength: 10 }
+        branchCheckDigit: { type: string, maxLength: 10 }
+        accountNumber: { type: string, maxLength: 30 }
+        accountCheckDigit: { type: string, maxLength: 10 }
+        type: { type: string, enum: [checking, savings] }
+    PixKey:
+      type: object
+      required: [kind, key]
+      properties:
+        kind: { type: string, enum: [cpf, cnpj, phone, email, random] }
+        key: { type: string, maxLength: 100 }
+    IdentityCheckLink:
+      type: object
+      required: [url]
+      properties:
+        url: { type: string }
+    Payout:
+      type: object
+      required: [id, status, amountCents, feeCents, arrivesAt]
+      properties:
+        id: { type: string }
+        status: { type: string, enum: [pending, paid, failed] }
+        amountCents: { type: integer }
+        feeCents: { type: integer }
+        arrivesAt: { type: string, format: date-time, description: In Brasília time; an estimate while pending. }
+    PayoutPage:
+      type: object
+      required: [items]
+      properties:
+        items: { type: array, items: { $ref: '#/components/schemas/Payout' } }
+        nextCursor: { type: string }
 
     # Renewals of monthly plans and enrolments
     SubscriptionKind: { type: string, enum: [plan, enrollment] }

@@ -11,6 +11,7 @@ import (
 func listJobs(services httpapi.Services) []*jobs.Job {
 	return []*jobs.Job{
 		{Name: "poll payments", Interval: 5 * time.Second, Run: services.Settlement.PollPayments},
+		{Name: "poll payout accounts", Interval: 30 * time.Second, Run: services.Settlement.PollPayoutAccounts},
 		{Name: "expire payments", Interval: time.Second, Run: services.Settlement.ExpirePayments},
 		{Name: "renew subscriptions", Interval: 5 * time.Second, Run: services.Subscriptions.ProcessDueSubscriptions},
 		{Name: "complete bookings", Interval: time.Minute, Run: services.Bookings.CompleteEndedBookings},

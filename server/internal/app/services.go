@@ -16,6 +16,7 @@ import (
 	"temquadra/server/internal/objectstore"
 	"temquadra/server/internal/payment"
 	"temquadra/server/internal/payment/pagarme"
+	"temquadra/server/internal/payout"
 	"temquadra/server/internal/realtime"
 	"temquadra/server/internal/schedule"
 	"temquadra/server/internal/search"
@@ -45,6 +46,7 @@ func newServices(settings config.Config, db *gorm.DB, serverClock clock.Clock, l
 	s.Accounts = &account.Service{DB: db, Clock: serverClock, Mail: mailSender, SessionSecret: []byte(settings.SessionSecret)}
 	s.Payments = &payment.Service{DB: db, Clock: serverClock, Gateway: gateway, Logger: logger}
 	s.Notifications = &notification.Service{DB: db, Clock: serverClock, Mail: mailSender, Live: live}
+	s.Payouts = &payout.Service{DB: db, Clock: serverClock, Gateway: gateway, Live: live}
 	s.Venues = &venue.Service{DB: db, Photos: photoStore, Live: live}
 	s.Schedule = &schedule.Service{DB: db, Clock: serverClock, Venues: s.Venues}
 	s.Checkout = &checkout.Service{DB: db, Clock: serverClock, Payments: s.Payments}
@@ -59,6 +61,7 @@ func newServices(settings config.Config, db *gorm.DB, serverClock clock.Clock, l
 	s.Search = &search.Service{DB: db}
 	s.Settlement = &settlement.Service{
 		DB: db, Clock: serverClock, Gateway: gateway, Payments: s.Payments, Live: live,
+		Payouts: s.Payouts, Notifications: s.Notifications,
 		Subjects: map[payment.SubjectKind]payment.Subject{
 			booking.SubjectKind:         s.Bookings,
 			subscription.KindPlan:       s.Subscriptions,

@@ -6,6 +6,7 @@ import (
 	"temquadra/server/internal/checkout"
 	"temquadra/server/internal/notification"
 	"temquadra/server/internal/payment"
+	"temquadra/server/internal/payout"
 	"temquadra/server/internal/schedule"
 	"temquadra/server/internal/search"
 	"temquadra/server/internal/settlement"
@@ -21,6 +22,7 @@ type Services struct {
 	Checkout      *checkout.Service
 	Notifications *notification.Service
 	Payments      *payment.Service
+	Payouts       *payout.Service
 	Schedule      *schedule.Service
 	Search        *search.Service
 	Settlement    *settlement.Service

@@ -14,7 +14,9 @@ import (
 	"temquadra/server/internal/checkout"
 	"temquadra/server/internal/clock"
 	"temquadra/server/internal/database"
+	"temquadra/server/internal/notification"
 	"temquadra/server/internal/payment"
+	"temquadra/server/internal/payout"
 	"temquadra/server/internal/realtime"
 )
 
@@ -34,6 +36,9 @@ type Service struct {
 	Payments *payment.Service
 	Live     *realtime.Publisher
 	Subjects map[payment.SubjectKind]payment.Subject
+
+	Payouts       *payout.Service
+	Notifications *notification.Service
 }
 
 // HandleEvent applies a webhook event once. The body is trusted only to say what to fetch. The event
@@ -54,6 +59,9 @@ func (s *Service) HandleEvent(ctx context.Context, body []byte) error {
 }
 
 func (s *Service) applyEvent(ctx context.Context, event payment.Event) error {
+	if event.RecipientRef != "" {
+		return s.synchronizeRecipient(ctx, event.RecipientRef)
+	}
 	eventPayment, err := payment.Find(s.DB.WithContext(ctx), event.PaymentID)
 	if apperror.HasCode(err, "not_found") {
 		return nil
