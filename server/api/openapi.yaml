@@ -134,6 +134,35 @@ paths:
             application/json:
               schema: { $ref: '#/components/schemas/VenueSearchPage' }
         default: { $ref: '#/components/responses/Problem' }
+  /places:
+    get:
+      operationId: listPlaces
+      tags: [places]
+      summary: Suggests cities and districts for a partial name or a full address.
+      parameters:
+        - { name: query, in: query, required: true, schema: { type: string, maxLength: 200 } }
+      responses:
+        '200':
+          description: Up to 8 places, best match first.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/PlaceList' }
+        default: { $ref: '#/components/responses/Problem' }
+  /places/nearest:
+    get:
+      operationId: getNearestPlace
+      tags: [places]
+      summary: Returns the city or district nearest to a point, or 404 if none is within 50 km.
+      parameters:
+        - { $ref: '#/components/parameters/Lat' }
+        - { $ref: '#/components/parameters/Lng' }
+      responses:
+        '200':
+          description: The place.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Place' }
+        default: { $ref: '#/components/responses/Problem' }
 
   # Venues
   /venues/{id}:
@@ -660,6 +689,9 @@ components:
       in: query
       description: The `nextCursor` of the previous page.
       schema: { type: string, maxLength: 200 }
+    Lat: { name: lat, in: query, required: true, schema: { $ref: '#/components/schemas/Latitude' } }
+    Lng:
+      { name: lng, in: query, required: true, schema: { $ref: '#/components/schemas/Longitude' } }
     IdempotencyKey:
       name: Idempotency-Key
       in: header
@@ -876,6 +908,24 @@ components:
         items: { type: array, items: { $ref: '#/components/schemas/VenueSearchResult' } }
         totalCount: { type: integer }
         nextCursor: { type: string }
+    Place:
+      type: object
+      required: [name, district, city, state, lat, lng]
+      properties:
+        name: { type: string, description: 'The district, or else the city.' }
+        district: { type: string, description: Empty for a whole city. }
+        city: { type: string }
+        state: { type: string, example: SP }
+        lat: { $ref: '#/components/schemas/Latitude' }
+        lng: { $ref: '#/components/schemas/Longitude' }
+    PlaceList:
+      type: object
+      required: [items, isApproximate]
+      properties:
+        items: { type: array, items: { $ref: '#/components/schemas/Place' } }
+        isApproximate:
+          type: boolean
+          description: Part of the query, such as its street, was not used.
 
     # Venues and courts
     VenueStatus: { type: string, enum: [draft, live, paused] }

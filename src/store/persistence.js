@@ -16,7 +16,7 @@ export function createPersistConfig(storage) {
     key: 'temquadra',
     version: STATE_VERSION,
     storage,
-    whitelist: ['owner', 'session', 'settings'],
+    whitelist: ['owner', 'searchArea', 'session', 'settings'],
     transforms: [sessionTransform],
     migrate: createMigrate(migrations),
     // After a timeout redux-persist would overwrite the stored state with the initial state.

@@ -3,10 +3,18 @@ import { combineSlices } from '@reduxjs/toolkit';
 import { api } from '../api';
 import { networkSlice } from '../state/networkSlice';
 import { ownerSlice } from '../state/ownerSlice';
+import { searchAreaSlice } from '../state/searchAreaSlice';
 import { endSession, sessionSlice } from '../state/sessionSlice';
 import { settingsSlice } from '../state/settingsSlice';
 
-const combinedReducer = combineSlices(api, networkSlice, ownerSlice, sessionSlice, settingsSlice);
+const combinedReducer = combineSlices(
+  api,
+  networkSlice,
+  ownerSlice,
+  searchAreaSlice,
+  sessionSlice,
+  settingsSlice,
+);
 
 /** Ending a session drops everything that belongs to the account. */
 export function rootReducer(state, action) {

@@ -4,21 +4,17 @@ package search
 import (
 	"cmp"
 	"context"
-	"math"
 	"slices"
 	"strconv"
 
 	"gorm.io/gorm"
 
 	"temquadra/server/internal/apperror"
+	"temquadra/server/internal/geocode"
 	"temquadra/server/internal/venue"
 )
 
-const (
-	pageSize         = 20
-	earthRadiusKm    = 6371.0
-	radiansPerDegree = math.Pi / 180
-)
+const pageSize = 20
 
 // Query describes a search. An empty Sport matches every sport.
 type Query struct {
@@ -56,12 +52,11 @@ func (s *Service) SearchVenues(ctx context.Context, query Query) (Page, error) {
 		return Page{}, apperror.NewInvalidField("cursor", "invalid_request", "cursor is not a nextCursor of this route")
 	}
 
-	latDelta := query.RadiusKm / earthRadiusKm / radiansPerDegree
-	lngDelta := latDelta / math.Cos(query.Lat*radiansPerDegree)
+	box := geocode.GetBoundingBox(geocode.Point{Lat: query.Lat, Lng: query.Lng}, query.RadiusKm)
 	var venues []venue.Venue
 	err = s.DB.WithContext(ctx).Scopes(venue.PreloadCourts).Order("id").
 		Find(&venues, "status = 'live' AND lat BETWEEN ? AND ? AND lng BETWEEN ? AND ?",
-			query.Lat-latDelta, query.Lat+latDelta, query.Lng-lngDelta, query.Lng+lngDelta).Error
+			box.MinLat, box.MaxLat, box.MinLng, box.MaxLng).Error
 	if err != nil {
 		return Page{}, err
 	}
@@ -82,7 +77,7 @@ func (s *Service) SearchVenues(ctx context.Context, query Query) (Page, error) {
 }
 
 func matchVenue(candidate venue.Venue, query Query) (result Result, isMatch bool) {
-	result = Result{Venue: candidate, DistanceKm: calculateDistanceKm(query.Lat, query.Lng, candidate.Lat, candidate.Lng)}
+	result = Result{Venue: candidate, DistanceKm: geocode.CalculateDistanceKm(geocode.Point{Lat: query.Lat, Lng: query.Lng}, geocode.Point{Lat: candidate.Lat, Lng: candidate.Lng})}
 	var pricesCents []int
 	for _, court := range candidate.Courts {
 		for _, sport := range court.Sports {
@@ -99,12 +94,4 @@ func matchVenue(candidate venue.Venue, query Query) (result Result, isMatch bool
 	}
 	result.MinPriceCents = slices.Min(pricesCents)
 	return result, true
-}
-
-// calculateDistanceKm uses the haversine formula.
-func calculateDistanceKm(fromLat, fromLng, toLat, toLng float64) float64 {
-	latSine := math.Sin((toLat - fromLat) * radiansPerDegree / 2)
-	lngSine := math.Sin((toLng - fromLng) * radiansPerDegree / 2)
-	haversine := latSine*latSine + math.Cos(fromLat*radiansPerDegree)*math.Cos(toLat*radiansPerDegree)*lngSine*lngSine
-	return 2 * earthRadiusKm * math.Asin(math.Sqrt(haversine))
 }
