@@ -260,6 +260,20 @@ paths:
 
   # Bookings
   /bookings:
+    get:
+      operationId: listBookings
+      tags: [bookings]
+      summary: Lists the caller's bookings. Those that await payment are in `GET /holds`.
+      parameters:
+        - { name: scope, in: query, required: true, schema: { $ref: '#/components/schemas/BookingScope' } }
+        - { $ref: '#/components/parameters/Cursor' }
+      responses:
+        '200':
+          description: One page of bookings.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/BookingPage' }
+        default: { $ref: '#/components/responses/Problem' }
     post:
       operationId: createBooking
       tags: [bookings, slots, search]
@@ -668,6 +682,61 @@ paths:
   # Classes
 
   # Notifications
+  /notifications:
+    get:
+      operationId: listNotifications
+      tags: [notifications]
+      summary: Lists the caller's notifications in the account's language.
+      parameters: [{ $ref: '#/components/parameters/Cursor' }]
+      responses:
+        '200':
+          description: One page of notifications, newest first.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/NotificationPage' }
+        default: { $ref: '#/components/responses/Problem' }
+  /notifications/unread:
+    get:
+      operationId: getUnreadNotifications
+      tags: [notifications]
+      summary: Counts the caller's unread notifications and returns the newest of them.
+      responses:
+        '200':
+          description: The count.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/UnreadNotifications' }
+        default: { $ref: '#/components/responses/Problem' }
+  /notifications/read:
+    post:
+      operationId: markAllNotificationsRead
+      tags: [notifications]
+      summary: Marks all of the caller's notifications as read.
+      responses:
+        '204': { description: None is unread. }
+        default: { $ref: '#/components/responses/Problem' }
+  /notifications/{id}/read:
+    post:
+      operationId: markNotificationRead
+      tags: [notifications]
+      summary: Marks one of the caller's notifications as read.
+      parameters: [{ $ref: '#/components/parameters/Id' }]
+      responses:
+        '204': { description: The notification is read. }
+        default: { $ref: '#/components/responses/Problem' }
+  /me/push-token:
+    put:
+      operationId: registerPushToken
+      tags: [push]
+      summary: Stores the device's push token for as long as the caller's session lasts.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/PushTokenInput' }
+      responses:
+        '204': { description: The token is stored. }
+        default: { $ref: '#/components/responses/Problem' }
 
   # Privacy and support
 
@@ -1195,8 +1264,29 @@ components:
         cardPageUrl: { type: string, description: Absent until the partner has issued it. }
         expiresAt: { type: string, format: date-time }
         createdAt: { type: string, format: date-time }
+    RefundStatus: { type: string, enum: [pending, completed] }
+    Refund:
+      type: object
+      required: [id, amountCents, status, createdAt]
+      properties:
+        id: { type: string, format: uuid }
+        amountCents: { type: integer }
+        status: { $ref: '#/components/schemas/RefundStatus' }
+        createdAt: { type: string, format: date-time }
 
     # Bookings
+    BookingScope:
+      type: string
+      description: |
+        `upcoming` is confirmed and not yet ended, soonest first. `past` is played, or cancelled or
+        expired after money moved, latest start first.
+      enum: [upcoming, past]
+    BookingPage:
+      type: object
+      required: [items]
+      properties:
+        items: { type: array, items: { $ref: '#/components/schemas/Booking' } }
+        nextCursor: { type: string }
     BookingStatus: { type: string, enum: [held, confirmed, cancelled, completed, expired] }
     CancellationCause:
       type: string
@@ -1242,6 +1332,8 @@ components:
         - balanceCents
         - paidOnSiteCents
         - refundCents
+        - refunds
+        - freeCancellationUntil
         - payMode
         - method
         - installments
@@ -1271,6 +1363,8 @@ components:
         refundCents:
           type: integer
           description: What cancelling now would refund or, once ended, what was refunded.
+        refunds: { type: array, items: { $ref: '#/components/schemas/Refund' } }
+        freeCancellationUntil: { type: string, format: date-time, description: It may have passed. }
         payMode: { $ref: '#/components/schemas/PayMode' }
         method: { $ref: '#/components/schemas/PaymentMethod' }
         installments: { type: integer }
@@ -1574,6 +1668,33 @@ components:
     # Classes
 
     # Notifications
+    Notification:
+      type: object
+      required: [id, title, body, link, isRead, createdAt]
+      properties:
+        id: { type: string, format: uuid, description: IDs sort by creation. }
+        title: { type: string }
+        body: { type: string }
+        link: { type: string, description: The path of the deep link to its subject. }
+        isRead: { type: boolean }
+        createdAt: { type: string, format: date-time, description: In UTC. }
+    NotificationPage:
+      type: object
+      required: [items]
+      properties:
+        items: { type: array, items: { $ref: '#/components/schemas/Notification' } }
+        nextCursor: { type: string }
+    UnreadNotifications:
+      type: object
+      required: [count]
+      properties:
+        count: { type: integer }
+        newest: { $ref: '#/components/schemas/Notification' }
+    PushTokenInput:
+      type: object
+      required: [token]
+      properties:
+        token: { type: string, minLength: 1, maxLength: 1000, pattern: '^[!-~]+$' }
 
     # Privacy and support
 

@@ -79,6 +79,8 @@ export function createHold({ payment, method = 'pix', ...overrides } = {}) {
     balanceCents: 15000,
     paidOnSiteCents: 0,
     refundCents: 0,
+    refunds: [],
+    freeCancellationUntil: '2027-03-01T18:00:00-03:00',
     payMode: 'deposit',
     method,
     installments: 1,

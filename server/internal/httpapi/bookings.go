@@ -5,6 +5,7 @@ import (
 
 	"temquadra/server/internal/booking"
 	"temquadra/server/internal/httpapi/openapi"
+	"temquadra/server/internal/payment"
 	"temquadra/server/internal/schedule"
 	"temquadra/server/internal/timerange"
 )
@@ -23,6 +24,14 @@ func (s *Server) CreateBooking(ctx context.Context, request openapi.CreateBookin
 		return nil, err
 	}
 	return openapi.CreateBooking201JSONResponse(s.toBooking(hold)), nil
+}
+
+func (s *Server) ListBookings(ctx context.Context, request openapi.ListBookingsRequestObject) (openapi.ListBookingsResponseObject, error) {
+	page, err := s.Bookings.ListBookings(ctx, getUserID(ctx), booking.Scope(request.Params.Scope), getValue(request.Params.Cursor))
+	if err != nil {
+		return nil, err
+	}
+	return openapi.ListBookings200JSONResponse{Items: convertAll(page.Rows, s.toBooking), NextCursor: omitZero(page.NextCursor)}, nil
 }
 
 func (s *Server) ListHolds(ctx context.Context, _ openapi.ListHoldsRequestObject) (openapi.ListHoldsResponseObject, error) {
@@ -89,5 +98,8 @@ func (s *Server) toBooking(source booking.Booking) openapi.Booking {
 		PaidOnSiteCents:    source.PaidOnSiteCents,
 		PaidOnSiteAt:       schedule.ConvertOptionalTime(source.PaidOnSiteAt, location),
 		CancellationReason: source.CancellationReason,
+
+		Refunds:               toRefunds(source.Refunds, location),
+		FreeCancellationUntil: payment.GetRefundDeadline(source.StartsAt).In(location),
 	}
 }

@@ -57,3 +57,14 @@ func toPayment(source payment.Payment, now time.Time, location *time.Location) o
 		CreatedAt:    source.CreatedAt.In(location),
 	}
 }
+
+func toRefunds(refunds []payment.Refund, location *time.Location) []openapi.Refund {
+	return convertAll(refunds, func(refund payment.Refund) openapi.Refund {
+		return openapi.Refund{
+			ID:          refund.ID,
+			AmountCents: refund.AmountCents,
+			Status:      openapi.RefundStatus(refund.Status),
+			CreatedAt:   refund.CreatedAt.In(location),
+		}
+	})
+}

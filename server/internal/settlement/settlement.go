@@ -105,14 +105,6 @@ func (s *Service) ExpirePayments(ctx context.Context) error {
 	})
 }
 
-// SendRefunds delivers the refunds that are due, and shows each player the new status.
-func (s *Service) SendRefunds(ctx context.Context) error {
-	return s.Payments.SendRefunds(ctx, func(tx *database.Tx, refundedPayment payment.Payment, _ payment.Refund) error {
-		s.Live.PublishToUser(tx, refundedPayment.PlayerID, "bookings")
-		return nil
-	})
-}
-
 // DeleteOldEvents forgets the webhook events that the partner no longer redelivers.
 func (s *Service) DeleteOldEvents(ctx context.Context) error {
 	return s.DB.WithContext(ctx).Delete(&paymentEvent{}, "created_at <= ?", s.Clock.Now().Add(-eventRetention)).Error

@@ -1,0 +1,44 @@
+package settlement
+
+import (
+	"context"
+	"fmt"
+
+	"temquadra/server/internal/booking"
+	"temquadra/server/internal/brazil"
+	"temquadra/server/internal/database"
+	"temquadra/server/internal/notification"
+	"temquadra/server/internal/payment"
+)
+
+// SendRefunds delivers the refunds that are due, and tells each player when theirs completes.
+func (s *Service) SendRefunds(ctx context.Context) error {
+	return s.Payments.SendRefunds(ctx, func(tx *database.Tx, refundedPayment payment.Payment, refund payment.Refund) error {
+		s.Live.PublishToUser(tx, refundedPayment.PlayerID, "bookings")
+		return s.Notifications.Notify(tx, refundedPayment.PlayerID, newRefundCompletedMessage(refundedPayment, refund))
+	})
+}
+
+func newRefundCompletedMessage(refundedPayment payment.Payment, refund payment.Refund) notification.Message {
+	amount := brazil.FormatAmount(refund.AmountCents)
+	return notification.Message{
+		Category: notification.CategoryPlayer,
+		Link:     getSubjectLink(refundedPayment),
+		Portuguese: notification.Text{
+			Title: "Reembolso concluído",
+			Body:  fmt.Sprintf("%s. Devolvemos %s pelo mesmo meio de pagamento.", refundedPayment.Description, amount),
+		},
+		English: notification.Text{
+			Title: "Refund completed",
+			Body:  fmt.Sprintf("%s. We returned %s to the same payment method.", refundedPayment.Description, amount),
+		},
+	}
+}
+
+// getSubjectLink returns the deep link to what a payment bought.
+func getSubjectLink(subjectPayment payment.Payment) string {
+	if subjectPayment.SubjectKind == booking.SubjectKind {
+		return "bookings/" + subjectPayment.SubjectID.String()
+	}
+	return "bookings"
+}
