@@ -1,6 +1,7 @@
 import { createRoot } from 'react-dom/client';
 import { installDeviceClock, syncDeviceClock } from './device/clock';
 import { emitDeviceEvent, subscribeToDeviceEvent } from './device/events';
+import { disableBrowserHistory } from './device/history';
 import { installOfflineMode } from './device/network';
 import { getDeviceState, updateDeviceState } from './device/state';
 import { Preview } from './frame/Preview';
@@ -9,6 +10,7 @@ import './fonts.css';
 import './preview.css';
 
 installDeviceClock();
+disableBrowserHistory();
 installOfflineMode(serverUrls.apiUrl);
 subscribeToDeviceEvent('restart', () => window.location.assign('/'));
 

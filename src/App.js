@@ -2,6 +2,7 @@ import { useState } from 'react';
 
 import { LiveProvider } from './api/live';
 import { AppProviders } from './AppProviders';
+import { linking } from './navigation/linking';
 import { NavigationProvider } from './navigation/NavigationProvider';
 import { RootNavigator } from './navigation/RootNavigator';
 import { createStore } from './store/createStore';
@@ -12,7 +13,7 @@ export function App({ services }) {
   return (
     <AppProviders services={services} store={store}>
       <LiveProvider>
-        <NavigationProvider>
+        <NavigationProvider linking={linking}>
           <RootNavigator />
         </NavigationProvider>
       </LiveProvider>
