@@ -26,6 +26,8 @@ const typedEndpoints = await generateEndpoints({
   apiImport: 'baseApi',
   exportName: 'generatedApi',
   filterEndpoints: (_name, { operation }) => !TAGS_NOT_CALLED_BY_APP.includes(operation.tags[0]),
+  // It changes nothing, and is a POST only because its input is a document.
+  endpointOverrides: [{ pattern: 'previewPrices', type: 'query' }],
   encodePathParams: true,
   hooks: { queries: true, lazyQueries: true, mutations: true },
   tag: true,

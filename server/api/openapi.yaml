@@ -381,10 +381,166 @@ paths:
             application/json:
               schema: { $ref: '#/components/schemas/VenueList' }
         default: { $ref: '#/components/responses/Problem' }
+    post:
+      operationId: createVenue
+      tags: [venues, user]
+      summary: Creates a draft venue, up to 20, and gives the caller the owner role.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/VenueInput' }
+      responses:
+        '201':
+          description: The venue with its checklist.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Listing' }
+        default: { $ref: '#/components/responses/Problem' }
+  /owner/venues/{id}:
+    get:
+      operationId: getListing
+      tags: [venues]
+      x-owner-only: true
+      summary: Returns one of the caller's venues with its checklist.
+      parameters: [{ $ref: '#/components/parameters/Id' }]
+      responses:
+        '200':
+          description: The venue with its checklist.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Listing' }
+        default: { $ref: '#/components/responses/Problem' }
+    put:
+      operationId: updateVenue
+      tags: [venues, search]
+      x-owner-only: true
+      summary: Replaces a venue's details. Its time zone cannot change while it has commitments.
+      parameters: [{ $ref: '#/components/parameters/Id' }]
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/VenueInput' }
+      responses:
+        '200':
+          description: The venue with its checklist.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Listing' }
+        default: { $ref: '#/components/responses/Problem' }
+  /owner/venues/{id}/publish:
+    post:
+      operationId: publishVenue
+      tags: [venues, search]
+      x-owner-only: true
+      summary: Makes a draft or paused venue live, if its checklist is complete.
+      parameters: [{ $ref: '#/components/parameters/Id' }]
+      responses:
+        '200':
+          description: The venue with its checklist.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Listing' }
+        default: { $ref: '#/components/responses/Problem' }
+  /owner/venues/{id}/pause:
+    post:
+      operationId: pauseVenue
+      tags: [venues, search]
+      x-owner-only: true
+      summary: Takes a live venue out of search and off sale. Its commitments stand.
+      parameters: [{ $ref: '#/components/parameters/Id' }]
+      responses:
+        '200':
+          description: The venue with its checklist.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Listing' }
+        default: { $ref: '#/components/responses/Problem' }
+  /owner/venues/{id}/photos:
+    post:
+      operationId: addPhoto
+      tags: [venues, search]
+      x-owner-only: true
+      summary: Appends a photo, up to 10. It is stored upright at 1600 px, without metadata.
+      parameters: [{ $ref: '#/components/parameters/Id' }]
+      requestBody:
+        required: true
+        content:
+          multipart/form-data:
+            schema:
+              type: object
+              required: [photo]
+              properties:
+                photo:
+                  type: string
+                  format: binary
+                  maxLength: 5000000
+                  description: A JPEG of at most 4096 pixels a side.
+      responses:
+        '201':
+          description: The venue with its checklist.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Listing' }
+        default: { $ref: '#/components/responses/Problem' }
+  /owner/venues/{id}/photos/{photoId}:
+    delete:
+      operationId: removePhoto
+      tags: [venues, search]
+      x-owner-only: true
+      summary: Removes a photo. A live venue keeps at least one.
+      parameters:
+        - { $ref: '#/components/parameters/Id' }
+        - { name: photoId, in: path, required: true, schema: { type: string, format: uuid } }
+      responses:
+        '200':
+          description: The venue with its checklist.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Listing' }
+        default: { $ref: '#/components/responses/Problem' }
+  /owner/venues/{id}/photo-order:
+    put:
+      operationId: orderPhotos
+      tags: [venues, search]
+      x-owner-only: true
+      summary: Orders the photos. The first is the cover.
+      parameters: [{ $ref: '#/components/parameters/Id' }]
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/PhotoOrderInput' }
+      responses:
+        '200':
+          description: The venue with its checklist.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Listing' }
+        default: { $ref: '#/components/responses/Problem' }
+  /price-previews:
+    post:
+      operationId: previewPrices
+      tags: [pricePreviews]
+      summary: Prices each open hour of a week from unsaved hours and rules.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/PricePreviewInput' }
+      responses:
+        '200':
+          description: Seven entries, Sunday first.
+          content:
+            application/json:
+              schema: { type: array, items: { $ref: '#/components/schemas/WeekdayPreview' } }
+        default: { $ref: '#/components/responses/Problem' }
   /venues/{id}/courts:
     post:
       operationId: createCourt
       tags: [venues]
+      x-owner-only: true
       summary: Adds a court to one of the caller's venues.
       parameters: [{ $ref: '#/components/parameters/Id' }]
       requestBody:
@@ -403,6 +559,7 @@ paths:
     put:
       operationId: updateCourt
       tags: [venues, slots]
+      x-owner-only: true
       summary: Replaces a court's details, hours and prices. Holds and bookings keep their price.
       parameters: [{ $ref: '#/components/parameters/Id' }]
       requestBody:
@@ -416,6 +573,15 @@ paths:
           content:
             application/json:
               schema: { $ref: '#/components/schemas/Court' }
+        default: { $ref: '#/components/responses/Problem' }
+    delete:
+      operationId: deleteCourt
+      tags: [venues, search]
+      x-owner-only: true
+      summary: Deletes a court that has no commitments. A live venue keeps at least one.
+      parameters: [{ $ref: '#/components/parameters/Id' }]
+      responses:
+        '204': { description: The court is deleted. }
         default: { $ref: '#/components/responses/Problem' }
 
   # Owner: schedule
@@ -822,6 +988,14 @@ components:
         - opening_hours_empty
         - court_limit_reached
         - court_has_commitments
+        - venue_limit_reached
+        - time_zone_has_commitments
+        - checklist_incomplete
+        - live_venue_requirement
+        - invalid_photo
+        - photo_too_large
+        - photo_limit_reached
+        - photos_changed
         # Owner: schedule
         - invalid_block_range
         - block_conflict
@@ -858,6 +1032,10 @@ components:
         totalCents: { type: integer, description: 'The current total, sent with `price_changed`.' }
         refundCents:
           { type: integer, description: 'The current refund, sent with `refund_changed`.' }
+        missingRequirements:
+          description: Sent with `checklist_incomplete` and `live_venue_requirement`.
+          type: array
+          items: { $ref: '#/components/schemas/ListingRequirement' }
         alternatives:
           description: Sent with `slot_taken`.
           type: array
@@ -1376,6 +1554,81 @@ components:
         venue: { $ref: '#/components/schemas/VenueSummary' }
         court: { $ref: '#/components/schemas/CourtSummary' }
         createdAt: { type: string, format: date-time }
+
+    # Owner: venues and courts
+    VenueInput:
+      type: object
+      required:
+        [name, address, district, city, state, lat, lng, confirmsPin, amenities, allowsDeposit, allowsMonthly]
+      properties:
+        name: { type: string, minLength: 1, maxLength: 80 }
+        address: { type: string, minLength: 1, maxLength: 160, description: Street and number. }
+        district: { type: string, maxLength: 100 }
+        city: { type: string, minLength: 1, maxLength: 100 }
+        state:
+          type: string
+          description: Sets the time zone.
+          maxLength: 2
+          pattern: '^(A[CLMP]|BA|CE|DF|ES|GO|M[AGST]|P[ABEIR]|R[JNORS]|S[CEP]|TO)$'
+        lat: { type: number, format: double, minimum: -34, maximum: 6, description: Within Brazil. }
+        lng: { type: number, format: double, minimum: -74, maximum: -28, description: Within Brazil. }
+        confirmsPin:
+          type: boolean
+          description: |
+            The owner has checked the position against the address. When false, an earlier
+            confirmation stands only if neither changed.
+        amenities:
+          type: array
+          maxItems: 10
+          uniqueItems: true
+          items: { $ref: '#/components/schemas/Amenity' }
+        allowsDeposit: { type: boolean }
+        allowsMonthly: { type: boolean }
+    ListingRequirement: { type: string, enum: [pin, photo, court, payout_account] }
+    ListingPhoto:
+      type: object
+      required: [id, thumbnailUrl]
+      properties:
+        id: { type: string, format: uuid }
+        thumbnailUrl: { type: string }
+    Listing:
+      type: object
+      description: A venue as its owner manages it.
+      required: [venue, photos, missingRequirements]
+      properties:
+        venue: { $ref: '#/components/schemas/Venue' }
+        photos: { type: array, items: { $ref: '#/components/schemas/ListingPhoto' } }
+        payoutStatus: { type: string, description: The status of the owner's payout account; absent without one. }
+        missingRequirements:
+          type: array
+          description: Empty when the venue can be published.
+          items: { $ref: '#/components/schemas/ListingRequirement' }
+    PhotoOrderInput:
+      type: object
+      required: [photoIds]
+      properties:
+        photoIds: { type: array, maxItems: 10, items: { type: string, format: uuid } }
+    PricePreviewInput:
+      type: object
+      required: [openingHours, basePriceCents, priceRules]
+      properties:
+        openingHours: { $ref: '#/components/schemas/OpeningHours' }
+        basePriceCents: { $ref: '#/components/schemas/PriceCents' }
+        priceRules: { type: array, maxItems: 20, items: { $ref: '#/components/schemas/PriceRule' } }
+    PreviewHour:
+      type: object
+      required: [startMinute, priceCents]
+      properties:
+        startMinute: { type: integer, description: Minutes since the midnight of the day that opens. }
+        priceCents: { type: integer }
+        ruleIndex: { type: integer, description: The rule that sets the price; absent for the base price. }
+    WeekdayPreview:
+      type: object
+      required: [weekday, hours, bands]
+      properties:
+        weekday: { $ref: '#/components/schemas/Weekday' }
+        hours: { type: array, items: { $ref: '#/components/schemas/PreviewHour' } }
+        bands: { type: array, items: { $ref: '#/components/schemas/PriceBand' } }
 
     # Owner: schedule
     OccupancyKind:

@@ -97,7 +97,7 @@ func (e *Environment) CreateVenue(owner Client, edits ...func(*venue.Venue)) ven
 	newVenue := venue.Venue{
 		ID: database.NewID(), OwnerID: owner.User.ID, Name: "Arena Teste",
 		Address: "Rua Harmonia, 820", District: "Vila Madalena", City: "São Paulo", State: "SP",
-		Lat: -23.5545, Lng: -46.6903, TimeZone: brazil.DefaultTimeZone,
+		Lat: -23.5545, Lng: -46.6903, TimeZone: brazil.DefaultTimeZone, IsPinConfirmed: true,
 		PhotoIDs: []uuid.UUID{}, Amenities: []string{},
 		AllowsDeposit: true, AllowsMonthly: true, Status: venue.StatusLive,
 	}

@@ -104,7 +104,7 @@ func (s *seeder) createVenue(fixture venueFixture, ownerID uuid.UUID, photoIDs [
 	newVenue := &venue.Venue{
 		ID: database.NewID(), OwnerID: ownerID, Name: fixture.Name,
 		Address: fixture.Address, District: fixture.District, City: "São Paulo", State: "SP",
-		Lat: fixture.Lat, Lng: fixture.Lng, TimeZone: brazil.DefaultTimeZone,
+		Lat: fixture.Lat, Lng: fixture.Lng, TimeZone: brazil.DefaultTimeZone, IsPinConfirmed: true,
 		PhotoIDs: photoIDs, Amenities: fixture.Amenities,
 		AllowsDeposit: fixture.AllowsDeposit, AllowsMonthly: fixture.AllowsMonthly, Status: venue.StatusLive,
 	}

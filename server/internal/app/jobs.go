@@ -21,6 +21,7 @@ func listJobs(services httpapi.Services) []*jobs.Job {
 
 		{Name: "delete expired credentials", Interval: 10 * time.Minute, Run: services.Accounts.DeleteExpiredCredentials},
 		{Name: "delete expired idempotency keys", Interval: time.Hour, Run: services.Checkout.DeleteExpiredKeys},
+		{Name: "delete unlisted photos", Interval: time.Minute, Run: services.Venues.DeleteUnlistedPhotos},
 		{Name: "delete old payment events", Interval: time.Hour, Run: services.Settlement.DeleteOldEvents},
 	}
 }

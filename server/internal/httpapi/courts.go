@@ -5,6 +5,7 @@ import (
 	"time"
 
 	"temquadra/server/internal/httpapi/openapi"
+	"temquadra/server/internal/timerange"
 	"temquadra/server/internal/venue"
 )
 
@@ -22,6 +23,26 @@ func (s *Server) UpdateCourt(ctx context.Context, request openapi.UpdateCourtReq
 		return nil, err
 	}
 	return openapi.UpdateCourt200JSONResponse(toCourt(court)), nil
+}
+
+func (s *Server) DeleteCourt(ctx context.Context, request openapi.DeleteCourtRequestObject) (openapi.DeleteCourtResponseObject, error) {
+	if err := s.VenueAdmin.DeleteCourt(ctx, getUserID(ctx), request.ID); err != nil {
+		return nil, err
+	}
+	return openapi.DeleteCourt204Response{}, nil
+}
+
+func (s *Server) PreviewPrices(_ context.Context, request openapi.PreviewPricesRequestObject) (openapi.PreviewPricesResponseObject, error) {
+	input := request.Body
+	if err := input.OpeningHours.Validate(); err != nil {
+		return nil, err
+	}
+	details := venue.CourtDetails{OpeningHours: input.OpeningHours, BasePriceCents: input.BasePriceCents, PriceRules: input.PriceRules}
+	var preview openapi.PreviewPrices200JSONResponse
+	for weekday := time.Sunday; weekday <= time.Saturday; weekday++ {
+		preview = append(preview, toWeekdayPreview(details, weekday))
+	}
+	return preview, nil
 }
 
 func (s *Server) ListWeeklyPrices(ctx context.Context, request openapi.ListWeeklyPricesRequestObject) (openapi.ListWeeklyPricesResponseObject, error) {
@@ -65,9 +86,6 @@ func toCourtSummary(court venue.Court) openapi.CourtSummary {
 }
 
 func toWeeklyPrices(details venue.CourtDetails) []openapi.WeekdayPrices {
-	toPriceBand := func(band venue.PriceBand) openapi.PriceBand {
-		return openapi.PriceBand{From: band.From, To: band.To, PriceCents: band.PriceCents}
-	}
 	var weeklyPrices []openapi.WeekdayPrices
 	for weekday := time.Sunday; weekday <= time.Saturday; weekday++ {
 		weeklyPrices = append(weeklyPrices, openapi.WeekdayPrices{
@@ -75,4 +93,23 @@ func toWeeklyPrices(details venue.CourtDetails) []openapi.WeekdayPrices {
 		})
 	}
 	return weeklyPrices
+}
+
+func toWeekdayPreview(details venue.CourtDetails, weekday time.Weekday) openapi.WeekdayPreview {
+	toPreviewHour := func(hour venue.OpenHour) openapi.PreviewHour {
+		previewHour := openapi.PreviewHour{StartMinute: hour.StartMinute, PriceCents: hour.PriceCents}
+		if ruleIndex := details.FindRuleIndex(weekday, timerange.TimeOfDayAt(hour.StartMinute)); ruleIndex >= 0 {
+			previewHour.RuleIndex = &ruleIndex
+		}
+		return previewHour
+	}
+	return openapi.WeekdayPreview{
+		Weekday: int(weekday),
+		Hours:   convertAll(details.ListOpenHours(weekday), toPreviewHour),
+		Bands:   convertAll(details.ListPriceBands(weekday), toPriceBand),
+	}
+}
+
+func toPriceBand(band venue.PriceBand) openapi.PriceBand {
+	return openapi.PriceBand{From: band.From, To: band.To, PriceCents: band.PriceCents}
 }

@@ -71,11 +71,17 @@ func limitDuration(next echo.HandlerFunc) echo.HandlerFunc {
 	}
 }
 
-func limitBody(next echo.HandlerFunc) echo.HandlerFunc {
-	return func(c *echo.Context) error {
-		if request := c.Request(); request.Body != http.NoBody {
-			request.Body = http.MaxBytesReader(c.Response(), request.Body, maxBodyBytes)
+func limitBody(routes ContractRoutes) echo.MiddlewareFunc {
+	return func(next echo.HandlerFunc) echo.HandlerFunc {
+		return func(c *echo.Context) error {
+			var maxByteCount int64 = maxBodyBytes
+			if routes.isUpload(c) {
+				maxByteCount = maxUploadBodyBytes
+			}
+			if request := c.Request(); request.Body != http.NoBody {
+				request.Body = http.MaxBytesReader(c.Response(), request.Body, maxByteCount)
+			}
+			return next(c)
 		}
-		return next(c)
 	}
 }

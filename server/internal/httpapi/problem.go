@@ -35,6 +35,8 @@ func classifyError(err error) (status int, refusal *apperror.Error) {
 		return echoStatus, apperror.NewNotFound("route")
 	case echoStatus >= http.StatusBadRequest && echoStatus < http.StatusInternalServerError:
 		return echoStatus, apperror.New(apperror.Invalid, "invalid_request", "%s", getEchoMessage(err))
+	case errors.Is(err, http.ErrNotMultipart), errors.Is(err, http.ErrMissingBoundary):
+		return classifyError(apperror.New(apperror.Invalid, "invalid_request", "Content-Type must be multipart/form-data with a boundary"))
 	case database.IsInvalidText(err):
 		return classifyError(apperror.New(apperror.Invalid, "invalid_request", "text must be UTF-8 without NUL characters"))
 	case database.IsUnavailable(err):

@@ -53,7 +53,7 @@ func NewHandler(server *Server) (http.Handler, error) {
 	router.Use(server.logRequest, middleware.Recover(), server.setResponseHeaders)
 	router.GET("/live", echo.WrapHandler(server.Hub))
 
-	contractGroup := router.Group("", limitDuration, server.authenticate(routes), limitBody, validateRequest(routes))
+	contractGroup := router.Group("", limitDuration, server.authenticate(routes), limitBody(routes), validateRequest(routes))
 	openapi.RegisterHandlers(contractGroup, openapi.NewStrictHandler(server, nil))
 	return router, nil
 }

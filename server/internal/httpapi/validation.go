@@ -47,14 +47,22 @@ func (routes ContractRoutes) find(c *echo.Context) *routers.Route {
 	return routes[RouteKey{c.Request().Method, c.Path()}]
 }
 
+// isUpload reports whether the route takes a file, which its handler reads and checks.
+func (routes ContractRoutes) isUpload(c *echo.Context) bool {
+	body := routes.find(c).Operation.RequestBody
+	return body != nil && body.Value.Content[echo.MIMEMultipartForm] != nil
+}
+
 // validateRequest refuses a request that breaks the contract, and fills in the contract's defaults.
 func validateRequest(routes ContractRoutes) echo.MiddlewareFunc {
-	options := &openapi3filter.Options{AuthenticationFunc: openapi3filter.NoopAuthenticationFunc, KeepValidatedValue: true}
 	return func(next echo.HandlerFunc) echo.HandlerFunc {
 		return func(c *echo.Context) error {
 			pathParameters := map[string]string{}
 			for _, pathValue := range c.PathValues() {
 				pathParameters[pathValue.Name] = pathValue.Value
+			}
+			options := &openapi3filter.Options{
+				AuthenticationFunc: openapi3filter.NoopAuthenticationFunc, KeepValidatedValue: true, ExcludeRequestBody: routes.isUpload(c),
 			}
 			err := openapi3filter.ValidateRequest(c.Request().Context(), &openapi3filter.RequestValidationInput{
 				Request: c.Request(), PathParams: pathParameters, Route: routes.find(c), Options: options,

@@ -95,8 +95,13 @@ func (s *Service) ListOccupanciesByCourt(db *gorm.DB, courts []venue.Court, wind
 
 // ListFutureOccupancies returns everything that takes a court from now to the planning horizon.
 func (s *Service) ListFutureOccupancies(db *gorm.DB, court venue.Court) ([]Occupancy, error) {
+	return s.ListOccupancies(db, court, s.GetPlanningWindow())
+}
+
+// GetPlanningWindow returns the range from now to the planning horizon.
+func (s *Service) GetPlanningWindow() timerange.Range {
 	now := s.Clock.Now()
-	return s.ListOccupancies(db, court, timerange.Range{Start: now, End: now.Add(PlanningHorizon)})
+	return timerange.Range{Start: now, End: now.Add(PlanningHorizon)}
 }
 
 // KeepFirstPerSource drops the later occurrences of each weekly reservation or long block.

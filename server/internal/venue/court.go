@@ -47,7 +47,7 @@ func (c *Court) SetDetails(details CourtDetails) error {
 	if details.Name == "" {
 		return apperror.NewInvalidField("name", "invalid_request", "name must not be blank")
 	}
-	if err := details.OpeningHours.validate(); err != nil {
+	if err := details.OpeningHours.Validate(); err != nil {
 		return err
 	}
 

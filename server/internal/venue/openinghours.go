@@ -36,7 +36,8 @@ func (h OpeningHours) listDayRanges(weekday time.Weekday) []minuteRange {
 	return ranges
 }
 
-func (h OpeningHours) validate() error {
+// Validate refuses unknown weekdays and overlapping intervals.
+func (h OpeningHours) Validate() error {
 	for weekday := range h {
 		if weekday < time.Sunday || weekday > time.Saturday {
 			return apperror.NewInvalidField("openingHours", "invalid_request", "openingHours key %d is not a weekday from 0 to 6", weekday)

@@ -15,7 +15,10 @@ import (
 	"temquadra/server/internal/objectstore"
 )
 
-const photoQuality = 82
+const maxRenditionBytes = 1_000_000
+
+// jpegQualities are tried in order. At the last, 1600 by 1600 pixels of noise fit maxRenditionBytes.
+var jpegQualities = []int{82, 60, 40, 20}
 
 // PhotoSize names one rendition of a photo.
 type PhotoSize string
@@ -35,26 +38,47 @@ type PhotoRenditions map[PhotoSize][]byte
 func RenderPhoto(source image.Image) (PhotoRenditions, error) {
 	renditions := PhotoRenditions{}
 	for size, maxPixels := range maxPixelsBySize {
-		var encoded bytes.Buffer
-		resized := imaging.Fit(source, maxPixels, maxPixels, imaging.CatmullRom)
-		if err := jpeg.Encode(&encoded, resized, &jpeg.Options{Quality: photoQuality}); err != nil {
+		encoded, err := encodeRendition(imaging.Fit(source, maxPixels, maxPixels, imaging.CatmullRom))
+		if err != nil {
 			return nil, err
 		}
-		renditions[size] = encoded.Bytes()
+		renditions[size] = encoded
 	}
 	return renditions, nil
 }
 
-// StorePhoto uploads the renditions and returns the new photo's ID, for Venue.PhotoIDs.
-func (s *Service) StorePhoto(ctx context.Context, renditions PhotoRenditions) (uuid.UUID, error) {
-	// Photos are served without a token, so the ID is fully random.
-	photoID := uuid.New()
-	for size, content := range renditions {
-		if err := s.Photos.Put(ctx, getPhotoKey(photoID, size), "image/jpeg", content); err != nil {
-			return uuid.Nil, newPhotoStoreError(err)
+// encodeRendition returns the JPEG of the highest quality that is under maxRenditionBytes.
+func encodeRendition(resized image.Image) ([]byte, error) {
+	for _, quality := range jpegQualities {
+		var encoded bytes.Buffer
+		if err := jpeg.Encode(&encoded, resized, &jpeg.Options{Quality: quality}); err != nil {
+			return nil, err
+		}
+		if encoded.Len() < maxRenditionBytes {
+			return encoded.Bytes(), nil
 		}
 	}
-	return photoID, nil
+	return nil, newPhotoTooLargeError()
+}
+
+// StorePhoto uploads the renditions and returns the new photo's ID, for Venue.PhotoIDs.
+func (s *Service) StorePhoto(ctx context.Context, renditions PhotoRenditions) (uuid.UUID, error) {
+	photoID := newPhotoID()
+	return photoID, s.putRenditions(ctx, photoID, renditions)
+}
+
+// newPhotoID returns a fully random ID, because photos are served without a token.
+func newPhotoID() uuid.UUID {
+	return uuid.New()
+}
+
+func (s *Service) putRenditions(ctx context.Context, photoID uuid.UUID, renditions PhotoRenditions) error {
+	for size, content := range renditions {
+		if err := s.Photos.Put(ctx, getPhotoKey(photoID, size), "image/jpeg", content); err != nil {
+			return newPhotoStoreError(err)
+		}
+	}
+	return nil
 }
 
 // OpenPhoto returns the JPEG of one rendition.

@@ -45,12 +45,15 @@ func (d CourtDetails) ListOpenHours(weekday time.Weekday) []OpenHour {
 }
 
 func (d CourtDetails) getPriceCents(weekday time.Weekday, startTime timerange.TimeOfDay) int {
-	for _, rule := range d.PriceRules {
-		if rule.matches(weekday, startTime) {
-			return rule.PriceCents
-		}
+	if ruleIndex := d.FindRuleIndex(weekday, startTime); ruleIndex >= 0 {
+		return d.PriceRules[ruleIndex].PriceCents
 	}
 	return d.BasePriceCents
+}
+
+// FindRuleIndex returns the index of the first rule that matches an hour, or -1 if none does.
+func (d CourtDetails) FindRuleIndex(weekday time.Weekday, startTime timerange.TimeOfDay) int {
+	return slices.IndexFunc(d.PriceRules, func(rule PriceRule) bool { return rule.matches(weekday, startTime) })
 }
 
 // PriceBand is a run of consecutive open hours with one hourly price.

@@ -28,23 +28,25 @@ const (
 
 // Venue is a place with courts.
 type Venue struct {
-	ID            uuid.UUID
-	OwnerID       uuid.UUID
-	Name          string
-	Address       string
-	District      string
-	City          string
-	State         string
-	Lat           float64
-	Lng           float64
-	TimeZone      string
-	PhotoIDs      []uuid.UUID `gorm:"column:photo_ids;serializer:json;not null"`
-	Amenities     []string    `gorm:"serializer:json;not null"`
-	AllowsDeposit bool
-	AllowsMonthly bool
-	Status        Status
-	CreatedAt     time.Time
-	Courts        []Court
+	ID       uuid.UUID
+	OwnerID  uuid.UUID
+	Name     string
+	Address  string
+	District string
+	City     string
+	State    string
+	Lat      float64
+	Lng      float64
+	TimeZone string
+	// IsPinConfirmed is set once the owner has checked Lat and Lng against Address.
+	IsPinConfirmed bool
+	PhotoIDs       []uuid.UUID `gorm:"column:photo_ids;serializer:json;not null"`
+	Amenities      []string    `gorm:"serializer:json;not null"`
+	AllowsDeposit  bool
+	AllowsMonthly  bool
+	Status         Status
+	CreatedAt      time.Time
+	Courts         []Court
 }
 
 // Location returns the venue's time zone.
