@@ -1032,6 +1032,7 @@ components:
         totalCents: { type: integer, description: 'The current total, sent with `price_changed`.' }
         refundCents:
           { type: integer, description: 'The current refund, sent with `refund_changed`.' }
+        weekday: { type: integer, description: Sent with `opening_hours_overlap`. }
         missingRequirements:
           description: Sent with `checklist_incomplete` and `live_venue_requirement`.
           type: array
@@ -1594,11 +1595,11 @@ components:
     Listing:
       type: object
       description: A venue as its owner manages it.
-      required: [venue, photos, missingRequirements]
+      required: [venue, photos, payoutStatus, missingRequirements]
       properties:
         venue: { $ref: '#/components/schemas/Venue' }
         photos: { type: array, items: { $ref: '#/components/schemas/ListingPhoto' } }
-        payoutStatus: { type: string, description: The status of the owner's payout account; absent without one. }
+        payoutStatus: { $ref: '#/components/schemas/PayoutAccountStatus' }
         missingRequirements:
           type: array
           description: Empty when the venue can be published.

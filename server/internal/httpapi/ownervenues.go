@@ -1,6 +1,7 @@
 package httpapi
 
 import (
+	"cmp"
 	"context"
 
 	"temquadra/server/internal/httpapi/openapi"
@@ -67,7 +68,7 @@ func (s *Server) toListing(ctx context.Context, listing venue.Listing) openapi.L
 	return openapi.Listing{
 		Venue:               s.toVenue(ctx, listing.Venue),
 		Photos:              convertAll(listing.Venue.PhotoIDs, s.toListingPhoto),
-		PayoutStatus:        omitZero(string(listing.PayoutStatus)),
+		PayoutStatus:        cmp.Or(openapi.PayoutAccountStatus(listing.PayoutStatus), openapi.PayoutAccountStatusNone),
 		MissingRequirements: convertStrings[openapi.ListingRequirement](listing.ListMissingRequirements()),
 	}
 }

@@ -53,7 +53,7 @@ func (h OpeningHours) Validate() error {
 			if midnight+dayRange.start < previousEnd {
 				return apperror.NewInvalidField("openingHours", "opening_hours_overlap",
 					"the interval that opens on weekday %d at %s overlaps the one before it",
-					weekday, timerange.TimeOfDayAt(dayRange.start))
+					weekday, timerange.TimeOfDayAt(dayRange.start)).With("weekday", int(weekday))
 			}
 			previousEnd = midnight + dayRange.end
 		}
