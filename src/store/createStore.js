@@ -4,7 +4,7 @@ import { PERSIST, persistReducer, persistStore, REHYDRATE } from 'redux-persist'
 import { api } from '../api';
 import { createHttpClient } from '../api/baseQuery';
 import { restoreSession } from '../state/sessionSlice';
-import { createPersistConfig } from './persistence';
+import { createPersistConfig, startOfflineCacheListener } from './persistence';
 import { rootReducer } from './rootReducer';
 import { startSessionListeners } from './sessionListeners';
 
@@ -17,6 +17,7 @@ import { startSessionListeners } from './sessionListeners';
 export function createStore(services, enhancerOptions) {
   const listeners = createListenerMiddleware();
   startSessionListeners(listeners.startListening, services);
+  startOfflineCacheListener(listeners.startListening);
 
   const store = configureStore({
     reducer: persistReducer(createPersistConfig(services.stateStorage), rootReducer),

@@ -2,6 +2,7 @@ import { combineSlices } from '@reduxjs/toolkit';
 
 import { api } from '../api';
 import { networkSlice } from '../state/networkSlice';
+import { offlineCacheSlice } from '../state/offlineCacheSlice';
 import { ownerSlice } from '../state/ownerSlice';
 import { searchAreaSlice } from '../state/searchAreaSlice';
 import { endSession, sessionSlice } from '../state/sessionSlice';
@@ -10,6 +11,7 @@ import { settingsSlice } from '../state/settingsSlice';
 const combinedReducer = combineSlices(
   api,
   networkSlice,
+  offlineCacheSlice,
   ownerSlice,
   searchAreaSlice,
   sessionSlice,

@@ -16,6 +16,7 @@ export async function renderVenue({
   slots = ({ query }) => createDaySlots({}, query.date),
   holds = [],
   params,
+  actions,
   Wrapper = ({ children }) => children,
 } = {}) {
   mockRoute('GET /venues/:id', venue);
@@ -34,7 +35,8 @@ export async function renderVenue({
 
   const view = await renderScreen(VenueRoute, {
     params: { venueId: 'venue-1', date: TUESDAY, ...params },
-    routeNames: ['Checkout', 'Payment'],
+    routeNames: ['Checkout', 'Payment', 'PhotoViewer'],
+    actions,
   });
   return {
     ...view,

@@ -1,3 +1,4 @@
+import { PhotoViewerScreen } from './screens/PhotoViewerScreen';
 import { VenueScreen } from './screens/VenueScreen';
 
-export const venueRoutes = { Venue: VenueScreen };
+export const venueRoutes = { Venue: VenueScreen, PhotoViewer: PhotoViewerScreen };

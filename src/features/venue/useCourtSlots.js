@@ -3,6 +3,7 @@ import { useCallback, useEffect, useMemo } from 'react';
 
 import { useListHoldsQuery, useListSlotsQuery } from '../../api';
 import { useIsOffline } from '../../hooks/useIsOffline';
+import { useOfflineFallback } from '../../hooks/useOfflineFallback';
 import { markOwnHolds } from './slots';
 
 const POLL_INTERVAL_MS = 15000;
@@ -21,7 +22,8 @@ export function useCourtSlots(courtId, date) {
   const navigation = useNavigation();
   const isOffline = useIsOffline();
   const pollingOptions = usePollingOptions();
-  const slotsQuery = useListSlotsQuery({ id: courtId, date }, pollingOptions);
+  const args = { id: courtId, date };
+  const slotsQuery = useOfflineFallback(useListSlotsQuery(args, pollingOptions), 'listSlots', args);
   const holdsQuery = useListHoldsQuery(undefined, pollingOptions);
   const { currentData: apiSlots, refetch: refetchSlots } = slotsQuery;
   const { refetch: refetchHolds } = holdsQuery;

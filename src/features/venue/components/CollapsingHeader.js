@@ -9,16 +9,26 @@ import { FocusedStatusBar } from '../../../components/FocusedStatusBar';
 import { IconButton } from '../../../components/IconButton';
 import { ScreenHeader } from '../../../components/ScreenHeader';
 import { createStyles, durations, sizes, spacing } from '../../../theme';
+import { useVenueActions } from '../useVenueActions';
 
 /** The height of a `ScreenHeader`. */
 export const HEADER_HEIGHT = sizes.touchTarget + spacing.lg;
 
-/** A back button over the photos, which becomes the compact header while `isCollapsed`. */
-export const CollapsingHeader = memo(function CollapsingHeaderView({ title, isCollapsed }) {
+/** Back and share buttons over the photos, which become the compact header while `isCollapsed`. */
+export const CollapsingHeader = memo(function CollapsingHeaderView({ venue, isCollapsed }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
+  const { shareVenue } = useVenueActions(venue);
+  const shareButton = (
+    <IconButton
+      isFloating={!isCollapsed}
+      icon="share-variant-outline"
+      label={t('venue:share.open')}
+      onPress={shareVenue}
+    />
+  );
 
   if (isCollapsed) {
     return (
@@ -26,7 +36,7 @@ export const CollapsingHeader = memo(function CollapsingHeaderView({ title, isCo
         entering={FadeIn.duration(durations.short)}
         style={[styles.compact, { paddingTop: insets.top }]}
       >
-        <ScreenHeader title={title} />
+        <ScreenHeader title={venue.name} action={shareButton} />
       </Animated.View>
     );
   }
@@ -39,6 +49,7 @@ export const CollapsingHeader = memo(function CollapsingHeaderView({ title, isCo
         label={t('actions.back')}
         onPress={() => navigation.goBack()}
       />
+      {shareButton}
     </View>
   );
 });
@@ -52,5 +63,13 @@ const useStyles = createStyles(({ colors }) => ({
     zIndex: 1,
     backgroundColor: colors.background,
   },
-  floating: { position: 'absolute', left: spacing.gutter, zIndex: 1 },
+  floating: {
+    position: 'absolute',
+    left: spacing.gutter,
+    right: spacing.gutter,
+    zIndex: 1,
+    flexDirection: 'row',
+    justifyContent: 'space-between',
+    pointerEvents: 'box-none',
+  },
 }));

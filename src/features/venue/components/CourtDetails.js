@@ -6,29 +6,22 @@ import { LiveBadge } from '../../../components/LiveBadge';
 import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
 import { sizes, spacing } from '../../../theme';
-import { formatPrice } from '../../../utils/money';
-import { formatSports, formatSurface } from '../../../utils/sports';
+import { formatCourtKind, formatPriceRange } from '../courtTexts';
 import { WeeklyPricesSheet } from './WeeklyPricesSheet';
 
 /** The sports, surface and price range of `court`, which open its weekly price table. */
 export const CourtDetails = memo(function CourtDetailsView({ court, liveStatus }) {
   const { t } = useTranslation('venue');
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const minPrice = formatPrice(court.minPriceCents);
-  const maxPrice = formatPrice(court.maxPriceCents);
-  const priceRange =
-    minPrice === maxPrice
-      ? t('prices.single', { price: minPrice })
-      : t('prices.range', { minPrice, maxPrice });
 
   return (
     <View style={styles.row}>
       <Touchable onPress={() => setIsSheetOpen(true)} style={styles.details}>
         <Text variant="caption" color="textMuted">
-          {[formatSports(court.sports), formatSurface(court.surface)].filter(Boolean).join(' · ')}
+          {formatCourtKind(court)}
         </Text>
         <Text variant="caption" color="textMuted">
-          {priceRange} ·{' '}
+          {formatPriceRange(court)} ·{' '}
           <Text variant="captionStrong" color="accentText">
             {t('prices.open')}
           </Text>

@@ -1,11 +1,12 @@
+import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList, StyleSheet, View } from 'react-native';
+import { Pressable, StyleSheet } from 'react-native';
 
-import { Badge } from '../../../components/Badge';
 import { Fade } from '../../../components/Fade';
 import { Photo } from '../../../components/Photo';
 import { spacing, ThemeProvider } from '../../../theme';
+import { PhotoCounter, PhotoPager } from './PhotoPager';
 
 /** Keeps the light status bar legible over a bright photo. */
 function StatusBarScrim() {
@@ -19,44 +20,31 @@ function StatusBarScrim() {
 /** Pages through `photoUrls`. `bottomInset` is the part of `height` that another view covers. */
 export function PhotoCarousel({ photoUrls, height, bottomInset }) {
   const { t } = useTranslation('venue');
-  const [width, setWidth] = useState(0);
+  const navigation = useNavigation();
   const [pageIndex, setPageIndex] = useState(0);
-  const total = photoUrls.length;
-  const position = Math.max(1, Math.min(pageIndex + 1, total));
 
-  function handleScroll({ nativeEvent: { contentOffset, layoutMeasurement } }) {
-    setPageIndex(Math.round(contentOffset.x / layoutMeasurement.width));
+  function renderPhoto(url, index, size) {
+    return (
+      <Pressable
+        role="button"
+        aria-label={t('viewer.open', { position: index + 1 })}
+        onPress={() => navigation.navigate('PhotoViewer', { photoUrls, initialIndex: index })}
+      >
+        <Photo url={url} style={size} />
+      </Pressable>
+    );
   }
 
   return (
     <Photo style={{ height }}>
-      <FlatList
-        horizontal
-        pagingEnabled
-        role="group"
-        aria-label={t('photos')}
-        data={photoUrls}
-        keyExtractor={url => url}
-        renderItem={({ item: url }) => <Photo url={url} style={{ width, height }} />}
-        getItemLayout={(_data, index) => ({ index, length: width, offset: width * index })}
-        initialNumToRender={1}
-        windowSize={3}
-        showsHorizontalScrollIndicator={false}
-        scrollEventThrottle={16}
-        onLayout={event => setWidth(event.nativeEvent.layout.width)}
-        onScroll={handleScroll}
-        style={StyleSheet.absoluteFill}
-      />
+      <PhotoPager photoUrls={photoUrls} renderPhoto={renderPhoto} onIndexChange={setPageIndex} />
       <StatusBarScrim />
-      {total > 1 && (
-        <View
-          accessible
-          role="img"
-          aria-label={t('photoPosition', { position, total })}
+      {photoUrls.length > 1 && (
+        <PhotoCounter
+          index={pageIndex}
+          total={photoUrls.length}
           style={[styles.counter, { bottom: bottomInset + spacing.md }]}
-        >
-          <Badge tone="photo" label={`${position} / ${total}`} />
-        </View>
+        />
       )}
     </Photo>
   );

@@ -24,10 +24,10 @@ function useMeasuredHeight() {
 }
 
 /**
- * The frame of Venue detail. The photos and the card scroll away under a compact header,
+ * The frame of Venue detail. The photos, the card and `tabs` scroll away under a compact header,
  * `stickyContent` stops below that header, and `footer` floats over `children`.
  */
-export function VenueLayout({ venue, distanceKm, stickyContent, footer, children }) {
+export function VenueLayout({ venue, distanceKm, tabs, stickyContent, footer, children }) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const isMotionReduced = useReducedMotion();
@@ -59,7 +59,7 @@ export function VenueLayout({ venue, distanceKm, stickyContent, footer, children
 
   return (
     <View onLayout={handleViewportLayout} style={styles.screen}>
-      <CollapsingHeader title={venue.name} isCollapsed={isCollapsed} />
+      <CollapsingHeader venue={venue} isCollapsed={isCollapsed} />
       <ScrollView
         ref={scrollRef}
         testID="venue-scroll-view"
@@ -72,6 +72,7 @@ export function VenueLayout({ venue, distanceKm, stickyContent, footer, children
             overview covers that padding until the header does. */}
         <View ref={overviewRef} style={[styles.overview, { marginBottom: -headerHeight }]}>
           <VenueOverview venue={venue} distanceKm={distanceKm} />
+          {tabs && <View style={styles.tabs}>{tabs}</View>}
         </View>
         <View style={[styles.sticky, { paddingTop: headerHeight }]}>
           <View onLayout={handleStickyLayout}>{stickyContent}</View>
@@ -106,6 +107,11 @@ const useStyles = createStyles(({ colors }) => ({
   screen: { flex: 1, backgroundColor: colors.background },
   // ScrollView gives its sticky children a `zIndex` of 10.
   overview: { zIndex: 11 },
+  tabs: {
+    paddingHorizontal: spacing.gutter,
+    paddingBottom: spacing.sm,
+    backgroundColor: colors.background,
+  },
   sticky: { backgroundColor: colors.background },
   body: { paddingHorizontal: spacing.gutter },
   // An empty state centred in the whole body would start below the visible area.

@@ -6,9 +6,11 @@ import { Badge } from '../../../components/Badge';
 import { ChipRow } from '../../../components/ChipRow';
 import { Icon } from '../../../components/Icon';
 import { Text } from '../../../components/Text';
-import { createStyles, radii, spacing } from '../../../theme';
+import { Touchable } from '../../../components/Touchable';
+import { createStyles, radii, sizes, spacing } from '../../../theme';
 import { AMENITY_ICONS } from '../../../utils/amenities';
 import { formatDistance } from '../../../utils/geo';
+import { useVenueActions } from '../useVenueActions';
 import { PhotoCarousel } from './PhotoCarousel';
 
 /** The distance from the top of the screen to the card. */
@@ -19,6 +21,7 @@ const CARD_OVERLAP = radii.sheet;
 export const VenueOverview = memo(function VenueOverviewView({ venue, distanceKm }) {
   const { t } = useTranslation();
   const styles = useStyles();
+  const { openDirections } = useVenueActions(venue);
   const locationParts = [
     venue.address,
     venue.district || venue.city,
@@ -37,12 +40,15 @@ export const VenueOverview = memo(function VenueOverviewView({ venue, distanceKm
           <Text role="heading" variant="title">
             {venue.name}
           </Text>
-          <View style={styles.location}>
+          <Touchable onPress={openDirections} style={styles.location}>
             <Icon name="map-marker-outline" size={16} color="textMuted" />
             <Text variant="caption" color="textMuted" style={styles.address}>
-              {locationParts.filter(Boolean).join(' · ')}
+              {locationParts.filter(Boolean).join(' · ')} ·{' '}
+              <Text variant="captionStrong" color="accentText">
+                {t('venue:directions.open')}
+              </Text>
             </Text>
-          </View>
+          </Touchable>
         </View>
         {venue.amenities.length > 0 && (
           <ChipRow isInsideGutter label={t('venue:amenities')}>
@@ -71,6 +77,12 @@ const useStyles = createStyles(({ colors }) => ({
     backgroundColor: colors.background,
   },
   heading: { gap: 2 },
-  location: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  location: {
+    minHeight: sizes.touchTarget,
+    marginVertical: -spacing.sm,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xs,
+  },
   address: { flex: 1 },
 }));

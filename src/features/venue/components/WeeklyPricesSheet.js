@@ -10,29 +10,16 @@ import { Sheet } from '../../../components/Sheet';
 import { CardSkeletons } from '../../../components/Skeleton';
 import { Text } from '../../../components/Text';
 import { spacing } from '../../../theme';
-import { formatWeekday } from '../../../utils/datetime';
 import { formatPrice } from '../../../utils/money';
+import { formatWeekdays } from '../courtTexts';
 import { groupWeekdays } from '../weeklyPrices';
-
-function formatWeekdays(weekdays, t) {
-  if (weekdays.length === 1) {
-    return formatWeekday(weekdays[0], 'dddd');
-  }
-  if (weekdays.length === 7) {
-    return t('prices.everyDay');
-  }
-  return t(weekdays.length === 2 ? 'prices.weekdayPair' : 'prices.weekdayRange', {
-    first: formatWeekday(weekdays[0]),
-    last: formatWeekday(weekdays.at(-1)),
-  });
-}
 
 function WeekdayGroup({ weekdays, bands }) {
   const { t } = useTranslation('venue');
   return (
     <View style={styles.group}>
       <Text role="heading" variant="bodyStrong">
-        {formatWeekdays(weekdays, t)}
+        {formatWeekdays(weekdays)}
       </Text>
       {bands.length === 0 && <Text color="textMuted">{t('prices.closed')}</Text>}
       {bands.map(({ from, to, priceCents }) => (

@@ -1,24 +1,31 @@
+import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useGetVenueQuery } from '../../../api';
 import { useLiveVenue } from '../../../api/live';
+import { Button } from '../../../components/Button';
 import { EmptyState } from '../../../components/EmptyState';
+import { OfflineBanner } from '../../../components/OfflineBanner';
 import { QueryView } from '../../../components/QueryView';
 import { Screen } from '../../../components/Screen';
 import { ScreenHeader } from '../../../components/ScreenHeader';
+import { SegmentedControl } from '../../../components/SegmentedControl';
+import { useOfflineFallback } from '../../../hooks/useOfflineFallback';
 import { TimesControls } from '../components/TimesControls';
 import { TimesFooter } from '../components/TimesFooter';
 import { TimesPanel } from '../components/TimesPanel';
 import { VenueLayout } from '../components/VenueLayout';
 import { VenueSkeleton } from '../components/VenueSkeleton';
 import { useSlotGrid } from '../useSlotGrid';
+import { TIMES_TAB, VENUE_TABS } from '../venueTabs';
 
 /**
  * @typedef {object} VenueParams
  * @property {string} venueId
  * @property {number} [distanceKm]
  * @property {string} [sport] Opens the first court of this sport, unless `courtId` is given.
+ * @property {string} [tab] The name of the tab that opens first.
  * @property {string} [courtId]
  * @property {string} [date]
  * @property {string} [start] With `end`, the hours to select and scroll to.
@@ -32,12 +39,17 @@ export function VenueScreen({ route: { params } }) {
 
 function VenueLoader({ params }) {
   const { t } = useTranslation('venue');
-  const venueQuery = useGetVenueQuery({ id: params.venueId });
+  const args = { id: params.venueId };
+  const venueQuery = useOfflineFallback(useGetVenueQuery(args), 'getVenue', args);
   const liveStatus = useLiveVenue(params.venueId);
   // Checkout returns with parameters that have no distance.
   const [distanceKm] = useState(params.distanceKm);
   const venue = venueQuery.currentData;
 
+  // A link with a malformed ID is refused as an invalid request.
+  if (['not_found', 'invalid_request'].includes(venueQuery.error?.code)) {
+    return <MissingVenue />;
+  }
   if (!venue) {
     return (
       <Screen header={<ScreenHeader />}>
@@ -57,12 +69,44 @@ function VenueLoader({ params }) {
   );
 }
 
+function MissingVenue() {
+  const { t } = useTranslation('venue');
+  const navigation = useNavigation();
+  return (
+    <Screen header={<ScreenHeader />}>
+      <EmptyState icon="map-marker-off-outline" title={t('gone.title')} message={t('gone.message')}>
+        <Button label={t('gone.action')} onPress={() => navigation.popTo('Home')} />
+      </EmptyState>
+    </Screen>
+  );
+}
+
 function VenueDetail({ venue, distanceKm, params, liveStatus }) {
+  const { t } = useTranslation();
   const grid = useSlotGrid(venue, params);
+  const [tabName, setTabName] = useState(params.tab ?? TIMES_TAB);
+  const Panel = VENUE_TABS.find(tab => tab.name === tabName)?.Panel;
+  const tabs = (
+    <SegmentedControl
+      options={VENUE_TABS.map(tab => ({ value: tab.name, label: t(tab.titleKey) }))}
+      value={tabName}
+      onChange={setTabName}
+    />
+  );
+
+  if (Panel) {
+    return (
+      <VenueLayout venue={venue} distanceKm={distanceKm} tabs={tabs}>
+        <OfflineBanner message={t('offline.savedData')} />
+        <Panel venue={venue} />
+      </VenueLayout>
+    );
+  }
   return (
     <VenueLayout
       venue={venue}
       distanceKm={distanceKm}
+      tabs={tabs}
       stickyContent={<TimesControls venue={venue} grid={grid} />}
       footer={<TimesFooter grid={grid} />}
     >
