@@ -108,31 +108,51 @@ paths:
     get:
       operationId: searchVenues
       tags: [search]
-      summary: Lists the live venues near a point.
+      summary: Lists the live venues near a point, each with its next free hours.
       parameters:
-        - {
-            name: lat,
-            in: query,
-            required: true,
-            schema: { $ref: '#/components/schemas/Latitude' },
-          }
-        - {
-            name: lng,
-            in: query,
-            required: true,
-            schema: { $ref: '#/components/schemas/Longitude' },
-          }
-        - name: radiusKm
+        - { $ref: '#/components/parameters/Lat' }
+        - { $ref: '#/components/parameters/Lng' }
+        - { $ref: '#/components/parameters/RadiusKm' }
+        - { $ref: '#/components/parameters/SportFilter' }
+        - { $ref: '#/components/parameters/MinPriceCents' }
+        - { $ref: '#/components/parameters/MaxPriceCents' }
+        - { $ref: '#/components/parameters/FreeDate' }
+        - { $ref: '#/components/parameters/FreeStartTime' }
+        - { $ref: '#/components/parameters/FreeHourCount' }
+        - { name: sort, in: query, schema: { $ref: '#/components/schemas/SearchSort' } }
+        - name: venueId
           in: query
-          schema: { type: number, format: double, minimum: 0.1, maximum: 50, default: 10 }
-        - { name: sport, in: query, schema: { $ref: '#/components/schemas/Sport' } }
+          description: Narrows the search to the venue of one pin.
+          schema: { type: string, format: uuid }
         - { $ref: '#/components/parameters/Cursor' }
       responses:
         '200':
-          description: One page of venues, nearest first.
+          description: One page of up to 20 venues.
           content:
             application/json:
               schema: { $ref: '#/components/schemas/VenueSearchPage' }
+        default: { $ref: '#/components/responses/Problem' }
+  /venue-pins:
+    get:
+      operationId: listVenuePins
+      tags: [search]
+      summary: Lists the nearest 300 results of a search, for the map.
+      parameters:
+        - { $ref: '#/components/parameters/Lat' }
+        - { $ref: '#/components/parameters/Lng' }
+        - { $ref: '#/components/parameters/RadiusKm' }
+        - { $ref: '#/components/parameters/SportFilter' }
+        - { $ref: '#/components/parameters/MinPriceCents' }
+        - { $ref: '#/components/parameters/MaxPriceCents' }
+        - { $ref: '#/components/parameters/FreeDate' }
+        - { $ref: '#/components/parameters/FreeStartTime' }
+        - { $ref: '#/components/parameters/FreeHourCount' }
+      responses:
+        '200':
+          description: The pins, nearest first.
+          content:
+            application/json:
+              schema: { type: array, items: { $ref: '#/components/schemas/VenuePin' } }
         default: { $ref: '#/components/responses/Problem' }
   /places:
     get:
@@ -594,8 +614,17 @@ paths:
       parameters:
         - { $ref: '#/components/parameters/Id' }
         - { $ref: '#/components/parameters/Date' }
-        - { name: dayCount, in: query, schema: { type: integer, minimum: 1, maximum: 7, default: 1 } }
-        - { name: courtId, in: query, description: Leaves out the other courts., schema: { type: string, format: uuid } }
+        - {
+            name: dayCount,
+            in: query,
+            schema: { type: integer, minimum: 1, maximum: 7, default: 1 },
+          }
+        - {
+            name: courtId,
+            in: query,
+            description: Leaves out the other courts.,
+            schema: { type: string, format: uuid },
+          }
       responses:
         '200':
           description: The schedule.
@@ -927,6 +956,34 @@ components:
     Lat: { name: lat, in: query, required: true, schema: { $ref: '#/components/schemas/Latitude' } }
     Lng:
       { name: lng, in: query, required: true, schema: { $ref: '#/components/schemas/Longitude' } }
+    RadiusKm:
+      name: radiusKm
+      in: query
+      schema: { type: number, format: double, minimum: 0.1, maximum: 50, default: 10 }
+    SportFilter: { name: sport, in: query, schema: { $ref: '#/components/schemas/Sport' } }
+    MinPriceCents:
+      name: minPriceCents
+      in: query
+      description: Bounds the venue's lowest hourly price or, with `date`, that of the free hours.
+      schema: { type: integer, minimum: 0, maximum: 100000000 }
+    MaxPriceCents:
+      name: maxPriceCents
+      in: query
+      schema: { type: integer, minimum: 0, maximum: 100000000 }
+    FreeDate:
+      name: date
+      in: query
+      description: Keeps the venues with `hourCount` consecutive free hours on one court that day.
+      schema: { $ref: '#/components/schemas/CalendarDate' }
+    FreeStartTime:
+      name: startTime
+      in: query
+      description: When the free hours start, in venue time. It requires `date`.
+      schema: { $ref: '#/components/schemas/TimeOfDay' }
+    FreeHourCount:
+      name: hourCount
+      in: query
+      schema: { type: integer, minimum: 1, maximum: 8, default: 1 }
     IdempotencyKey:
       name: Idempotency-Key
       in: header
@@ -1133,9 +1190,30 @@ components:
         cpf: { type: string, maxLength: 30 }
 
     # Search
+    SearchSort: { type: string, enum: [distance, price], default: distance }
+    FreeHours:
+      type: object
+      required: [courtId, date, start, end, totalCents]
+      properties:
+        courtId: { type: string, format: uuid }
+        date: { $ref: '#/components/schemas/CalendarDate' }
+        start: { type: string, format: date-time }
+        end: { type: string, format: date-time }
+        totalCents: { type: integer }
+    VenuePin:
+      type: object
+      required: [id, name, lat, lng, sport, minPriceCents]
+      properties:
+        id: { type: string, format: uuid }
+        name: { type: string }
+        lat: { $ref: '#/components/schemas/Latitude' }
+        lng: { $ref: '#/components/schemas/Longitude' }
+        sport: { $ref: '#/components/schemas/Sport' }
+        minPriceCents: { type: integer }
     VenueSearchResult:
       type: object
-      required: [id, name, address, lat, lng, timeZone, distanceKm, sports, minPriceCents]
+      required:
+        [id, name, address, lat, lng, timeZone, distanceKm, sports, minPriceCents, nextFreeHours]
       properties:
         id: { type: string, format: uuid }
         name: { type: string }
@@ -1147,7 +1225,13 @@ components:
         sports: { type: array, items: { $ref: '#/components/schemas/Sport' } }
         minPriceCents:
           type: integer
-          description: The lowest price of an open hour on a court of the filtered sport.
+          description: |
+            The lowest price of an open hour on a court of the filtered sport. With `date`, the
+            lowest hourly price of the free hours asked for.
+        nextFreeHours:
+          type: array
+          description: Up to 3 ranges of `hourCount` hours, on `date` or else in the next 24 hours.
+          items: { $ref: '#/components/schemas/FreeHours' }
         thumbnailUrl: { type: string }
     VenueSearchPage:
       type: object
@@ -1535,7 +1619,8 @@ components:
         totalCents: { type: integer }
         paidCents: { type: integer, description: Paid in the app. }
         balanceCents: { type: integer, description: Due at the court. }
-        paidOnSiteCents: { type: integer, description: "Collected at the court, and the owner's to return." }
+        paidOnSiteCents:
+          { type: integer, description: "Collected at the court, and the owner's to return." }
         paidOnSiteAt: { type: string, format: date-time }
         cancellationReason: { type: string, description: The owner's words to the player. }
         player: { $ref: '#/components/schemas/PlayerContact' }
@@ -1654,7 +1739,12 @@ components:
             phone: { type: string, description: The customer's. }
             isWeekly: { type: boolean, description: Set on a weekly customer. }
             reason: { type: string, description: The block's. }
-            bookingId: { type: string, format: uuid, description: Set on a booking and on a plan's paid date. }
+            bookingId:
+              {
+                type: string,
+                format: uuid,
+                description: Set on a booking and on a plan's paid date.,
+              }
             paidCents: { type: integer, description: Set with `bookingId`. }
             balanceCents: { type: integer, description: Set with `bookingId`. }
             paidOnSiteCents: { type: integer, description: Set with `bookingId`. }
@@ -1705,7 +1795,8 @@ components:
       required: [reason]
       properties:
         reason: { type: string, minLength: 1, maxLength: 200, description: The player reads it. }
-        shouldBlock: { type: boolean, description: Blocks the range instead of putting it back on sale. }
+        shouldBlock:
+          { type: boolean, description: Blocks the range instead of putting it back on sale. }
     ConfirmedSourceIds:
       type: array
       description: The `sourceId` of each conflict that the owner saw and confirmed.
@@ -1788,7 +1879,8 @@ components:
         address: { $ref: '#/components/schemas/PostalAddress' }
     PayoutCorporation:
       type: object
-      required: [legalName, tradeName, cnpj, email, phone, annualRevenueCents, address, representative]
+      required:
+        [legalName, tradeName, cnpj, email, phone, annualRevenueCents, address, representative]
       properties:
         legalName: { type: string, maxLength: 100 }
         tradeName: { type: string, maxLength: 100 }
@@ -1839,7 +1931,12 @@ components:
         status: { type: string, enum: [pending, paid, failed] }
         amountCents: { type: integer }
         feeCents: { type: integer }
-        arrivesAt: { type: string, format: date-time, description: In Brasília time; an estimate while pending. }
+        arrivesAt:
+          {
+            type: string,
+            format: date-time,
+            description: In Brasília time; an estimate while pending.,
+          }
     PayoutPage:
       type: object
       required: [items]

@@ -58,7 +58,7 @@ func newServices(settings config.Config, db *gorm.DB, serverClock clock.Clock, l
 		DB: db, Clock: serverClock, Checkout: s.Checkout, Payments: s.Payments, Notifications: s.Notifications, Live: live,
 		Products: map[payment.SubjectKind]subscription.Product{},
 	}
-	s.Search = &search.Service{DB: db}
+	s.Search = &search.Service{DB: db, Clock: serverClock, Schedule: s.Schedule}
 	s.Settlement = &settlement.Service{
 		DB: db, Clock: serverClock, Gateway: gateway, Payments: s.Payments, Live: live,
 		Payouts: s.Payouts, Notifications: s.Notifications,

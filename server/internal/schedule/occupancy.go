@@ -9,6 +9,7 @@ import (
 	"gorm.io/gorm"
 
 	"temquadra/server/internal/clock"
+	"temquadra/server/internal/database"
 	"temquadra/server/internal/timerange"
 	"temquadra/server/internal/venue"
 )
@@ -58,13 +59,13 @@ func (s *Service) ListOccupancies(db *gorm.DB, court venue.Court, window timeran
 
 // ListOccupanciesByCourt is ListOccupancies for any number of courts, each with its Venue, in two queries.
 func (s *Service) ListOccupanciesByCourt(db *gorm.DB, courts []venue.Court, window timerange.Range) (map[uuid.UUID][]Occupancy, error) {
-	courtIDs := make([]uuid.UUID, len(courts))
+	courtIDs := make(database.UUIDArray, len(courts))
 	locationsByCourt := make(map[uuid.UUID]*time.Location, len(courts))
 	for index, court := range courts {
 		courtIDs[index] = court.ID
 		locationsByCourt[court.ID] = court.Venue.Location()
 	}
-	unexpiredRows := db.Where("court_id IN ? AND (expires_at IS NULL OR expires_at > ?)", courtIDs, s.Clock.Now()).
+	unexpiredRows := db.Where("court_id = ANY(?) AND (expires_at IS NULL OR expires_at > ?)", courtIDs, s.Clock.Now()).
 		Session(&gorm.Session{})
 
 	var datedRows []Reservation

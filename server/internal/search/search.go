@@ -1,36 +1,42 @@
-// Package search finds live venues near a point.
+// Package search finds live venues near a point, with their next free hours.
 package search
 
 import (
-	"cmp"
 	"context"
 	"slices"
-	"strconv"
+	"time"
 
+	"github.com/google/uuid"
 	"gorm.io/gorm"
 
-	"temquadra/server/internal/apperror"
-	"temquadra/server/internal/geocode"
+	"temquadra/server/internal/clock"
+	"temquadra/server/internal/schedule"
 	"temquadra/server/internal/venue"
 )
 
-const pageSize = 20
+const (
+	pageSize    = 20
+	maxPinCount = 300
+)
 
-// Query describes a search. An empty Sport matches every sport.
-type Query struct {
-	Lat      float64
-	Lng      float64
-	RadiusKm float64
-	Sport    string
-	Cursor   string
+// Match is a venue that satisfies a query. Its Venue has only the columns that search selects.
+type Match struct {
+	venue.Venue
+	DistanceMeters int
+	// PriceCents is the lowest hourly price: of any open hour or, with Query.Date, of the free hours asked for.
+	PriceCents int
+	// Sport is Query.Sport, or else a sport of the court that has PriceCents.
+	Sport string
+	// TotalCount is the number of matches on all pages.
+	TotalCount int
 }
 
-// Result is a venue that matches a query.
+// Result is a match with what its card shows.
 type Result struct {
-	Venue         venue.Venue
-	DistanceKm    float64
-	Sports        []string
-	MinPriceCents int
+	Match
+	// Sports are those of all the venue's courts, starting with Match.Sport.
+	Sports     []string
+	NextOffers []Offer
 }
 
 // Page is a part of the results. NextCursor is empty on the last page.
@@ -42,56 +48,75 @@ type Page struct {
 
 // Service runs searches.
 type Service struct {
-	DB *gorm.DB
+	DB       *gorm.DB
+	Clock    clock.Clock
+	Schedule *schedule.Service
 }
 
-// SearchVenues returns one page of the venues that match query, nearest first.
-func (s *Service) SearchVenues(ctx context.Context, query Query) (Page, error) {
-	offset, err := strconv.Atoi(cmp.Or(query.Cursor, "0"))
-	if err != nil || offset < 0 {
-		return Page{}, apperror.NewInvalidField("cursor", "invalid_request", "cursor is not a nextCursor of this route")
-	}
-
-	box := geocode.GetBoundingBox(geocode.Point{Lat: query.Lat, Lng: query.Lng}, query.RadiusKm)
-	var venues []venue.Venue
-	err = s.DB.WithContext(ctx).Scopes(venue.PreloadCourts).Order("id").
-		Find(&venues, "status = 'live' AND lat BETWEEN ? AND ? AND lng BETWEEN ? AND ?",
-			box.MinLat, box.MaxLat, box.MinLng, box.MaxLng).Error
+// SearchVenues returns the page of query's results that follows cursor.
+func (s *Service) SearchVenues(ctx context.Context, query Query, cursor string) (Page, error) {
+	afterKey, err := parseCursor(cursor)
 	if err != nil {
 		return Page{}, err
 	}
-
-	var results []Result
-	for _, candidate := range venues {
-		if result, isMatch := matchVenue(candidate, query); isMatch {
-			results = append(results, result)
-		}
+	db, now := s.DB.WithContext(ctx), s.Clock.Now()
+	matches, err := s.listMatches(db, query, afterKey, pageSize+1, now)
+	if err != nil || len(matches) == 0 {
+		return Page{}, err
 	}
-	slices.SortStableFunc(results, func(a, b Result) int { return cmp.Compare(a.DistanceKm, b.DistanceKm) })
 
-	page := Page{TotalCount: len(results), Results: results[min(offset, len(results)):]}
-	if len(page.Results) > pageSize {
-		page.Results, page.NextCursor = page.Results[:pageSize], strconv.Itoa(offset+pageSize)
+	page := Page{TotalCount: matches[0].TotalCount}
+	if len(matches) > pageSize {
+		matches = matches[:pageSize]
+		page.NextCursor = query.getSortKey(&matches[pageSize-1]).formatCursor()
 	}
-	return page, nil
+	page.Results, err = s.buildResults(db, query, matches, now)
+	return page, err
 }
 
-func matchVenue(candidate venue.Venue, query Query) (result Result, isMatch bool) {
-	result = Result{Venue: candidate, DistanceKm: geocode.CalculateDistanceKm(geocode.Point{Lat: query.Lat, Lng: query.Lng}, geocode.Point{Lat: candidate.Lat, Lng: candidate.Lng})}
-	var pricesCents []int
-	for _, court := range candidate.Courts {
+// ListPins returns the nearest matches of query, for the map.
+func (s *Service) ListPins(ctx context.Context, query Query) ([]Match, error) {
+	query.Sort = SortByDistance
+	return s.listMatches(s.DB.WithContext(ctx), query, firstSortKey, maxPinCount, s.Clock.Now())
+}
+
+func (s *Service) listMatches(db *gorm.DB, query Query, afterKey sortKey, limit int, now time.Time) ([]Match, error) {
+	if err := query.validate(now); err != nil {
+		return nil, err
+	}
+	if query.Date == nil {
+		return listMatchesByLowestPrice(db, query, afterKey, limit)
+	}
+	return s.listMatchesWithFreeHours(db, query, afterKey, limit, now)
+}
+
+func (s *Service) buildResults(db *gorm.DB, query Query, matches []Match, now time.Time) ([]Result, error) {
+	courts, err := listCourts(db, matches, "")
+	if err != nil {
+		return nil, err
+	}
+	sportsByVenue := map[uuid.UUID][]string{}
+	for _, match := range matches {
+		sportsByVenue[match.ID] = []string{match.Sport}
+	}
+	for _, court := range courts {
 		for _, sport := range court.Sports {
-			if !slices.Contains(result.Sports, sport) {
-				result.Sports = append(result.Sports, sport)
+			if !slices.Contains(sportsByVenue[court.VenueID], sport) {
+				sportsByVenue[court.VenueID] = append(sportsByVenue[court.VenueID], sport)
 			}
 		}
-		if query.Sport == "" || slices.Contains(court.Sports, query.Sport) {
-			pricesCents = append(pricesCents, court.MinPriceCents)
-		}
 	}
-	if len(pricesCents) == 0 || result.DistanceKm > query.RadiusKm {
-		return Result{}, false
+
+	courts = slices.DeleteFunc(courts, func(court venue.Court) bool {
+		return query.Sport != "" && !slices.Contains(court.Sports, query.Sport)
+	})
+	offersByVenue, err := s.listNextOffersByVenue(db, query, courts, now)
+	if err != nil {
+		return nil, err
 	}
-	result.MinPriceCents = slices.Min(pricesCents)
-	return result, true
+	results := make([]Result, len(matches))
+	for index, match := range matches {
+		results[index] = Result{Match: match, Sports: sportsByVenue[match.ID], NextOffers: offersByVenue[match.ID]}
+	}
+	return results, nil
 }

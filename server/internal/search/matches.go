@@ -1,0 +1,102 @@
+package search
+
+import (
+	"cmp"
+	"slices"
+	"time"
+
+	"github.com/google/uuid"
+	"gorm.io/gorm"
+
+	"temquadra/server/internal/database"
+	"temquadra/server/internal/geocode"
+	"temquadra/server/internal/venue"
+)
+
+// selectNearbyVenues selects, as Match rows, the live venues in the radius that have a court of the sport.
+func selectNearbyVenues(db *gorm.DB, query Query) *gorm.DB {
+	cheapestCourt := db.Model(&venue.Court{}).Scopes(filterBySport(query.Sport)).
+		Select("min_price_cents AS price_cents, coalesce(nullif(?, ''), sports ->> 0) AS sport", query.Sport).
+		Where("venue_id = venues.id").Order("min_price_cents, id").Limit(1)
+	venues := db.Table("venues, LATERAL (?) AS cheapest_court", cheapestCourt).
+		Select(`id, name, address, lat, lng, time_zone, status, photo_ids, price_cents, sport,
+			round(? * 1000)::integer AS distance_meters, count(*) OVER () AS total_count`, geocode.BuildDistanceKmSQL(query.Center)).
+		Where("status = 'live' AND ?", geocode.BuildWithinRadiusSQL(query.Center, query.RadiusKm))
+	if query.VenueID != uuid.Nil {
+		venues = venues.Where("id = ?", query.VenueID)
+	}
+	return venues
+}
+
+func filterBySport(sport string) func(*gorm.DB) *gorm.DB {
+	return func(courts *gorm.DB) *gorm.DB {
+		if sport == "" {
+			return courts
+		}
+		return courts.Where("jsonb_exists(sports, ?)", sport)
+	}
+}
+
+// listMatchesByLowestPrice serves a query without a date, which SQL alone can filter, sort and page.
+func listMatchesByLowestPrice(db *gorm.DB, query Query, afterKey sortKey, limit int) (matches []Match, err error) {
+	venues := selectNearbyVenues(db, query).Where("price_cents >= ?", query.MinPriceCents)
+	if query.MaxPriceCents != nil {
+		venues = venues.Where("price_cents <= ?", *query.MaxPriceCents)
+	}
+	keyColumns := "0::integer, distance_meters, id"
+	if query.Sort == SortByPrice {
+		keyColumns = "price_cents, distance_meters, id"
+	}
+	err = db.Table("(?) AS matches", venues).
+		Where("("+keyColumns+") > (?, ?, ?)", afterKey.PriceCents, afterKey.DistanceMeters, afterKey.VenueID).
+		Order(keyColumns).Limit(limit).Find(&matches).Error
+	return matches, err
+}
+
+// listMatchesWithFreeHours serves a query with a date. Only package schedule can tell whether an
+// hour is free and what it costs, so SQL narrows the venues by distance and sport alone.
+func (s *Service) listMatchesWithFreeHours(db *gorm.DB, query Query, afterKey sortKey, limit int, now time.Time) ([]Match, error) {
+	var candidates []Match
+	if err := selectNearbyVenues(db, query).Find(&candidates).Error; err != nil {
+		return nil, err
+	}
+	courts, err := listCourts(db, candidates, query.Sport)
+	if err != nil {
+		return nil, err
+	}
+	offersByVenue, err := s.findCheapestOfferByVenue(db, query, courts, now)
+	if err != nil {
+		return nil, err
+	}
+
+	var matches []Match
+	for _, match := range candidates {
+		offer, hasOffer := offersByVenue[match.ID]
+		if !hasOffer {
+			continue
+		}
+		match.PriceCents, match.Sport = getHourlyPriceCents(offer.Run), cmp.Or(query.Sport, offer.Court.Sports[0])
+		match.TotalCount = len(offersByVenue)
+		if query.getSortKey(&match).compare(afterKey) > 0 {
+			matches = append(matches, match)
+		}
+	}
+	slices.SortFunc(matches, func(a, b Match) int { return query.getSortKey(&a).compare(query.getSortKey(&b)) })
+	return matches[:min(limit, len(matches))], nil
+}
+
+// listCourts returns the courts of matches, oldest first and each with its Venue. An empty sport keeps them all.
+func listCourts(db *gorm.DB, matches []Match, sport string) (courts []venue.Court, err error) {
+	venueIDs := make(database.UUIDArray, len(matches))
+	venuesByID := make(map[uuid.UUID]*venue.Venue, len(matches))
+	for index := range matches {
+		venueIDs[index] = matches[index].ID
+		venuesByID[matches[index].ID] = &matches[index].Venue
+	}
+	err = db.Select("id, venue_id, sports, opening_hours, base_price_cents, price_rules").
+		Scopes(filterBySport(sport)).Order("id").Find(&courts, "venue_id = ANY(?)", venueIDs).Error
+	for index := range courts {
+		courts[index].Venue = venuesByID[courts[index].VenueID]
+	}
+	return courts, err
+}
