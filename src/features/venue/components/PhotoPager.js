@@ -31,6 +31,7 @@ export function PhotoPager({ ref, photoUrls, initialIndex = 0, renderPhoto, onIn
       {size && (
         <FlatList
           ref={ref}
+          testID="photo-pager"
           horizontal
           pagingEnabled
           data={photoUrls}

@@ -10,13 +10,13 @@ import { OfflineBanner } from '../../../components/OfflineBanner';
 import { QueryView } from '../../../components/QueryView';
 import { Screen } from '../../../components/Screen';
 import { ScreenHeader } from '../../../components/ScreenHeader';
-import { SegmentedControl } from '../../../components/SegmentedControl';
 import { useOfflineFallback } from '../../../hooks/useOfflineFallback';
 import { TimesControls } from '../components/TimesControls';
 import { TimesFooter } from '../components/TimesFooter';
 import { TimesPanel } from '../components/TimesPanel';
 import { VenueLayout } from '../components/VenueLayout';
 import { VenueSkeleton } from '../components/VenueSkeleton';
+import { VenueTabBar } from '../components/VenueTabBar';
 import { useSlotGrid } from '../useSlotGrid';
 import { TIMES_TAB, VENUE_TABS } from '../venueTabs';
 
@@ -86,13 +86,7 @@ function VenueDetail({ venue, distanceKm, params, liveStatus }) {
   const grid = useSlotGrid(venue, params);
   const [tabName, setTabName] = useState(params.tab ?? TIMES_TAB);
   const Panel = VENUE_TABS.find(tab => tab.name === tabName)?.Panel;
-  const tabs = (
-    <SegmentedControl
-      options={VENUE_TABS.map(tab => ({ value: tab.name, label: t(tab.titleKey) }))}
-      value={tabName}
-      onChange={setTabName}
-    />
-  );
+  const tabs = <VenueTabBar tabName={tabName} onChange={setTabName} />;
 
   if (Panel) {
     return (

@@ -9,15 +9,17 @@ describe('venue', () => {
     await renderVenue({ params: { distanceKm: 1.4 } });
 
     expect(await screen.findByRole('heading', { name: 'Arena Vila Madalena' })).toBeOnTheScreen();
-    expect(screen.getByText('Rua Harmonia, 820 · Vila Madalena · 1,4 km')).toBeOnTheScreen();
+    expect(screen.getByText('Rua Harmonia, 820 · Vila Madalena · 1,4 km · Como chegar')).toBeOnTheScreen();
     expect(screen.getByText('Estacionamento')).toBeOnTheScreen();
   });
 
   test('the counter follows the carousel', async () => {
     await renderVenue();
     await screen.findByRole('img', { name: 'Foto 1 de 2' });
+    const layout = { width: 390, height: 292 };
+    fireEvent(screen.getByLabelText('Fotos da arena'), 'layout', { nativeEvent: { layout } });
 
-    fireEvent.scroll(screen.getByLabelText('Fotos da arena'), {
+    fireEvent.scroll(screen.getByTestId('photo-pager'), {
       nativeEvent: {
         contentOffset: { x: 390, y: 0 },
         contentSize: { width: 780, height: 292 },
