@@ -285,7 +285,12 @@ paths:
       tags: [bookings]
       summary: Lists the caller's bookings. Those that await payment are in `GET /holds`.
       parameters:
-        - { name: scope, in: query, required: true, schema: { $ref: '#/components/schemas/BookingScope' } }
+        - {
+            name: scope,
+            in: query,
+            required: true,
+            schema: { $ref: '#/components/schemas/BookingScope' },
+          }
         - { $ref: '#/components/parameters/Cursor' }
       responses:
         '200':
@@ -873,6 +878,168 @@ paths:
         default: { $ref: '#/components/responses/Problem' }
 
   # Monthly plans
+  /courts/{id}/plan-options:
+    get:
+      operationId: listPlanOptions
+      tags: [slots]
+      summary: Lists a weekday's start times for a plan, each from its next occurrence.
+      parameters:
+        - { $ref: '#/components/parameters/Id' }
+        - name: weekday
+          in: query
+          required: true
+          schema: { $ref: '#/components/schemas/Weekday' }
+        - name: hourCount
+          in: query
+          required: true
+          schema: { $ref: '#/components/schemas/PlanHourCount' }
+      responses:
+        '200':
+          description: The options in time order; empty on a closed day.
+          content:
+            application/json:
+              schema: { type: array, items: { $ref: '#/components/schemas/PlanOption' } }
+        default: { $ref: '#/components/responses/Problem' }
+  /courts/{id}/plan-quote:
+    get:
+      operationId: getPlanQuote
+      tags: [slots]
+      summary: Prices the first four dates of a plan. It does not check that they are free.
+      parameters:
+        - { $ref: '#/components/parameters/Id' }
+        - name: startDate
+          in: query
+          required: true
+          schema: { $ref: '#/components/schemas/CalendarDate' }
+        - name: startTime
+          in: query
+          required: true
+          schema: { $ref: '#/components/schemas/TimeOfDay' }
+        - name: hourCount
+          in: query
+          required: true
+          schema: { $ref: '#/components/schemas/PlanHourCount' }
+      responses:
+        '200':
+          description: The quote.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/PlanQuote' }
+        default: { $ref: '#/components/responses/Problem' }
+  /monthly-plans:
+    post:
+      operationId: createMonthlyPlan
+      tags: [bookings, slots, search]
+      summary: Holds a weekly time and starts the payment of its first four dates.
+      parameters: [{ $ref: '#/components/parameters/IdempotencyKey' }]
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/MonthlyPlanInput' }
+      responses:
+        '201':
+          description: The plan.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/MonthlyPlan' }
+        default: { $ref: '#/components/responses/Problem' }
+    get:
+      operationId: listMonthlyPlans
+      tags: [bookings]
+      summary: Lists the plans that the caller has paid for.
+      parameters: [{ $ref: '#/components/parameters/Cursor' }]
+      responses:
+        '200':
+          description: One page, with the ended plans last.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/MonthlyPlanPage' }
+        default: { $ref: '#/components/responses/Problem' }
+  /plan-holds:
+    get:
+      operationId: listPlanHolds
+      tags: [bookings]
+      summary: Lists the caller's plans that await their first payment.
+      responses:
+        '200':
+          description: The live holds, first to expire first.
+          content:
+            application/json:
+              schema: { type: array, items: { $ref: '#/components/schemas/MonthlyPlan' } }
+        default: { $ref: '#/components/responses/Problem' }
+  /monthly-plans/{id}:
+    get:
+      operationId: getMonthlyPlan
+      tags: [bookings]
+      summary: Returns one of the caller's plans.
+      parameters: [{ $ref: '#/components/parameters/Id' }]
+      responses:
+        '200':
+          description: The plan.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/MonthlyPlan' }
+        default: { $ref: '#/components/responses/Problem' }
+  /monthly-plans/{id}/release:
+    post:
+      operationId: releaseMonthlyPlan
+      tags: [bookings, slots, search]
+      summary: Gives up an unpaid plan. A plan that is no longer held is returned unchanged.
+      parameters: [{ $ref: '#/components/parameters/Id' }]
+      responses:
+        '200':
+          description: The plan.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/MonthlyPlan' }
+        default: { $ref: '#/components/responses/Problem' }
+  /monthly-plans/{id}/cancel:
+    post:
+      operationId: cancelMonthlyPlan
+      tags: [bookings, slots, search]
+      summary: Cancels the caller's plan from its next cycle. The paid dates stay booked.
+      parameters: [{ $ref: '#/components/parameters/Id' }]
+      responses:
+        '200':
+          description: The plan.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/MonthlyPlan' }
+        default: { $ref: '#/components/responses/Problem' }
+  /owner/monthly-plans/{id}:
+    get:
+      operationId: getOwnerPlan
+      tags: [bookings]
+      x-owner-only: true
+      summary: Returns a plan at one of the caller's venues.
+      parameters: [{ $ref: '#/components/parameters/Id' }]
+      responses:
+        '200':
+          description: The plan.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/OwnerPlan' }
+        default: { $ref: '#/components/responses/Problem' }
+  /owner/monthly-plans/{id}/end:
+    post:
+      operationId: endMonthlyPlan
+      tags: [bookings, slots, search]
+      x-owner-only: true
+      summary: Ends a plan at one of the caller's venues, and refunds its future dates.
+      parameters: [{ $ref: '#/components/parameters/Id' }]
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/PlanEndInput' }
+      responses:
+        '200':
+          description: The plan.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/OwnerPlan' }
+        default: { $ref: '#/components/responses/Problem' }
 
   # Classes
 
@@ -1067,6 +1234,7 @@ components:
         - payout_account_exists
         - identity_check_not_needed
         # Monthly plans
+        - plans_not_allowed
         - renewal_not_due
         - renewal_in_progress
         # Classes
@@ -1094,6 +1262,7 @@ components:
           description: Sent with `checklist_incomplete` and `live_venue_requirement`.
           type: array
           items: { $ref: '#/components/schemas/ListingRequirement' }
+        date: { $ref: '#/components/schemas/CalendarDate' }
         alternatives:
           description: Sent with `slot_taken`.
           type: array
@@ -1635,6 +1804,7 @@ components:
         status: { $ref: '#/components/schemas/BookingStatus' }
         cancellationCause: { $ref: '#/components/schemas/CancellationCause' }
         holdExpiresAt: { type: string, format: date-time }
+        monthlyPlanId: { type: string, format: uuid }
         paymentId: { type: string, format: uuid }
         payment: { $ref: '#/components/schemas/Payment' }
         venue: { $ref: '#/components/schemas/VenueSummary' }
@@ -2015,6 +2185,131 @@ components:
         payment: { $ref: '#/components/schemas/Payment' }
 
     # Monthly plans
+    PlanHourCount: { type: integer, minimum: 1, maximum: 3 }
+    PlanGameStatus: { type: string, enum: [reserved, paid, skipped, cancelled] }
+    PlanGame:
+      type: object
+      description: One date of a plan. It has a booking once it is paid; a skipped one is never charged.
+      required: [date, start, end, priceCents, status]
+      properties:
+        date: { $ref: '#/components/schemas/CalendarDate' }
+        start: { type: string, format: date-time }
+        end: { type: string, format: date-time }
+        priceCents: { type: integer }
+        status: { $ref: '#/components/schemas/PlanGameStatus' }
+        bookingId: { type: string, format: uuid }
+    PlanOption:
+      type: object
+      description: '`takenDate` refuses the option. `skippedDates` are later dates that are taken.'
+      required: [startDate, startTime, games, totalCents, skippedDates]
+      properties:
+        startDate: { $ref: '#/components/schemas/CalendarDate' }
+        startTime: { $ref: '#/components/schemas/TimeOfDay' }
+        games: { type: array, items: { $ref: '#/components/schemas/PlanGame' } }
+        totalCents: { type: integer }
+        takenDate: { $ref: '#/components/schemas/CalendarDate' }
+        skippedDates: { type: array, items: { $ref: '#/components/schemas/CalendarDate' } }
+    PlanQuote:
+      type: object
+      required:
+        [
+          venue,
+          court,
+          weekday,
+          startDate,
+          startTime,
+          endTime,
+          hourCount,
+          games,
+          totalCents,
+          paymentOptions,
+        ]
+      properties:
+        venue: { $ref: '#/components/schemas/VenueSummary' }
+        court: { $ref: '#/components/schemas/CourtSummary' }
+        weekday: { $ref: '#/components/schemas/Weekday' }
+        startDate: { $ref: '#/components/schemas/CalendarDate' }
+        startTime: { $ref: '#/components/schemas/TimeOfDay' }
+        endTime: { $ref: '#/components/schemas/TimeOfDay' }
+        hourCount: { $ref: '#/components/schemas/PlanHourCount' }
+        games: { type: array, items: { $ref: '#/components/schemas/PlanGame' } }
+        totalCents: { type: integer }
+        paymentOptions: { type: array, items: { $ref: '#/components/schemas/PaymentOption' } }
+    MonthlyPlanInput:
+      type: object
+      required: [courtId, startDate, startTime, hourCount, method, expectedTotalCents]
+      properties:
+        courtId: { type: string, format: uuid }
+        startDate: { $ref: '#/components/schemas/CalendarDate' }
+        startTime: { $ref: '#/components/schemas/TimeOfDay' }
+        hourCount: { $ref: '#/components/schemas/PlanHourCount' }
+        method: { $ref: '#/components/schemas/PaymentMethod' }
+        installments: { type: integer, minimum: 1, maximum: 6, default: 1 }
+        expectedTotalCents: { type: integer, minimum: 0, maximum: 100000000 }
+        wallet: { $ref: '#/components/schemas/WalletToken' }
+    MonthlyPlan:
+      type: object
+      description: '`games` are the next four dates, and `laterSkippedDates` the skipped ones after them.'
+      required:
+        [
+          id,
+          courtId,
+          playerId,
+          weekday,
+          startDate,
+          startTime,
+          endTime,
+          hourCount,
+          priceCentsPerMonth,
+          status,
+          paymentId,
+          refundCents,
+          subscription,
+          games,
+          laterSkippedDates,
+          venue,
+          court,
+        ]
+      properties:
+        id: { type: string, format: uuid }
+        courtId: { type: string, format: uuid }
+        playerId: { type: string, format: uuid }
+        weekday: { $ref: '#/components/schemas/Weekday' }
+        startDate: { $ref: '#/components/schemas/CalendarDate' }
+        startTime: { $ref: '#/components/schemas/TimeOfDay' }
+        endTime: { $ref: '#/components/schemas/TimeOfDay' }
+        hourCount: { $ref: '#/components/schemas/PlanHourCount' }
+        priceCentsPerMonth: { type: integer, description: The price of four dates. }
+        status: { $ref: '#/components/schemas/SubscriptionStatus' }
+        nextChargeAt: { type: string, format: date-time }
+        nextChargeCents: { type: integer, description: Leaves out the skipped dates. }
+        paymentId: { type: string, format: uuid, description: The latest payment. }
+        refundCents: { type: integer, description: Money returned because it bought no date. }
+        subscription: { $ref: '#/components/schemas/Subscription' }
+        games: { type: array, items: { $ref: '#/components/schemas/PlanGame' } }
+        laterSkippedDates: { type: array, items: { $ref: '#/components/schemas/CalendarDate' } }
+        venue: { $ref: '#/components/schemas/VenueSummary' }
+        court: { $ref: '#/components/schemas/CourtSummary' }
+    MonthlyPlanPage:
+      type: object
+      required: [items]
+      properties:
+        items: { type: array, items: { $ref: '#/components/schemas/MonthlyPlan' } }
+        nextCursor: { type: string }
+    OwnerPlan:
+      type: object
+      required: [plan, playerName, playerPhone, endRefundCents]
+      properties:
+        plan: { $ref: '#/components/schemas/MonthlyPlan' }
+        playerName: { type: string }
+        playerPhone: { type: string }
+        endRefundCents: { type: integer, description: What ending the plan now would refund. }
+    PlanEndInput:
+      type: object
+      required: [reason, expectedRefundCents]
+      properties:
+        reason: { type: string, minLength: 1, maxLength: 200 }
+        expectedRefundCents: { type: integer, minimum: 0, maximum: 100000000 }
 
     # Classes
 

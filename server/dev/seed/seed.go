@@ -50,6 +50,7 @@ func FillIfEmpty(ctx context.Context, server *app.App, fakeServices *fakes.Servi
 			func() error { return s.createVenues(photoIDsByVenue) },
 			s.createBlocks,
 			s.createCustomerBookings,
+			s.createPlans,
 			s.createBookings,
 		}
 		for _, step := range steps {

@@ -17,6 +17,7 @@ import (
 	"temquadra/server/internal/payment"
 	"temquadra/server/internal/payment/pagarme"
 	"temquadra/server/internal/payout"
+	"temquadra/server/internal/plan"
 	"temquadra/server/internal/realtime"
 	"temquadra/server/internal/schedule"
 	"temquadra/server/internal/search"
@@ -59,6 +60,11 @@ func newServices(settings config.Config, db *gorm.DB, serverClock clock.Clock, l
 		Products: map[payment.SubjectKind]subscription.Product{},
 	}
 	s.Search = &search.Service{DB: db, Clock: serverClock, Schedule: s.Schedule}
+	s.Plans = &plan.Service{
+		DB: db, Clock: serverClock, Schedule: s.Schedule, Checkout: s.Checkout, Bookings: s.Bookings, Subscriptions: s.Subscriptions,
+	}
+	s.Subscriptions.Products[subscription.KindPlan] = s.Plans
+	s.Bookings.ReplacePlanHolds = s.Plans.ReplaceOverlappingHolds
 	s.Settlement = &settlement.Service{
 		DB: db, Clock: serverClock, Gateway: gateway, Payments: s.Payments, Live: live,
 		Payouts: s.Payouts, Notifications: s.Notifications,
@@ -70,6 +76,7 @@ func newServices(settings config.Config, db *gorm.DB, serverClock clock.Clock, l
 	}
 	s.VenueAdmin = &venueadmin.Service{
 		DB: db, Clock: serverClock, Venues: s.Venues, Schedule: s.Schedule, Bookings: s.Bookings, Notifications: s.Notifications,
+		Plans: s.Plans,
 	}
 	return s, nil
 }

@@ -69,6 +69,8 @@ type Booking struct {
 	VenueID   uuid.UUID
 	PlayerID  uuid.UUID
 	PaymentID uuid.UUID
+	// MonthlyPlanID is set on a date of a plan, whose payment also covers its other dates.
+	MonthlyPlanID *uuid.UUID
 	// Date is the day on which the court opened, also for slots after midnight.
 	Date              timerange.Date
 	StartsAt          time.Time
@@ -133,6 +135,8 @@ type Service struct {
 	Payments      *payment.Service
 	Notifications *notification.Service
 	Live          *realtime.Publisher
+	// ReplacePlanHolds ends the player's unpaid plans that overlap period on a locked court.
+	ReplacePlanHolds func(tx *database.Tx, playerID uuid.UUID, court venue.Court, period timerange.Range) error
 }
 
 // PreloadDetails is a query scope that fills a booking's Court, Court.Venue, Payment and Refunds.

@@ -62,6 +62,9 @@ func (s *Service) holdRange(tx *database.Tx, request HoldRequest) (payment.Payme
 			return payment.Payment{}, err
 		}
 	}
+	if err := s.ReplacePlanHolds(tx, request.PlayerID, court, request.Period); err != nil {
+		return payment.Payment{}, err
+	}
 	return s.insertHold(tx, court, request)
 }
 

@@ -89,6 +89,7 @@ func (s *Server) toBooking(source booking.Booking) openapi.Booking {
 		Status:            openapi.BookingStatus(source.GetStatusAt(now)),
 		CancellationCause: (*openapi.CancellationCause)(source.CancellationCause),
 		HoldExpiresAt:     source.HoldExpiresAt.In(location),
+		MonthlyPlanID:     source.MonthlyPlanID,
 		PaymentID:         source.PaymentID,
 		Payment:           toPayment(source.Payment, now, location),
 		Venue:             s.toVenueSummary(source.Court.Venue),

@@ -7,6 +7,7 @@ import (
 	"temquadra/server/internal/notification"
 	"temquadra/server/internal/payment"
 	"temquadra/server/internal/payout"
+	"temquadra/server/internal/plan"
 	"temquadra/server/internal/schedule"
 	"temquadra/server/internal/search"
 	"temquadra/server/internal/settlement"
@@ -23,6 +24,7 @@ type Services struct {
 	Notifications *notification.Service
 	Payments      *payment.Service
 	Payouts       *payout.Service
+	Plans         *plan.Service
 	Schedule      *schedule.Service
 	Search        *search.Service
 	Settlement    *settlement.Service

@@ -82,16 +82,21 @@ func (s *Service) ListWeeklyConflicts(db *gorm.DB, court venue.Court, reservatio
 	if err != nil {
 		return nil, err
 	}
+	occupancies = slices.DeleteFunc(occupancies, func(occupancy Occupancy) bool {
+		return occupancy.SourceID == reservation.SourceID || slices.Contains(ignoredSourceIDs, occupancy.SourceID)
+	})
+	return reservation.ListConflicts(occupancies, court.Venue.Location()), nil
+}
+
+// ListConflicts pairs each of occupancies with the dates of the reservation that it overlaps.
+func (r WeeklyReservation) ListConflicts(occupancies []Occupancy, location *time.Location) []WeeklyConflict {
 	var conflicts []WeeklyConflict
 	for _, occupancy := range occupancies {
-		if occupancy.SourceID == reservation.SourceID || slices.Contains(ignoredSourceIDs, occupancy.SourceID) {
-			continue
-		}
-		for _, date := range reservation.ListDates(occupancy.Period(), court.Venue.Location()) {
+		for _, date := range r.ListDates(occupancy.Period(), location) {
 			conflicts = append(conflicts, WeeklyConflict{Date: date, Occupancy: occupancy})
 		}
 	}
-	return conflicts, nil
+	return conflicts
 }
 
 // ReserveWeekly creates or replaces the weekly reservation of its source on a locked court. It fails

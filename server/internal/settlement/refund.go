@@ -9,6 +9,7 @@ import (
 	"temquadra/server/internal/database"
 	"temquadra/server/internal/notification"
 	"temquadra/server/internal/payment"
+	"temquadra/server/internal/subscription"
 )
 
 // SendRefunds delivers the refunds that are due, and tells each player when theirs completes.
@@ -37,8 +38,12 @@ func newRefundCompletedMessage(refundedPayment payment.Payment, refund payment.R
 
 // getSubjectLink returns the deep link to what a payment bought.
 func getSubjectLink(subjectPayment payment.Payment) string {
-	if subjectPayment.SubjectKind == booking.SubjectKind {
+	switch subjectPayment.SubjectKind {
+	case booking.SubjectKind:
 		return "bookings/" + subjectPayment.SubjectID.String()
+	case subscription.KindPlan:
+		return "plans/" + subjectPayment.SubjectID.String()
+	default:
+		return "bookings"
 	}
-	return "bookings"
 }

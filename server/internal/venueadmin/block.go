@@ -129,6 +129,9 @@ func (s *Service) cancelEntry(tx *database.Tx, court venue.Court, entry Entry) e
 		if err != nil {
 			return err
 		}
+		if entry.Kind == schedule.KindPlan {
+			return s.Plans.SkipDate(tx, entry.SourceID, date)
+		}
 		return s.Schedule.SkipWeeklyDate(tx, court, entry.SourceID, date)
 	}
 }

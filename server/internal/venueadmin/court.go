@@ -24,6 +24,9 @@ func (s *Service) UpdateCourt(ctx context.Context, ownerID, courtID uuid.UUID, d
 		if err := s.checkCommitmentsFit(tx, court, court.OpeningHours); err != nil {
 			return err
 		}
+		if err := s.Plans.AnnouncePrices(tx, court); err != nil {
+			return err
+		}
 		return s.Venues.SaveCourt(tx, court)
 	})
 	return court, err

@@ -36,12 +36,19 @@ type EntryPayment struct {
 
 type bookingSource struct {
 	EntryPayment
+	PlayerName    string
+	MonthlyPlanID *uuid.UUID
+}
+
+type planSource struct {
+	ID         uuid.UUID
 	PlayerName string
 }
 
 // entrySources holds the rows behind some occupancies, by source ID.
 type entrySources struct {
 	bookings  map[uuid.UUID]bookingSource
+	plans     map[uuid.UUID]planSource
 	blocks    map[uuid.UUID]schedule.Block
 	customers map[uuid.UUID]CustomerBooking
 }
@@ -54,14 +61,17 @@ func (s *Service) loadEntrySources(db *gorm.DB, occupancies []schedule.Occupancy
 	}
 
 	bookingQuery := db.Table("bookings").Joins("JOIN users ON users.id = player_id").
-		Select("bookings.id AS booking_id, paid_cents, balance_cents, paid_on_site_cents, users.name AS player_name")
+		Select("bookings.id AS booking_id, paid_cents, balance_cents, paid_on_site_cents, monthly_plan_id, users.name AS player_name")
 	bookings, bookingErr := findByIDs(bookingQuery, "bookings.id", idsByKind[schedule.KindBooking],
 		func(row bookingSource) uuid.UUID { return row.BookingID })
+	planQuery := db.Table("subscriptions").Joins("JOIN users ON users.id = player_id").Select("subscriptions.id, users.name AS player_name")
+	plans, planErr := findByIDs(planQuery, "subscriptions.id", idsByKind[schedule.KindPlan],
+		func(row planSource) uuid.UUID { return row.ID })
 	blocks, blockErr := findByIDs(db, "id", idsByKind[schedule.KindBlock],
 		func(row schedule.Block) uuid.UUID { return row.ID })
 	customers, customerErr := findByIDs(db, "id", idsByKind[schedule.KindCustomer],
 		func(row CustomerBooking) uuid.UUID { return row.ID })
-	return entrySources{bookings: bookings, blocks: blocks, customers: customers}, errors.Join(bookingErr, blockErr, customerErr)
+	return entrySources{bookings: bookings, plans: plans, blocks: blocks, customers: customers}, errors.Join(bookingErr, planErr, blockErr, customerErr)
 }
 
 func findByIDs[Row any](query *gorm.DB, idColumn string, ids []uuid.UUID, getID func(Row) uuid.UUID) (map[uuid.UUID]Row, error) {
@@ -96,6 +106,12 @@ func (sources entrySources) buildEntry(occupancy schedule.Occupancy) Entry {
 	entry := Entry{Occupancy: occupancy}
 	if source, isBooking := sources.bookings[occupancy.SourceID]; isBooking {
 		entry.Name, entry.EntryPayment = source.PlayerName, &source.EntryPayment
+		if source.MonthlyPlanID != nil {
+			entry.Kind, entry.SourceID = schedule.KindPlan, *source.MonthlyPlanID
+		}
+	}
+	if source, isPlan := sources.plans[occupancy.SourceID]; isPlan && occupancy.ExpiresAt == nil {
+		entry.Name = source.PlayerName
 	}
 	if block, isBlock := sources.blocks[occupancy.SourceID]; isBlock {
 		location := occupancy.Start.Location()

@@ -7,6 +7,7 @@ import (
 	"temquadra/server/internal/booking"
 	"temquadra/server/internal/clock"
 	"temquadra/server/internal/notification"
+	"temquadra/server/internal/plan"
 	"temquadra/server/internal/schedule"
 	"temquadra/server/internal/venue"
 )
@@ -18,5 +19,6 @@ type Service struct {
 	Venues        *venue.Service
 	Schedule      *schedule.Service
 	Bookings      *booking.Service
+	Plans         *plan.Service
 	Notifications *notification.Service
 }
