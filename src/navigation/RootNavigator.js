@@ -4,6 +4,7 @@ import { useSelector } from 'react-redux';
 import { useGetCurrentUserQuery } from '../api';
 import { firstProfileRoutes, signInRoutes } from '../features/auth/routes';
 import { checkoutRoutes } from '../features/checkout/routes';
+import { ownerVenueRoutes } from '../features/owner/venues/routes';
 import { profileRoutes } from '../features/profile/routes';
 import { venueRoutes } from '../features/venue/routes';
 import { selectIsOwnerMode } from '../state/ownerSlice';
@@ -20,6 +21,7 @@ function HomeTabs() {
 const signedInRoutes = {
   Home: HomeTabs,
   ...venueRoutes,
+  ...ownerVenueRoutes,
   ...checkoutRoutes,
   ...profileRoutes,
 };

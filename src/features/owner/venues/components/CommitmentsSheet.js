@@ -1,0 +1,30 @@
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '../../../../components/Button';
+import { ListGroup } from '../../../../components/ListGroup';
+import { ListRow } from '../../../../components/ListRow';
+import { Sheet } from '../../../../components/Sheet';
+import { formatDateAndTimeRange } from '../../../../utils/datetime';
+
+const MAX_LISTED_COUNT = 20;
+
+/** Lists the holds, bookings, plans and classes that made the server refuse a change to a court. */
+export function CommitmentsSheet({ title, conflicts, onClose }) {
+  const { t } = useTranslation('ownerVenues');
+  const unlistedCount = conflicts.length - MAX_LISTED_COUNT;
+  return (
+    <Sheet title={title} message={t('commitments.message')} onClose={onClose}>
+      <ListGroup>
+        {conflicts.slice(0, MAX_LISTED_COUNT).map(({ kind, sourceId, start, end }) => (
+          <ListRow
+            key={sourceId}
+            title={formatDateAndTimeRange(start, end)}
+            subtitle={t(`commitments.kinds.${kind}`)}
+          />
+        ))}
+        {unlistedCount > 0 && <ListRow title={t('commitments.more', { unlistedCount })} />}
+      </ListGroup>
+      <Button variant="secondary" label={t('common:actions.close')} onPress={onClose} />
+    </Sheet>
+  );
+}

@@ -1,0 +1,77 @@
+import { useController } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { ListGroup } from '../../../../components/ListGroup';
+import { ListRow } from '../../../../components/ListRow';
+import { SwitchRow } from '../../../../components/SwitchRow';
+import { FormTextField } from '../../../../components/TextField';
+import { AMENITY_ICONS } from '../../../../utils/amenities';
+import { ChipField } from './ChipField';
+import { PlaceField } from './PlaceField';
+
+function SwitchField({ control, name }) {
+  const { t } = useTranslation('ownerVenues');
+  const { field } = useController({ control, name });
+  return (
+    <SwitchRow
+      title={t(`venueEditor.${name}`)}
+      subtitle={t(`venueEditor.${name}Hint`)}
+      isOn={field.value}
+      onChange={field.onChange}
+    />
+  );
+}
+
+/** The details step of the venue editor. `onAdjustPin` adds a row that leads to the map. */
+export function VenueFields({ form, onAdjustPin }) {
+  const { t } = useTranslation('ownerVenues');
+  const { control } = form;
+  const amenityOptions = Object.entries(AMENITY_ICONS).map(([value, icon]) => ({
+    value,
+    icon,
+    label: t(`common:amenities.${value}`),
+  }));
+  const getTextProps = nextName => ({
+    control,
+    autoCapitalize: 'words',
+    autoCorrect: false,
+    enterKeyHint: 'next',
+    submitBehavior: 'submit',
+    onSubmitEditing: () => form.setFocus(nextName),
+  });
+
+  return (
+    <>
+      <FormTextField
+        name="name"
+        label={t('venueEditor.name')}
+        maxLength={80}
+        {...getTextProps('address')}
+      />
+      <FormTextField
+        name="address"
+        label={t('venueEditor.address')}
+        autoComplete="street-address"
+        maxLength={160}
+        {...getTextProps('place')}
+      />
+      <PlaceField form={form} />
+      {onAdjustPin && (
+        <ListGroup>
+          <ListRow icon="map-outline" title={t('venueEditor.adjustPin')} onPress={onAdjustPin} />
+        </ListGroup>
+      )}
+      <ChipField
+        isMultiple
+        control={control}
+        name="amenities"
+        label={t('venueEditor.amenities')}
+        options={amenityOptions}
+      />
+      <ListGroup>
+        <SwitchField control={control} name="allowsDeposit" />
+        <SwitchField control={control} name="allowsMonthly" />
+      </ListGroup>
+    </>
+  );
+}

@@ -1,0 +1,49 @@
+import { useRef, useState } from 'react';
+
+import { useServices } from '../../../../services/ServicesContext';
+import { useAddPhotoMutation } from '../listingApi';
+
+/**
+ * Uploads photos one at a time, which keeps their order and gives each the whole connection. Each of
+ * `uploads` is `{photo, progress, error}`, and stays listed until it succeeds or is discarded.
+ */
+export function usePhotoUploads(venueId) {
+  const { photos } = useServices();
+  const [addPhoto] = useAddPhotoMutation();
+  const [uploads, setUploads] = useState([]);
+  const queueRef = useRef(Promise.resolve());
+
+  function updateUpload(photo, changes) {
+    setUploads(current =>
+      current.map(upload => (upload.photo === photo ? { ...upload, ...changes } : upload)),
+    );
+  }
+
+  function discardUpload(photo) {
+    setUploads(current => current.filter(upload => upload.photo !== photo));
+  }
+
+  async function sendPhoto(photo) {
+    const body = new FormData();
+    body.append('photo', await photos.createFormPart(photo));
+    const { error } = await addPhoto({
+      id: venueId,
+      body,
+      onUploadProgress: ({ progress = 0 }) => updateUpload(photo, { progress }),
+    });
+    if (error) {
+      updateUpload(photo, { error });
+    } else {
+      discardUpload(photo);
+    }
+  }
+
+  /** Also retries a failed upload of `photo`. */
+  function startUpload(photo) {
+    discardUpload(photo);
+    setUploads(current => [...current, { photo, progress: 0 }]);
+    queueRef.current = queueRef.current.then(() => sendPhoto(photo));
+  }
+
+  return { uploads, startUpload, discardUpload };
+}

@@ -1,0 +1,39 @@
+import { api } from '../../../api';
+
+// Without this, the screen would show the previous listing until the refetch ends.
+async function cacheReturnedListing({ id }, { dispatch, queryFulfilled }) {
+  const [{ value }] = await Promise.allSettled([queryFulfilled]);
+  if (value) {
+    dispatch(api.util.updateQueryData('getListing', { id }, () => value.data));
+  }
+}
+
+const listingApi = api.enhanceEndpoints({
+  endpoints: {
+    addPhoto: {
+      query: ({ id, body, onUploadProgress }) => ({
+        url: `/owner/venues/${encodeURIComponent(id)}/photos`,
+        method: 'POST',
+        // On a phone, axios would otherwise label the form as URL-encoded.
+        headers: { 'Content-Type': 'multipart/form-data' },
+        body,
+        onUploadProgress,
+      }),
+      onQueryStarted: cacheReturnedListing,
+    },
+    orderPhotos: { onQueryStarted: cacheReturnedListing },
+    removePhoto: { onQueryStarted: cacheReturnedListing },
+    updateVenue: { onQueryStarted: cacheReturnedListing },
+    publishVenue: { onQueryStarted: cacheReturnedListing },
+    pauseVenue: { onQueryStarted: cacheReturnedListing },
+  },
+});
+
+export const {
+  useAddPhotoMutation,
+  useOrderPhotosMutation,
+  useRemovePhotoMutation,
+  useUpdateVenueMutation,
+  usePublishVenueMutation,
+  usePauseVenueMutation,
+} = listingApi;

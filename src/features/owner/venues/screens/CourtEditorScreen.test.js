@@ -1,0 +1,113 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+
+import { createProblemResponse, mockRoute } from '../../../../testing/mockApi';
+import { createListing } from '../../../../testing/ownerVenueFixtures';
+import { renderScreen } from '../../../../testing/renderScreen';
+import { createCourt, createHourRange } from '../../../../testing/venueFixtures';
+import { CourtEditorScreen } from './CourtEditorScreen';
+
+const getButton = name => screen.getByRole('button', { name });
+const getTab = name => screen.getByRole('tab', { name });
+
+/** Returns the rendered editor with `saveCourt`, which saves and resolves to the request's body. */
+async function renderEditor(params = { courtId: 'court-1' }) {
+  const closedDays = [0, 1, 2, 3, 4, 5, 6].map(weekday => ({ weekday, hours: [], bands: [] }));
+  mockRoute('GET /owner/venues/:id', createListing());
+  mockRoute('POST /price-previews', closedDays);
+  const saveRoute = params.courtId ? 'PUT /courts/:id' : 'POST /venues/:id/courts';
+  const requests = mockRoute(saveRoute, createCourt());
+  const rendered = await renderScreen(CourtEditorScreen, {
+    params: { venueId: 'venue-1', ...params },
+    routeNames: ['VenueCourts'],
+  });
+  await screen.findByLabelText('Nome da quadra');
+
+  async function saveCourt() {
+    await rendered.user.press(getButton('Salvar quadra'));
+    await waitFor(() => expect(rendered.getCurrentRoute().name).toBe('VenueCourts'));
+    return requests[0].body;
+  }
+  return { ...rendered, saveCourt };
+}
+
+test('a duplicate is saved at once, with the next free name', async () => {
+  const { sports, surface, openingHours, basePriceCents, priceRules } = createCourt();
+  const { saveCourt } = await renderEditor({ sourceCourtId: 'court-1' });
+
+  expect(await saveCourt()).toEqual({
+    name: 'Society 2',
+    sports,
+    surface,
+    openingHours,
+    basePriceCents,
+    priceRules,
+  });
+});
+
+test('copying from another court keeps the name', async () => {
+  const { user, saveCourt } = await renderEditor();
+
+  await user.press(getButton('Copiar de outra quadra'));
+  await user.press(getButton(/Areia 1/));
+
+  expect(await saveCourt()).toMatchObject({ name: 'Society 1', surface: 'sand' });
+});
+
+test('the hours of a day are copied only to the chosen days', async () => {
+  const { user, saveCourt } = await renderEditor();
+  await user.press(getTab('Horários'));
+  await user.press(getButton('Fecha às: 01:00'));
+  fireEvent(screen.getByTestId('date-time-picker'), 'confirm', '22:00');
+
+  await user.press(getButton('Copiar para outros dias'));
+  await user.press(screen.getByRole('checkbox', { name: 'Domingo' }));
+  await user.press(getButton('Copiar'));
+
+  const { openingHours } = await saveCourt();
+  expect([openingHours[0][0].close, openingHours[6][0].close]).toEqual(['01:00', '22:00']);
+});
+
+test('a new rule can be moved above another, with its typed price', async () => {
+  const { user, saveCourt } = await renderEditor();
+  await user.press(getTab('Preços'));
+
+  await user.press(getButton('Adicionar'));
+  await user.paste(screen.getByLabelText('Preço especial por hora'), '129,95');
+  await user.press(getButton('Subir este preço'));
+
+  const { priceRules } = await saveCourt();
+  expect(priceRules.map(rule => rule.priceCents)).toEqual([12995, 15000]);
+});
+
+test('a failed save opens the tab that has the error', async () => {
+  const { user } = await renderEditor();
+  await user.clear(screen.getByLabelText('Nome da quadra'));
+  await user.press(getTab('Preços'));
+
+  await user.press(getButton('Salvar quadra'));
+
+  expect(await screen.findByText('Informe o nome da quadra.')).toBeOnTheScreen();
+});
+
+test('a refused deletion lists the commitments', async () => {
+  const conflicts = [{ kind: 'plan', sourceId: 'plan-1', ...createHourRange(19, 20) }];
+  mockRoute('DELETE /courts/:id', () =>
+    createProblemResponse(409, 'court_has_commitments', { conflicts }),
+  );
+  const { user } = await renderEditor();
+
+  await user.press(getButton('Excluir quadra'));
+  await user.press(getButton('Excluir'));
+
+  expect(await screen.findByText('Ter, 2 mar · 19:00 – 20:00')).toBeOnTheScreen();
+  expect(screen.getByText('Mensalista')).toBeOnTheScreen();
+});
+
+test('leaving with edits asks first', async () => {
+  const { user } = await renderEditor();
+  await user.press(screen.getByRole('checkbox', { name: 'Futsal' }));
+
+  await user.press(getButton('Voltar'));
+
+  expect(await screen.findByText('Descartar alterações?')).toBeOnTheScreen();
+});
