@@ -69,7 +69,7 @@ linters:
         layer-3:
           list-mode: lax
           files:
-            - '**/internal/{notification,payout}/*.go'
+            - '**/internal/{identity,notification,payout,support}/*.go'
             - '**/internal/payment/pagarme/*.go'
           deny:
             - pkg: temquadra/server/internal/notification$
@@ -147,7 +147,7 @@ linters:
         layer-7:
           list-mode: lax
           files:
-            - '**/internal/{class,plan}/*.go'
+            - '**/internal/{class,plan,reminder}/*.go'
           deny:
             - pkg: temquadra/server/internal/class$
             - pkg: temquadra/server/internal/plan$

@@ -63,6 +63,71 @@ paths:
             application/json:
               schema: { $ref: '#/components/schemas/Session' }
         default: { $ref: '#/components/responses/Problem' }
+  /auth/providers/{providerId}/authorizations:
+    post:
+      operationId: createAuthorization
+      tags: [auth]
+      summary: Starts a social sign-in, which is valid for 10 minutes.
+      security: []
+      parameters: [{ $ref: '#/components/parameters/ProviderId' }]
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/AuthorizationInput' }
+      responses:
+        '201':
+          description: The provider's page, to open in the system browser.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Authorization' }
+        default: { $ref: '#/components/responses/Problem' }
+  /auth/providers/{providerId}/callback:
+    get:
+      operationId: receiveQueryCallback
+      tags: [callbacks]
+      summary: Receives a provider's answer in the query.
+      security: []
+      parameters:
+        - { $ref: '#/components/parameters/ProviderId' }
+        - { name: state, in: query, schema: { type: string, maxLength: 100 } }
+        - { name: code, in: query, schema: { type: string, maxLength: 4000 } }
+        - { name: error, in: query, schema: { type: string, maxLength: 100 } }
+      responses:
+        '303': { $ref: '#/components/responses/AppRedirect' }
+        default: { $ref: '#/components/responses/Problem' }
+    post:
+      operationId: receiveFormCallback
+      tags: [callbacks]
+      summary: Receives a provider's answer as a form, as Apple sends it.
+      security: []
+      parameters: [{ $ref: '#/components/parameters/ProviderId' }]
+      requestBody:
+        required: true
+        content:
+          application/x-www-form-urlencoded:
+            schema: { $ref: '#/components/schemas/CallbackForm' }
+      responses:
+        '303': { $ref: '#/components/responses/AppRedirect' }
+        default: { $ref: '#/components/responses/Problem' }
+  /auth/social-sessions:
+    post:
+      operationId: createSocialSession
+      tags: [auth]
+      summary: Exchanges the deep link's code, which is valid once and for 60 seconds.
+      security: []
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/SocialSessionInput' }
+      responses:
+        '200':
+          description: The result.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/SocialSignInResult' }
+        default: { $ref: '#/components/responses/Problem' }
   /auth/sessions/current:
     delete:
       operationId: deleteSession
@@ -84,6 +149,50 @@ paths:
           content:
             application/json:
               schema: { $ref: '#/components/schemas/User' }
+        default: { $ref: '#/components/responses/Problem' }
+    delete:
+      operationId: deleteAccount
+      tags: [privacy]
+      summary: Anonymises the caller's account and closes their venues, unless a commitment remains.
+      responses:
+        '204': { description: The account is deleted and its tokens are revoked. }
+        default: { $ref: '#/components/responses/Problem' }
+  /me/language:
+    put:
+      operationId: updateLanguage
+      tags: [user, notifications]
+      summary: Sets the language of the caller's notifications.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/LanguageInput' }
+      responses:
+        '204': { description: The language is stored. }
+        default: { $ref: '#/components/responses/Problem' }
+  /me/notification-preferences:
+    get:
+      operationId: getNotificationPreferences
+      tags: [preferences]
+      summary: Returns the caller's notification preferences.
+      responses:
+        '200':
+          description: The preferences.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/NotificationPreferences' }
+        default: { $ref: '#/components/responses/Problem' }
+    put:
+      operationId: updateNotificationPreferences
+      tags: [preferences]
+      summary: Replaces the caller's notification preferences.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/NotificationPreferences' }
+      responses:
+        '204': { description: The preferences are stored. }
         default: { $ref: '#/components/responses/Problem' }
   /me/profile:
     put:
@@ -1101,6 +1210,56 @@ paths:
         default: { $ref: '#/components/responses/Problem' }
 
   # Privacy and support
+  /public-settings:
+    get:
+      operationId: getPublicSettings
+      tags: [settings]
+      summary: Returns the settings that the app needs before sign-in.
+      security: []
+      responses:
+        '200':
+          description: The settings.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/PublicSettings' }
+        default: { $ref: '#/components/responses/Problem' }
+  /me/export:
+    get:
+      operationId: exportData
+      tags: [export]
+      summary: Returns all of the caller's own data.
+      responses:
+        '200':
+          description: The data.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/DataExport' }
+        default: { $ref: '#/components/responses/Problem' }
+  /me/commitments:
+    get:
+      operationId: listCommitments
+      tags: [privacy, bookings]
+      summary: Lists what prevents the deletion of the caller's account.
+      responses:
+        '200':
+          description: The first 20 commitments.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/AccountCommitmentList' }
+        default: { $ref: '#/components/responses/Problem' }
+  /support-requests:
+    post:
+      operationId: createSupportRequest
+      tags: [support]
+      summary: E-mails a message to the configured contact. A user may send 5 an hour.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/SupportRequestInput' }
+      responses:
+        '204': { description: The message was sent. }
+        default: { $ref: '#/components/responses/Problem' }
 
 components:
   securitySchemes:
@@ -1151,6 +1310,7 @@ components:
       name: hourCount
       in: query
       schema: { type: integer, minimum: 1, maximum: 8, default: 1 }
+    ProviderId: { name: providerId, in: path, required: true, schema: { type: string, maxLength: 50 } }
     IdempotencyKey:
       name: Idempotency-Key
       in: header
@@ -1158,6 +1318,12 @@ components:
       schema: { type: string, minLength: 1, maxLength: 100 }
 
   responses:
+    AppRedirect:
+      description: |
+        Opens `temquadra://auth/callback` with a `code`, or with an `error` that is
+        `sign_in_cancelled` or `sign_in_failed`.
+      headers:
+        Location: { required: true, schema: { type: string } }
     Problem:
       x-go-name: ProblemResponse
       description: The request failed.
@@ -1189,6 +1355,9 @@ components:
         - invalid_phone
         - invalid_cpf
         - profile_incomplete
+        - sign_in_cancelled
+        - sign_in_failed
+        - sign_in_unavailable
         # Slots and holds
         - date_out_of_range
         - invalid_slot_range
@@ -1239,6 +1408,7 @@ components:
         - renewal_in_progress
         # Classes
         # Privacy and support
+        - account_has_commitments
     Problem:
       type: object
       required: [title, status, code, detail]
@@ -1330,6 +1500,60 @@ components:
       properties:
         email: { type: string, maxLength: 254 }
         code: { type: string, maxLength: 20 }
+        linkToken:
+          type: string
+          maxLength: 100
+          description: From `UnprovenEmail`. Links that identity to the account.
+    AuthorizationInput:
+      type: object
+      required: [language]
+      properties:
+        language: { $ref: '#/components/schemas/Language' }
+    Authorization:
+      type: object
+      required: [url, verifier]
+      properties:
+        url: { type: string }
+        verifier: { type: string, description: The secret that must accompany the deep link's code. }
+    CallbackForm:
+      type: object
+      properties:
+        state: { type: string, maxLength: 100 }
+        code: { type: string, maxLength: 4000 }
+        error: { type: string, maxLength: 100 }
+        user: { type: string, maxLength: 2000, description: Apple's JSON with the user's name. }
+    SocialSessionInput:
+      type: object
+      required: [code, verifier]
+      properties:
+        code: { type: string, maxLength: 100 }
+        verifier: { type: string, maxLength: 100 }
+    SocialSignInResult:
+      type: object
+      description: Has exactly one of its properties.
+      properties:
+        session: { $ref: '#/components/schemas/Session' }
+        unprovenEmail: { $ref: '#/components/schemas/UnprovenEmail' }
+    UnprovenEmail:
+      type: object
+      description: The provider does not prove this address, so the user signs in with an e-mail code.
+      required: [email, linkToken]
+      properties:
+        email: { type: string }
+        linkToken: { type: string }
+    LanguageInput:
+      type: object
+      required: [language]
+      properties:
+        language: { $ref: '#/components/schemas/Language' }
+    NotificationPreferences:
+      type: object
+      description: Whether each category is e-mailed and pushed. Only reminders also leave the list.
+      required: [player, owner, reminder]
+      properties:
+        player: { type: boolean }
+        owner: { type: boolean }
+        reminder: { type: boolean }
     Session:
       type: object
       required: [token, user]
@@ -2343,6 +2567,51 @@ components:
         token: { type: string, minLength: 1, maxLength: 1000, pattern: '^[!-~]+$' }
 
     # Privacy and support
+    SignInProvider:
+      type: object
+      required: [id, label]
+      properties:
+        id: { type: string, example: apple }
+        label: { type: string, example: Apple }
+    PublicSettings:
+      type: object
+      required: [contactEmail, signInProviders]
+      properties:
+        contactEmail: { type: string }
+        signInProviders: { type: array, items: { $ref: '#/components/schemas/SignInProvider' } }
+    DataExport:
+      type: object
+      required: [exportedAt, sections]
+      properties:
+        exportedAt: { type: string, format: date-time }
+        sections:
+          type: object
+          description: Rows by section, such as `account` or `bookings`.
+          additionalProperties: { type: array, items: { type: object }, x-go-type: json.RawMessage }
+    AccountCommitment:
+      type: object
+      required: [kind, isOwnerSide, venueId, venueName]
+      properties:
+        kind: { type: string, enum: [booking, customer, plan, enrollment, trial, refund] }
+        isOwnerSide: { type: boolean, description: It is at one of the caller's venues. }
+        venueId: { type: string, format: uuid }
+        venueName: { type: string }
+        start: { type: string, format: date-time }
+        link: { type: string, description: A deep link's path. Absent for kind `customer`. }
+    AccountCommitmentList:
+      type: object
+      required: [items, totalCount]
+      properties:
+        items: { type: array, items: { $ref: '#/components/schemas/AccountCommitment' } }
+        totalCount: { type: integer }
+    SupportRequestInput:
+      type: object
+      required: [message, appVersion, system, model]
+      properties:
+        message: { type: string, minLength: 1, maxLength: 4000 }
+        appVersion: { type: string, maxLength: 200 }
+        system: { type: string, maxLength: 200 }
+        model: { type: string, maxLength: 200 }
 
     # Live updates
     LiveClientMessage:

@@ -71,7 +71,7 @@ func runDevServer() (err error) {
 	if err := seed.FillIfEmpty(ctx, server, fakeServices); err != nil {
 		return fmt.Errorf("seed the database: %w", err)
 	}
-	server.Handler = control.AllowLoopbackOrigins(server.Handler)
+	server.Handler = control.AllowLoopbackOrigins(control.PostDeepLinksToParent(server.Handler))
 
 	fmt.Printf("API %s, control API http://%s\n", publicURL, controlListener.Addr())
 	group, groupContext := errgroup.WithContext(ctx)

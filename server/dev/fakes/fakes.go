@@ -4,6 +4,7 @@ package fakes
 import (
 	"temquadra/server/dev/fakeclock"
 	"temquadra/server/dev/fakemail"
+	"temquadra/server/dev/fakeoidc"
 	"temquadra/server/dev/fakepartner"
 	"temquadra/server/dev/fakestore"
 	"temquadra/server/internal/config"
@@ -16,12 +17,17 @@ const (
 	sessionSecret   = "development-only-session-secret-0123456789"
 )
 
+// ContactEmail receives the support requests.
+const ContactEmail = "ajuda@temquadra.test"
+
 // Services holds the running fakes.
 type Services struct {
 	Clock   *fakeclock.Clock
 	Mail    *fakemail.Server
 	Partner *fakepartner.Server
 	Store   *fakestore.Server
+	Apple   *fakeoidc.Server
+	Google  *fakeoidc.Server
 }
 
 // Start starts the fakes on loopback. With an empty stateDirectory their state lives in memory.
@@ -34,6 +40,12 @@ func Start(clock *fakeclock.Clock, stateDirectory string) (services *Services, e
 		return nil, err
 	}
 	if services.Partner, err = fakepartner.Start(fakepartner.Options{StateDirectory: stateDirectory, Now: clock.Now}); err != nil {
+		return nil, err
+	}
+	if services.Apple, err = fakeoidc.Start(fakeoidc.AppleID, clock.Now); err != nil {
+		return nil, err
+	}
+	if services.Google, err = fakeoidc.Start(fakeoidc.GoogleID, clock.Now); err != nil {
 		return nil, err
 	}
 	return services, nil
@@ -49,6 +61,8 @@ func (s *Services) NewConfig(databaseURL, publicURL string) config.Config {
 		DatabaseMaxConnections: 16,
 		SMTPURL:                s.Mail.URL(),
 		MailFrom:               "Temquadra <ola@temquadra.test>",
+		ContactEmail:           ContactEmail,
+		SignInProviders:        []config.SignInProvider{s.Apple.Config(), s.Google.Config()},
 		S3:                     config.S3(s.Store.Config()),
 		Payments: config.Payments{
 			BaseURL:             partner.BaseURL,
@@ -70,6 +84,8 @@ func (s *Services) SendWebhooksTo(publicURL string) {
 
 // Close stops the fakes.
 func (s *Services) Close() {
+	s.Google.Close()
+	s.Apple.Close()
 	s.Partner.Close()
 	s.Store.Close()
 	s.Mail.Close()

@@ -17,14 +17,17 @@ import (
 	"temquadra/server/internal/apperror"
 	"temquadra/server/internal/database"
 	"temquadra/server/internal/mail"
+	"temquadra/server/internal/ratelimit"
 )
 
 const (
-	codeLifetime        = 10 * time.Minute
-	maxAttemptsPerCode  = 5
-	codeRateWindow      = time.Hour
-	maxCodesPerAddress  = 5
-	maxCodesPerClientIP = 50
+	codeLifetime       = 10 * time.Minute
+	maxAttemptsPerCode = 5
+)
+
+var (
+	codesPerAddress  = ratelimit.Limit{Table: "email_codes", Column: "email", MaxCount: 5}
+	codesPerClientIP = ratelimit.Limit{Table: "email_codes", Column: "client_ip", MaxCount: 50}
 )
 
 var codeMessageFormats = map[Language]struct{ subject, text string }{
@@ -78,10 +81,10 @@ func (s *Service) SendEmailCode(ctx context.Context, typedEmail string, language
 	}
 
 	err = database.Transact(ctx, s.DB, func(tx *database.Tx) error {
-		if err := s.checkCodeRate(tx, "email", email, maxCodesPerAddress); err != nil {
+		if err := codesPerAddress.Check(tx, email); err != nil {
 			return err
 		}
-		if err := s.checkCodeRate(tx, "client_ip", clientIP, maxCodesPerClientIP); err != nil {
+		if err := codesPerClientIP.Check(tx, clientIP); err != nil {
 			return err
 		}
 		return tx.Create(&record).Error
@@ -104,23 +107,6 @@ func (s *Service) SendEmailCode(ctx context.Context, typedEmail string, language
 			WithCause(errors.Join(err, deleteErr))
 	}
 	return nil
-}
-
-// checkCodeRate refuses when maxCount codes with that value in column were sent within the window.
-func (s *Service) checkCodeRate(tx *database.Tx, column, value string, maxCount int) error {
-	// There is no row to lock for a new address, so concurrent requests queue on an advisory lock.
-	if err := tx.Exec("SELECT pg_advisory_xact_lock(hashtextextended(?, 0))", column+":"+value).Error; err != nil {
-		return err
-	}
-	now := s.Clock.Now()
-	var sendTimes []time.Time
-	err := tx.Model(&emailCode{}).Where(map[string]any{column: value}).Where("created_at > ?", now.Add(-codeRateWindow)).
-		Order("created_at DESC").Limit(maxCount).Pluck("created_at", &sendTimes).Error
-	if err != nil || len(sendTimes) < maxCount {
-		return err
-	}
-	return apperror.NewRateLimited("rate_limited", sendTimes[maxCount-1].Add(codeRateWindow).Sub(now),
-		"at most %d codes are sent per %s in an hour", maxCount, column)
 }
 
 // SignInWithEmailCode exchanges a code for a session, and creates the account on first use.

@@ -10,6 +10,7 @@ import (
 
 	"temquadra/server/internal/apperror"
 	"temquadra/server/internal/database"
+	"temquadra/server/internal/ratelimit"
 )
 
 const sessionLifetime = 365 * 24 * time.Hour
@@ -67,5 +68,5 @@ func (s *Service) DeleteExpiredCredentials(ctx context.Context) error {
 	if err := db.Delete(&Session{}, "expires_at <= ?", now).Error; err != nil {
 		return err
 	}
-	return db.Delete(&emailCode{}, "created_at <= ?", now.Add(-codeRateWindow)).Error
+	return db.Delete(&emailCode{}, "created_at <= ?", now.Add(-ratelimit.Window)).Error
 }

@@ -46,6 +46,8 @@ type User struct {
 	Language  Language
 	IsOwner   bool
 	CreatedAt time.Time
+	// DeletedAt is set on an anonymised account, whose Name, Phone and CPF are empty.
+	DeletedAt *time.Time
 }
 
 // IsProfileComplete reports whether the user has the details that a payment needs.
@@ -84,6 +86,18 @@ func FindOrCreateUser(db *gorm.DB, email string, language Language) (User, error
 	return user, err
 }
 
+// NormalizeName returns a name in NFC with single spaces.
+func NormalizeName(typedName string) (string, error) {
+	name := strings.Join(strings.Fields(norm.NFC.String(typedName)), " ")
+	nameLength := utf8.RuneCountInString(name)
+	if nameLength < minNameLength || nameLength > maxNameLength ||
+		!strings.ContainsFunc(name, unicode.IsLetter) || strings.ContainsFunc(name, unicode.IsControl) {
+		return "", apperror.NewInvalidField("name", "invalid_name",
+			"name must have %d to %d printable characters, including a letter", minNameLength, maxNameLength)
+	}
+	return name, nil
+}
+
 // Profile is a user's details as typed.
 type Profile struct {
 	Name  string
@@ -93,12 +107,9 @@ type Profile struct {
 
 // UpdateProfile validates, normalises and stores a user's details.
 func (s *Service) UpdateProfile(ctx context.Context, userID uuid.UUID, profile Profile) (User, error) {
-	name := strings.Join(strings.Fields(norm.NFC.String(profile.Name)), " ")
-	nameLength := utf8.RuneCountInString(name)
-	if nameLength < minNameLength || nameLength > maxNameLength ||
-		!strings.ContainsFunc(name, unicode.IsLetter) || strings.ContainsFunc(name, unicode.IsControl) {
-		return User{}, apperror.NewInvalidField("name", "invalid_name",
-			"name must have %d to %d printable characters, including a letter", minNameLength, maxNameLength)
+	name, err := NormalizeName(profile.Name)
+	if err != nil {
+		return User{}, err
 	}
 	phone, isValidPhone := brazil.ParseMobilePhone(profile.Phone)
 	if !isValidPhone {
@@ -111,7 +122,13 @@ func (s *Service) UpdateProfile(ctx context.Context, userID uuid.UUID, profile P
 	}
 
 	user := User{ID: userID}
-	err := s.DB.WithContext(ctx).Model(&user).Clauses(clause.Returning{}).
+	// The condition keeps a request that races the deletion from restoring the details.
+	err = s.DB.WithContext(ctx).Model(&user).Clauses(clause.Returning{}).Where("deleted_at IS NULL").
 		Updates(User{Name: name, Phone: phone, CPF: cpf}).Error
 	return user, err
+}
+
+// UpdateLanguage sets the language of a user's notifications.
+func (s *Service) UpdateLanguage(ctx context.Context, userID uuid.UUID, language Language) error {
+	return s.DB.WithContext(ctx).Model(&User{ID: userID}).Update("language", language).Error
 }

@@ -11,6 +11,7 @@ import (
 	"temquadra/server/internal/clock"
 	"temquadra/server/internal/config"
 	"temquadra/server/internal/httpapi"
+	"temquadra/server/internal/identity"
 	"temquadra/server/internal/mail"
 	"temquadra/server/internal/notification"
 	"temquadra/server/internal/objectstore"
@@ -18,11 +19,14 @@ import (
 	"temquadra/server/internal/payment/pagarme"
 	"temquadra/server/internal/payout"
 	"temquadra/server/internal/plan"
+	"temquadra/server/internal/privacy"
 	"temquadra/server/internal/realtime"
+	"temquadra/server/internal/reminder"
 	"temquadra/server/internal/schedule"
 	"temquadra/server/internal/search"
 	"temquadra/server/internal/settlement"
 	"temquadra/server/internal/subscription"
+	"temquadra/server/internal/support"
 	"temquadra/server/internal/venue"
 	"temquadra/server/internal/venueadmin"
 )
@@ -30,6 +34,14 @@ import (
 // newServices builds the services in dependency order.
 func newServices(settings config.Config, db *gorm.DB, serverClock clock.Clock, live *realtime.Publisher, logger *slog.Logger) (httpapi.Services, error) {
 	mailSender, err := mail.NewSender(settings.SMTPURL, settings.MailFrom)
+	if err != nil {
+		return httpapi.Services{}, err
+	}
+	signInProviders, err := identity.NewProviders(settings.SignInProviders, settings.PublicURL, serverClock)
+	if err != nil {
+		return httpapi.Services{}, err
+	}
+	tokenCipher, err := identity.NewTokenCipher(settings.SessionSecret)
 	if err != nil {
 		return httpapi.Services{}, err
 	}
@@ -45,6 +57,11 @@ func newServices(settings config.Config, db *gorm.DB, serverClock clock.Clock, l
 
 	var s httpapi.Services
 	s.Accounts = &account.Service{DB: db, Clock: serverClock, Mail: mailSender, SessionSecret: []byte(settings.SessionSecret)}
+	s.Identities = &identity.Service{
+		DB: db, Clock: serverClock, Logger: logger, Accounts: s.Accounts, Providers: signInProviders, TokenCipher: tokenCipher,
+	}
+	s.Support = &support.Service{DB: db, Clock: serverClock, Mail: mailSender, ContactEmail: settings.ContactEmail}
+	s.Privacy = &privacy.Service{DB: db, Clock: serverClock, Gateway: gateway}
 	s.Payments = &payment.Service{DB: db, Clock: serverClock, Gateway: gateway, Logger: logger}
 	s.Notifications = &notification.Service{DB: db, Clock: serverClock, Mail: mailSender, Live: live}
 	s.Payouts = &payout.Service{DB: db, Clock: serverClock, Gateway: gateway, Live: live}
@@ -55,6 +72,7 @@ func newServices(settings config.Config, db *gorm.DB, serverClock clock.Clock, l
 		DB: db, Clock: serverClock, Schedule: s.Schedule, Checkout: s.Checkout, Payments: s.Payments,
 		Notifications: s.Notifications, Live: live,
 	}
+	s.Reminders = &reminder.Service{DB: db, Clock: serverClock, Notifications: s.Notifications}
 	s.Subscriptions = &subscription.Service{
 		DB: db, Clock: serverClock, Checkout: s.Checkout, Payments: s.Payments, Notifications: s.Notifications, Live: live,
 		Products: map[payment.SubjectKind]subscription.Product{},

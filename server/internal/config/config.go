@@ -28,9 +28,27 @@ type Config struct {
 
 	SMTPURL  string `env:"SMTP_URL,notEmpty"`
 	MailFrom string `env:"MAIL_FROM,notEmpty"`
+	// ContactEmail receives support requests, and is the contact of the terms and the privacy notice.
+	ContactEmail string `env:"CONTACT_EMAIL,notEmpty"`
 
 	S3       S3       `envPrefix:"S3_"`
 	Payments Payments `envPrefix:"PAYMENTS_"`
+	// SignInProviders are numbered from 0: OIDC_0_ID, OIDC_0_LABEL, and so on.
+	SignInProviders []SignInProvider `envPrefix:"OIDC_"`
+}
+
+// SignInProvider holds the client registered at an OpenID Connect provider.
+type SignInProvider struct {
+	// ID is part of the callback URL. "apple" and "google" select those providers' own rules.
+	ID           string `env:"ID,notEmpty"`
+	Label        string `env:"LABEL,notEmpty"`
+	Issuer       string `env:"ISSUER,notEmpty"`
+	ClientID     string `env:"CLIENT_ID,notEmpty"`
+	ClientSecret string `env:"CLIENT_SECRET"`
+	// Apple takes these instead of ClientSecret. PrivateKey is the content of the .p8 file.
+	TeamID     string `env:"TEAM_ID"`
+	KeyID      string `env:"KEY_ID"`
+	PrivateKey string `env:"PRIVATE_KEY"`
 }
 
 // S3 locates the bucket that holds the photos.

@@ -15,6 +15,9 @@ func (s *Server) CreateEmailCode(ctx context.Context, request openapi.CreateEmai
 
 func (s *Server) CreateSession(ctx context.Context, request openapi.CreateSessionRequestObject) (openapi.CreateSessionResponseObject, error) {
 	token, user, err := s.Accounts.SignInWithEmailCode(ctx, request.Body.Email, request.Body.Code)
+	if err == nil && request.Body.LinkToken != nil {
+		user, err = s.Identities.LinkIdentity(ctx, user, *request.Body.LinkToken)
+	}
 	if err != nil {
 		return nil, err
 	}

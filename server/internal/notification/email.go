@@ -17,6 +17,10 @@ func (s *Service) SendEmails(ctx context.Context) error {
 		if err != nil {
 			return err
 		}
+		// A notification that raced the deletion of its account.
+		if user.DeletedAt != nil {
+			return db.Delete(&notification).Error
+		}
 		text := notification.GetText(user.Language)
 		err = s.Mail.Send(ctx, mail.Message{To: user.Email, Subject: text.Title, Text: text.Body + "\n\nTemquadra"})
 		if err != nil && !errors.Is(err, mail.ErrRejected) {

@@ -23,6 +23,8 @@ const (
 	CategoryPlayer Category = "player"
 	// CategoryOwner is about the user's venues.
 	CategoryOwner Category = "owner"
+	// CategoryReminder announces a game that starts soon.
+	CategoryReminder Category = "reminder"
 )
 
 // Text is a message in one language. It never holds a person's name or contact details, because
@@ -68,12 +70,29 @@ type Service struct {
 	Live  *realtime.Publisher
 }
 
-// Notify stores message for a user. It is delivered only if tx commits.
+// Notify stores message for a user. It is delivered only if tx commits. A deleted account gets
+// nothing. A disabled category is neither e-mailed nor pushed: its reminders are dropped, and its
+// other messages, which may concern money, enter the list as read.
 func (s *Service) Notify(tx *database.Tx, userID uuid.UUID, message Message) error {
+	user, err := account.FindUser(tx.DB, userID)
+	if err != nil || user.DeletedAt != nil {
+		return err
+	}
+	preferences, err := findPreferences(tx.DB, userID)
+	if err != nil {
+		return err
+	}
+	notification := Notification{ID: database.NewID(), UserID: userID, Message: message}
+	switch {
+	case preferences.isEnabled(message.Category):
+		notification.NextEmailAt = new(s.Clock.Now())
+	case message.Category == CategoryReminder:
+		return nil
+	default:
+		notification.ReadAt = new(s.Clock.Now())
+	}
 	s.Live.PublishToUser(tx, userID, "notifications")
-	return tx.Create(&Notification{
-		ID: database.NewID(), UserID: userID, Message: message, NextEmailAt: new(s.Clock.Now()),
-	}).Error
+	return tx.Create(&notification).Error
 }
 
 // FormatTime writes a time, in its own location, as both languages read it: "12/01 18:00".

@@ -132,6 +132,9 @@ func (s *Service) markPaid(tx *database.Tx, payment *Payment, subject Subject, c
 	if err := tx.Model(payment).Updates(changes).Error; err != nil {
 		return err
 	}
+	if payment.IsVoid {
+		return s.RequestRefund(tx, payment.ID, payment.SubjectID, payment.AmountCents)
+	}
 	isDelivered, err := subject.ApplyPaid(tx, *payment)
 	if err != nil || isDelivered {
 		return err

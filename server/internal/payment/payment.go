@@ -47,6 +47,8 @@ type Payment struct {
 	Installments int
 	// IsHold marks a payment that keeps something off sale while pending, and so counts towards the hold limits.
 	IsHold bool
+	// IsVoid marks an unpaid payment whose player or venue owner deleted their account. Late money is refunded.
+	IsVoid bool
 	Status Status
 	// ProviderRef is empty until the partner has accepted the request to charge.
 	ProviderRef string
