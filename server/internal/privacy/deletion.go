@@ -36,6 +36,9 @@ var erasureStatements = []string{
 	"DELETE FROM support_requests WHERE user_id = @user",
 	"DELETE FROM idempotency_keys WHERE player_id = @user",
 	"UPDATE payments SET saved_card = NULL, pix_code = '', card_page_url = '' WHERE player_id = @user",
+	`INSERT INTO photo_deletions (id, due_at, created_at)
+	SELECT uuid(jsonb_array_elements_text(photo_ids)), @now, @now FROM venues WHERE owner_id = @user ON CONFLICT DO NOTHING`,
+	"UPDATE venues SET photo_ids = '[]' WHERE owner_id = @user",
 	"UPDATE customer_bookings SET name = '', phone = '' WHERE court_id IN " + ownedCourtIDs,
 	"UPDATE bookings SET cancellation_reason = NULL WHERE cancellation_reason IS NOT NULL AND venue_id IN " + ownedVenueIDs,
 	"UPDATE blocks SET reason = '' WHERE court_id IN " + ownedCourtIDs,

@@ -29,6 +29,8 @@ var exportSections = map[string]string{
 	"subscriptions": `SELECT subscriptions.id, kind, venues.name AS venue, subscriptions.status, end_cause, price_cents, paid_until,
 			subscriptions.created_at
 		FROM subscriptions JOIN venues ON venues.id = venue_id WHERE player_id = @user ORDER BY id`,
+	"monthly_plans": `SELECT id, start_date, start_minute, hour_count
+		FROM monthly_plans JOIN subscriptions USING (id) WHERE player_id = @user ORDER BY id`,
 	"payments": `SELECT id, description, amount_cents, method, installments, status, saved_card->>'brand' AS card_brand,
 			saved_card->>'lastFourDigits' AS card_last_four_digits, paid_at, created_at
 		FROM payments WHERE player_id = @user ORDER BY id`,
