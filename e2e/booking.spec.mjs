@@ -52,8 +52,8 @@ test('a new player books a court and pays the deposit by PIX', async ({
 
   await expect(getHeading(page, 'Tem quadra!')).toBeVisible();
   await expect(page.getByText(hold.code)).toBeVisible();
-  await getButton(page, 'Voltar ao início').click();
-  await expect(getButton(page, /^Arena Vila Madalena/)).toBeVisible();
+  await getButton(page, 'Ver minhas reservas').click();
+  await expect(getButton(page, hold.code)).toBeVisible();
 });
 
 test('acceptance check 3: Tuesday 18:00–20:00 totals R$ 300', async ({ openCheckout }) => {

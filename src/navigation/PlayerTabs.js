@@ -1,9 +1,13 @@
+import { bookingSegments, createBookingsTab } from '../features/bookings/routes';
 import { profileTab } from '../features/profile/routes';
 import { MapScreen } from '../features/search/screens/MapScreen';
 import { Tabs } from './Tabs';
 
+const BOOKINGS_TAB_SEGMENTS = [...bookingSegments];
+
 const PLAYER_TABS = [
   { name: 'Map', titleKey: 'tabs.courts', icon: 'map-marker-radius-outline', component: MapScreen },
+  createBookingsTab(BOOKINGS_TAB_SEGMENTS),
   profileTab,
 ];
 

@@ -3,7 +3,11 @@ import { useSelector } from 'react-redux';
 
 import { useGetCurrentUserQuery } from '../api';
 import { firstProfileRoutes, signInRoutes } from '../features/auth/routes';
+import { usePrefetchUpcomingBookings } from '../features/bookings/bookingsApi';
+import { bookingRoutes } from '../features/bookings/routes';
 import { checkoutRoutes } from '../features/checkout/routes';
+import { notificationRoutes } from '../features/notifications/routes';
+import { usePushMessages } from '../features/notifications/usePushMessages';
 import { ownerVenueRoutes } from '../features/owner/venues/routes';
 import { profileRoutes } from '../features/profile/routes';
 import { venueRoutes } from '../features/venue/routes';
@@ -14,7 +18,10 @@ import { PlayerTabs } from './PlayerTabs';
 
 const Stack = createNativeStackNavigator();
 
+// Home is at the bottom of the stack for the whole signed-in session.
 function HomeTabs() {
+  usePushMessages();
+  usePrefetchUpcomingBookings();
   return useSelector(selectIsOwnerMode) ? <OwnerTabs /> : <PlayerTabs />;
 }
 
@@ -23,6 +30,8 @@ const signedInRoutes = {
   ...venueRoutes,
   ...ownerVenueRoutes,
   ...checkoutRoutes,
+  ...bookingRoutes,
+  ...notificationRoutes,
   ...profileRoutes,
 };
 

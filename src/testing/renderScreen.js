@@ -43,6 +43,7 @@ export async function createTestStore(services, user = createUser()) {
  * @param {string[]} [options.routeNames] The other routes that it navigates to.
  * @param {object | null} [options.sessionUser] Null renders it signed out.
  * @param {object} [options.services] Replacements for whole services.
+ * @param {object} [options.linking] The deep links that it opens.
  * @param {object[]} [options.actions] Dispatched before the first render.
  */
 export async function renderScreen(ScreenComponent, options = {}) {
@@ -56,6 +57,7 @@ export async function renderScreen(ScreenComponent, options = {}) {
     <AppProviders services={services} store={store}>
       <NavigationProvider
         ref={navigationRef}
+        linking={options.linking}
         initialState={{ routes: [{ name: 'Home' }, { name: 'ScreenUnderTest', params }] }}
       >
         <Stack.Navigator screenOptions={{ headerShown: false }}>

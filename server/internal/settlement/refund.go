@@ -12,6 +12,13 @@ import (
 	"temquadra/server/internal/subscription"
 )
 
+// linkPrefixes, followed by a payment's SubjectID, is the deep link to what the payment bought.
+var linkPrefixes = map[payment.SubjectKind]string{
+	booking.SubjectKind:         "bookings/",
+	subscription.KindPlan:       "plans/",
+	subscription.KindEnrollment: "enrollments/",
+}
+
 // SendRefunds delivers the refunds that are due, and tells each player when theirs completes.
 func (s *Service) SendRefunds(ctx context.Context) error {
 	return s.Payments.SendRefunds(ctx, func(tx *database.Tx, refundedPayment payment.Payment, refund payment.Refund) error {
@@ -24,7 +31,7 @@ func newRefundCompletedMessage(refundedPayment payment.Payment, refund payment.R
 	amount := brazil.FormatAmount(refund.AmountCents)
 	return notification.Message{
 		Category: notification.CategoryPlayer,
-		Link:     getSubjectLink(refundedPayment),
+		Link:     linkPrefixes[refundedPayment.SubjectKind] + refundedPayment.SubjectID.String(),
 		Portuguese: notification.Text{
 			Title: "Reembolso concluído",
 			Body:  fmt.Sprintf("%s. Devolvemos %s pelo mesmo meio de pagamento.", refundedPayment.Description, amount),
@@ -33,17 +40,5 @@ func newRefundCompletedMessage(refundedPayment payment.Payment, refund payment.R
 			Title: "Refund completed",
 			Body:  fmt.Sprintf("%s. We returned %s to the same payment method.", refundedPayment.Description, amount),
 		},
-	}
-}
-
-// getSubjectLink returns the deep link to what a payment bought.
-func getSubjectLink(subjectPayment payment.Payment) string {
-	switch subjectPayment.SubjectKind {
-	case booking.SubjectKind:
-		return "bookings/" + subjectPayment.SubjectID.String()
-	case subscription.KindPlan:
-		return "plans/" + subjectPayment.SubjectID.String()
-	default:
-		return "bookings"
 	}
 }

@@ -1,22 +1,45 @@
 import { useTranslation } from 'react-i18next';
 
 import { useGetBookingQuery } from '../../../api';
+import { AddToCalendarButton } from '../../../components/AddToCalendarButton';
+import { BookingTicket } from '../../../components/BookingTicket';
 import { Button } from '../../../components/Button';
 import { QueryView } from '../../../components/QueryView';
 import { Screen } from '../../../components/Screen';
 import { CardSkeletons } from '../../../components/Skeleton';
-import { BookingTicket } from '../components/BookingTicket';
 import { ConfirmationBackdrop, ConfirmationHero } from '../components/ConfirmationHero';
 
 /** Route parameter: `bookingId`. */
 export function BookingConfirmedScreen({ navigation, route }) {
   const { t } = useTranslation('checkout');
-  const bookingQuery = useGetBookingQuery({ id: route.params.bookingId });
+  const { bookingId } = route.params;
+  const bookingQuery = useGetBookingQuery({ id: bookingId });
+  const footer = (
+    <>
+      {bookingQuery.currentData && (
+        <>
+          <Button
+            icon="share-variant-outline"
+            label={t('bookings:actions.invite')}
+            onPress={() => navigation.navigate('Invitation', { bookingId })}
+          />
+          <AddToCalendarButton booking={bookingQuery.currentData} />
+        </>
+      )}
+      <Button
+        variant="quiet"
+        label={t('confirmed.seeBookings')}
+        onPress={() =>
+          navigation.popTo('Home', { screen: 'Bookings', params: { segment: 'upcoming' } })
+        }
+      />
+    </>
+  );
 
   return (
     <Screen
       header={bookingQuery.currentData && <ConfirmationBackdrop />}
-      footer={<Button label={t('confirmed.goHome')} onPress={() => navigation.popTo('Home')} />}
+      footer={footer}
     >
       <QueryView query={bookingQuery} skeleton={<CardSkeletons heights={[160, 320]} />}>
         {booking => (

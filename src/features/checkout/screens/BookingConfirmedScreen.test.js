@@ -7,7 +7,7 @@ import { BookingConfirmedScreen } from './BookingConfirmedScreen';
 
 async function renderConfirmation(booking = createBooking()) {
   mockRoute('GET /bookings/:id', booking);
-  const view = await renderScreen(BookingConfirmedScreen, { params: { bookingId: booking.id } });
+  const view = await renderScreen(BookingConfirmedScreen, { params: { bookingId: booking.id }, routeNames: ['Invitation'] });
   await screen.findByRole('heading', { name: 'Tem quadra!' });
   return view;
 }
@@ -37,10 +37,55 @@ test('names the instalments of a card payment', async () => {
   expect(screen.getByText('Pago com cartão em 3x')).toBeOnTheScreen();
 });
 
-test('its button leads home', async () => {
+test('leads to the upcoming bookings', async () => {
   const { user, getCurrentRoute } = await renderConfirmation();
 
-  await user.press(screen.getByRole('button', { name: 'Voltar ao início' }));
+  await user.press(screen.getByRole('button', { name: 'Ver minhas reservas' }));
 
-  expect(getCurrentRoute().name).toBe('Home');
+  expect(getCurrentRoute()).toMatchObject({
+    name: 'Home',
+    params: { screen: 'Bookings', params: { segment: 'upcoming' } },
+  });
+});
+
+test('leads to the invitation', async () => {
+  const { user, getCurrentRoute } = await renderConfirmation();
+
+  await user.press(screen.getByRole('button', { name: 'Chamar a turma' }));
+
+  expect(getCurrentRoute()).toMatchObject({ name: 'Invitation', params: { bookingId: 'booking-1' } });
+});
+
+test('adds the game to the calendar with its address and code', async () => {
+  const { user, services } = await renderConfirmation();
+
+  await user.press(screen.getByRole('button', { name: 'Adicionar ao calendário' }));
+
+  expect(await screen.findByText('Jogo adicionado ao calendário.')).toBeOnTheScreen();
+  expect(services.calendar.addEvent).toHaveBeenCalledWith({
+    title: 'Jogo · Arena Vila Madalena',
+    location: 'Rua Harmonia, 820, São Paulo',
+    notes: 'Society 1. Código da reserva: K7M2QD',
+    start: '2027-03-02T18:00:00-03:00',
+    end: '2027-03-02T20:00:00-03:00',
+  });
+});
+
+test('offers the settings when calendar access is denied', async () => {
+  const { user, services } = await renderConfirmation();
+  services.calendar.addEvent.mockResolvedValue('denied');
+
+  await user.press(screen.getByRole('button', { name: 'Adicionar ao calendário' }));
+  await user.press(await screen.findByRole('button', { name: 'Abrir ajustes' }));
+
+  expect(services.device.openSettings).toHaveBeenCalled();
+});
+
+test('says so when the calendar fails to open', async () => {
+  const { user, services } = await renderConfirmation();
+  services.calendar.addEvent.mockRejectedValue(new Error('no calendar app is installed'));
+
+  await user.press(screen.getByRole('button', { name: 'Adicionar ao calendário' }));
+
+  expect(await screen.findByText('Não foi possível abrir o calendário.')).toBeOnTheScreen();
 });

@@ -1,12 +1,12 @@
 import { useTranslation } from 'react-i18next';
 
 import { useLiveVenue } from '../../../api/live';
+import { CancellationNotice } from '../../../components/CancellationNotice';
 import { QueryView } from '../../../components/QueryView';
 import { Screen } from '../../../components/Screen';
 import { ScreenHeader } from '../../../components/ScreenHeader';
 import { CardSkeletons } from '../../../components/Skeleton';
 import { VenueSummaryCard } from '../../../components/VenueSummaryCard';
-import { CancellationNotice } from '../components/CancellationNotice';
 import { CheckoutFooter } from '../components/CheckoutFooter';
 import { HoldLimitSheet } from '../components/HoldLimitSheet';
 import { MethodPicker } from '../components/MethodPicker';

@@ -1,13 +1,13 @@
 import { useTranslation } from 'react-i18next';
 
-import { Notice } from '../../../components/Notice';
-import { useServerTime } from '../../../hooks/useServerTime';
+import { useServerTime } from '../hooks/useServerTime';
 import {
   formatRelativeDate,
   formatShortDate,
   formatTime,
   getVenueDate,
-} from '../../../utils/datetime';
+} from '../utils/datetime';
+import { Notice } from './Notice';
 
 /** `hoje`, `amanhã` or the short date, for the middle of a sentence. */
 function formatInlineDate(time, today) {

@@ -2,24 +2,19 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Svg, { Line } from 'react-native-svg';
 
-import { Card } from '../../../components/Card';
-import { DetailRow } from '../../../components/DetailRow';
-import { Text } from '../../../components/Text';
-import { VenueSummary } from '../../../components/VenueSummaryCard';
-import { createStyles, radii, shadows, spacing, useTheme } from '../../../theme';
-import { formatShortDate, formatTimeRange } from '../../../utils/datetime';
-import { formatAmount } from '../../../utils/money';
-import { formatMethod } from '../paymentTexts';
+import { createStyles, radii, shadows, spacing, useTheme } from '../theme';
+import { formatShortDate, formatTimeRange } from '../utils/datetime';
+import { formatAmount } from '../utils/money';
+import { Card } from './Card';
+import { DetailRow } from './DetailRow';
+import { Text } from './Text';
+import { VenueSummary } from './VenueSummaryCard';
 
-/** @param {{booking: import('../purchases').Schemas['Booking']}} props */
+/** @param {{booking: import('../api/generated/schema').components['schemas']['Booking']}} props */
 export function BookingTicket({ booking }) {
   const { t } = useTranslation('checkout');
   const styles = useStyles();
-  const { venue, court, start, end, code, method, installments } = booking;
-  const paidLabel = t(installments > 1 ? 'ticket.paidInInstallments' : 'ticket.paid', {
-    method: formatMethod(method),
-    installmentCount: installments,
-  });
+  const { venue, court, start, end, code } = booking;
 
   return (
     <Card style={styles.ticket}>
@@ -37,7 +32,7 @@ export function BookingTicket({ booking }) {
           {code}
         </Text>
       </View>
-      <DetailRow label={paidLabel} value={formatAmount(booking.paidCents)} />
+      <PaidAmounts booking={booking} />
       {booking.balanceCents > 0 ? (
         <DetailRow
           label={t('ticket.balance')}
@@ -52,6 +47,25 @@ export function BookingTicket({ booking }) {
         </Text>
       )}
     </Card>
+  );
+}
+
+/** What was paid in the app and, if anything, at the court. */
+export function PaidAmounts({ booking }) {
+  const { t } = useTranslation('checkout');
+  const { method, installments, paidCents, paidOnSiteCents } = booking;
+  const paidLabel = t(installments > 1 ? 'ticket.paidInInstallments' : 'ticket.paid', {
+    method: t(`methodNames.${method}`),
+    installmentCount: installments,
+  });
+
+  return (
+    <>
+      <DetailRow label={paidLabel} value={formatAmount(paidCents)} />
+      {paidOnSiteCents > 0 && (
+        <DetailRow label={t('ticket.paidOnSite')} value={formatAmount(paidOnSiteCents)} />
+      )}
+    </>
   );
 }
 

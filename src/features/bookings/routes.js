@@ -1,0 +1,26 @@
+import { PastBookings } from './components/PastBookings';
+import { UpcomingBookings } from './components/UpcomingBookings';
+import { BookingDetailScreen } from './screens/BookingDetailScreen';
+import { BookingsScreen } from './screens/BookingsScreen';
+import { InvitationScreen } from './screens/InvitationScreen';
+
+/** @type {import('./screens/BookingsScreen').Segment[]} */
+export const bookingSegments = [
+  { name: 'upcoming', titleKey: 'bookings:upcoming.title', component: UpcomingBookings },
+  { name: 'past', titleKey: 'bookings:past.title', component: PastBookings },
+];
+
+/** Other features contribute `segments`, so the navigator passes them in. */
+export function createBookingsTab(segments) {
+  return {
+    name: 'Bookings',
+    titleKey: 'bookings:title',
+    icon: 'calendar-check-outline',
+    component: screenProps => <BookingsScreen {...screenProps} segments={segments} />,
+  };
+}
+
+export const bookingRoutes = {
+  BookingDetail: BookingDetailScreen,
+  Invitation: InvitationScreen,
+};

@@ -1,0 +1,3 @@
+import { NotificationsScreen } from './screens/NotificationsScreen';
+
+export const notificationRoutes = { Notifications: NotificationsScreen };
