@@ -14,6 +14,7 @@ const DAILY_HOURS = [{ open: '06:00', close: '01:00' }];
 export const getButton = (page, name) => page.getByRole('button', { name });
 export const getHeading = (page, name) => page.getByRole('heading', { name });
 export const getRadio = (page, name) => page.getByRole('radio', { name });
+export const getTab = (page, name) => page.getByRole('tab', { name });
 export const getPayButton = page => getButton(page, /^(Pagar|Pay) R\$/);
 export const getSlot = (page, time) => page.getByRole('checkbox', { name: `${time}, ` });
 export const getCardPage = page => page.frameLocator('iframe[title="Hosted page"]');
@@ -95,6 +96,13 @@ export async function startPayment(page, api) {
 export function createHold(api, { id: courtId, start, end }, expectedTotalCents = 30000) {
   const payment = { payMode: 'full', method: 'pix', expectedTotalCents };
   return api.post('/bookings', { courtId, start, end, ...payment });
+}
+
+/** Holds and pays a range through the API, and returns the hold. */
+export async function createPaidBooking(api, control, range, expectedTotalCents) {
+  const hold = await createHold(api, range, expectedTotalCents);
+  await control.sendPaymentEvent(hold.paymentId, 'paid');
+  return hold;
 }
 
 /** @param {'aprovado' | 'recusado'} testCard */

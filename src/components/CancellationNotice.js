@@ -1,12 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { useServerTime } from '../hooks/useServerTime';
-import {
-  formatRelativeDate,
-  formatShortDate,
-  formatTime,
-  getVenueDate,
-} from '../utils/datetime';
+import { formatRelativeDate, formatShortDate, formatTime, getVenueDate } from '../utils/datetime';
 import { Notice } from './Notice';
 
 /** `hoje`, `amanhã` or the short date, for the middle of a sentence. */

@@ -1,6 +1,6 @@
 /** @typedef {import('../../api/generated/schema').components['schemas']['Booking']} Booking */
 
-import { addDays, BOOKABLE_DAY_COUNT, getVenueDate } from '../../utils/datetime';
+import { addDays, getVenueDate } from '../../utils/datetime';
 
 const WEEK_DAY_COUNT = 7;
 
@@ -28,8 +28,8 @@ export function isActivePhase(phase) {
 }
 
 /**
- * Returns the `Venue` route parameters that open the booking's court on the next bookable date of
- * its weekday.
+ * Returns the `Venue` route parameters that open the booking's court on the next date of its
+ * weekday.
  *
  * @param {Booking} booking
  */
@@ -39,6 +39,5 @@ export function getBookAgainParams({ venue, court, date: bookedDate }, serverTim
   while (date < today) {
     date = addDays(date, WEEK_DAY_COUNT);
   }
-  const isBookable = date < addDays(today, BOOKABLE_DAY_COUNT);
-  return { venueId: venue.id, courtId: court.id, ...(isBookable && { date }) };
+  return { venueId: venue.id, courtId: court.id, date };
 }

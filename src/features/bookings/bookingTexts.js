@@ -33,7 +33,9 @@ export function formatCourtAndTime({ court, start, end }) {
 
 /** Names a booking for screen readers. */
 export function formatBookingLabel(booking) {
-  return [booking.venue.name, formatLongDate(booking.start), formatCourtAndTime(booking)].join(', ');
+  return [booking.venue.name, formatLongDate(booking.start), formatCourtAndTime(booking)].join(
+    ', ',
+  );
 }
 
 /** Returns the `Badge` props of what matters most about a booking in a list. */

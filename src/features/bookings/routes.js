@@ -12,11 +12,12 @@ export const bookingSegments = [
 
 /** Other features contribute `segments`, so the navigator passes them in. */
 export function createBookingsTab(segments) {
+  const BookingsTab = screenProps => <BookingsScreen {...screenProps} segments={segments} />;
   return {
     name: 'Bookings',
     titleKey: 'bookings:title',
     icon: 'calendar-check-outline',
-    component: screenProps => <BookingsScreen {...screenProps} segments={segments} />,
+    component: BookingsTab,
   };
 }
 

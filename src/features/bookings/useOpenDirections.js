@@ -10,5 +10,7 @@ export function useOpenDirections({ name, lat, lng }) {
   return () =>
     device
       .openDirections({ label: name, lat, lng })
-      .catch(() => showToast({ icon: 'alert-circle-outline', message: t('actions.directionsError') }));
+      .catch(() =>
+        showToast({ icon: 'alert-circle-outline', message: t('actions.directionsError') }),
+      );
 }

@@ -15,7 +15,9 @@ const SILENT_ROUTE_NAMES = ['Notifications', 'Checkout'];
 /** A link ends with its subject's ID, which every screen about that subject has as a parameter. */
 function isShownOnRoute({ link }, route) {
   const subjectId = link.split('/').pop();
-  return SILENT_ROUTE_NAMES.includes(route.name) || Object.values(route.params ?? {}).includes(subjectId);
+  return (
+    SILENT_ROUTE_NAMES.includes(route.name) || Object.values(route.params ?? {}).includes(subjectId)
+  );
 }
 
 /** Registers the device for push, and shows each message as a toast that opens its link. */

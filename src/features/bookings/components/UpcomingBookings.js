@@ -35,7 +35,9 @@ export function UpcomingBookings() {
       empty={hasHolds ? null : <NoBookings scope="upcoming" icon="calendar-blank-outline" />}
       renderItem={({ item: booking, index }) => {
         const Item = index === 0 ? NextGameCard : BookingRow;
-        return <Item booking={booking} previousBooking={items[index - 1]} serverTimeMs={serverTimeMs} />;
+        return (
+          <Item booking={booking} previousBooking={items[index - 1]} serverTimeMs={serverTimeMs} />
+        );
       }}
     />
   );

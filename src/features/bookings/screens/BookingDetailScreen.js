@@ -83,17 +83,27 @@ function BookingDetail({ booking, header }) {
           />
         )}
         {isActive && (
-          <ListRow icon="calendar-refresh-outline" title={t('actions.bookAgain')} onPress={bookAgain} />
+          <ListRow
+            icon="calendar-refresh-outline"
+            title={t('actions.bookAgain')}
+            onPress={bookAgain}
+          />
         )}
       </ListGroup>
       {phase === 'upcoming' && (
         <>
           <AddToCalendarButton booking={booking} />
           <CancellationNotice deadline={booking.freeCancellationUntil} timeZone={venue.timeZone} />
-          <Button variant="danger" label={t('actions.cancel')} onPress={() => setIsCancelling(true)} />
+          <Button
+            variant="danger"
+            label={t('actions.cancel')}
+            onPress={() => setIsCancelling(true)}
+          />
         </>
       )}
-      {isCancelling && <CancellationSheet booking={booking} onClose={() => setIsCancelling(false)} />}
+      {isCancelling && (
+        <CancellationSheet booking={booking} onClose={() => setIsCancelling(false)} />
+      )}
     </Screen>
   );
 }
@@ -120,5 +130,7 @@ function MainAction({ booking: { id }, phase, onBookAgain }) {
       />
     );
   }
-  return <Button icon="calendar-refresh-outline" label={t('actions.bookAgain')} onPress={onBookAgain} />;
+  return (
+    <Button icon="calendar-refresh-outline" label={t('actions.bookAgain')} onPress={onBookAgain} />
+  );
 }

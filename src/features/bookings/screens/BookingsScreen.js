@@ -19,7 +19,8 @@ import { spacing } from '../../../theme';
  */
 export function BookingsScreen({ navigation, route, segments }) {
   const { t } = useTranslation();
-  const selectedSegment = segments.find(({ name }) => name === route.params?.segment) ?? segments[0];
+  const selectedSegment =
+    segments.find(({ name }) => name === route.params?.segment) ?? segments[0];
 
   return (
     <Screen

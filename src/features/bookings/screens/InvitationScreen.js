@@ -44,14 +44,22 @@ function Invitation({ booking, header }) {
   function shareInvitation() {
     share
       .shareText(message)
-      .catch(() => showToast({ icon: 'alert-circle-outline', message: t('invitation.shareError') }));
+      .catch(() =>
+        showToast({ icon: 'alert-circle-outline', message: t('invitation.shareError') }),
+      );
   }
 
   return (
     <Screen
       header={header}
       offlineMessage={t('common:offline.savedData')}
-      footer={<Button icon="share-variant-outline" label={t('invitation.share')} onPress={shareInvitation} />}
+      footer={
+        <Button
+          icon="share-variant-outline"
+          label={t('invitation.share')}
+          onPress={shareInvitation}
+        />
+      }
     >
       <Section title={t('invitation.playerCount')}>
         <PlayerCountStepper playerCount={playerCount} onChange={setPlayerCount} />

@@ -37,10 +37,7 @@ export function BookingConfirmedScreen({ navigation, route }) {
   );
 
   return (
-    <Screen
-      header={bookingQuery.currentData && <ConfirmationBackdrop />}
-      footer={footer}
-    >
+    <Screen header={bookingQuery.currentData && <ConfirmationBackdrop />} footer={footer}>
       <QueryView query={bookingQuery} skeleton={<CardSkeletons heights={[160, 320]} />}>
         {booking => (
           <ConfirmationHero title={t('confirmed.title')} message={t('confirmed.message')}>

@@ -7,7 +7,10 @@ import { BookingConfirmedScreen } from './BookingConfirmedScreen';
 
 async function renderConfirmation(booking = createBooking()) {
   mockRoute('GET /bookings/:id', booking);
-  const view = await renderScreen(BookingConfirmedScreen, { params: { bookingId: booking.id }, routeNames: ['Invitation'] });
+  const view = await renderScreen(BookingConfirmedScreen, {
+    params: { bookingId: booking.id },
+    routeNames: ['Invitation'],
+  });
   await screen.findByRole('heading', { name: 'Tem quadra!' });
   return view;
 }
@@ -53,7 +56,10 @@ test('leads to the invitation', async () => {
 
   await user.press(screen.getByRole('button', { name: 'Chamar a turma' }));
 
-  expect(getCurrentRoute()).toMatchObject({ name: 'Invitation', params: { bookingId: 'booking-1' } });
+  expect(getCurrentRoute()).toMatchObject({
+    name: 'Invitation',
+    params: { bookingId: 'booking-1' },
+  });
 });
 
 test('adds the game to the calendar with its address and code', async () => {

@@ -39,14 +39,23 @@ export function NotificationsScreen() {
   );
 
   return (
-    <Screen isScrollable={false} header={<ScreenHeader title={t('title')} action={markAllButton} />}>
+    <Screen
+      isScrollable={false}
+      header={<ScreenHeader title={t('title')} action={markAllButton} />}
+    >
       <PagedList
         list={list}
         header={error ? <ErrorNotice error={error} /> : null}
         skeleton={<CardSkeletons heights={[104, 104, 104, 104]} />}
-        empty={<EmptyState icon="bell-outline" title={t('emptyTitle')} message={t('emptyMessage')} />}
+        empty={
+          <EmptyState icon="bell-outline" title={t('emptyTitle')} message={t('emptyMessage')} />
+        }
         renderItem={({ item }) => (
-          <NotificationRow notification={item} serverTimeMs={serverTimeMs} onOpen={openNotification} />
+          <NotificationRow
+            notification={item}
+            serverTimeMs={serverTimeMs}
+            onOpen={openNotification}
+          />
         )}
       />
     </Screen>
