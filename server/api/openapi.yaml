@@ -1151,6 +1151,291 @@ paths:
         default: { $ref: '#/components/responses/Problem' }
 
   # Classes
+  /classes:
+    get:
+      operationId: searchClasses
+      tags: [classes]
+      summary: Lists the classes of the live venues near a point.
+      parameters:
+        - { name: lat, in: query, required: true, schema: { $ref: '#/components/schemas/Latitude' } }
+        - { name: lng, in: query, required: true, schema: { $ref: '#/components/schemas/Longitude' } }
+        - name: radiusKm
+          in: query
+          schema: { type: number, format: double, minimum: 0.1, maximum: 50, default: 10 }
+        - { name: sport, in: query, schema: { $ref: '#/components/schemas/Sport' } }
+        - { $ref: '#/components/parameters/Cursor' }
+      responses:
+        '200':
+          description: One page of classes, nearest first.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/ClassSearchPage' }
+        default: { $ref: '#/components/responses/Problem' }
+  /venues/{id}/classes:
+    get:
+      operationId: listVenueClasses
+      tags: [classes]
+      summary: Lists a venue's classes that have not ended. A venue has at most 200.
+      parameters: [{ $ref: '#/components/parameters/Id' }]
+      responses:
+        '200':
+          description: The classes by weekday and time.
+          content:
+            application/json:
+              schema: { type: array, items: { $ref: '#/components/schemas/ClassGroup' } }
+        default: { $ref: '#/components/responses/Problem' }
+    post:
+      operationId: createClass
+      tags: [classes, slots, search]
+      x-owner-only: true
+      summary: Creates a class, which takes its court every week.
+      parameters: [{ $ref: '#/components/parameters/Id' }]
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/ClassInput' }
+      responses:
+        '201':
+          description: The class.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/ClassGroup' }
+        default: { $ref: '#/components/responses/Problem' }
+  /classes/{id}:
+    get:
+      operationId: getClass
+      tags: [classes, bookings]
+      summary: Returns a class with its next four dates and the caller's enrolments in it.
+      parameters: [{ $ref: '#/components/parameters/Id' }]
+      responses:
+        '200':
+          description: The class.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/ClassDetail' }
+        default: { $ref: '#/components/responses/Problem' }
+    put:
+      operationId: updateClass
+      tags: [classes, slots, search]
+      x-owner-only: true
+      summary: Replaces a class's details. Its players are told of a new time or court.
+      parameters: [{ $ref: '#/components/parameters/Id' }]
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/ClassInput' }
+      responses:
+        '200':
+          description: The class.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/ClassGroup' }
+        default: { $ref: '#/components/responses/Problem' }
+  /classes/{id}/roster:
+    get:
+      operationId: getClassRoster
+      tags: [classes, bookings]
+      x-owner-only: true
+      summary: Lists the players who have a seat in one of the caller's classes.
+      parameters: [{ $ref: '#/components/parameters/Id' }]
+      responses:
+        '200':
+          description: The roster.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/ClassRoster' }
+        default: { $ref: '#/components/responses/Problem' }
+  /classes/{id}/end:
+    post:
+      operationId: endClass
+      tags: [classes, slots, search]
+      x-owner-only: true
+      summary: Ends a class, frees its court and refunds its unused dates pro rata.
+      parameters: [{ $ref: '#/components/parameters/Id' }]
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/CancellationInput' }
+      responses:
+        '200':
+          description: The class.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/ClassGroup' }
+        default: { $ref: '#/components/responses/Problem' }
+  /classes/{id}/trials:
+    post:
+      operationId: createTrial
+      tags: [classes]
+      summary: Books the caller's one free trial of a class. Repeating the request returns the same trial.
+      parameters: [{ $ref: '#/components/parameters/Id' }]
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/TrialInput' }
+      responses:
+        '201':
+          description: The trial.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Enrollment' }
+        default: { $ref: '#/components/responses/Problem' }
+  /classes/{id}/quote:
+    get:
+      operationId: getEnrollmentQuote
+      tags: [classes]
+      summary: Prices the first month of a class. It does not check that a seat is free.
+      parameters: [{ $ref: '#/components/parameters/Id' }]
+      responses:
+        '200':
+          description: The quote.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/EnrollmentQuote' }
+        default: { $ref: '#/components/responses/Problem' }
+  /enrollments:
+    get:
+      operationId: listEnrollments
+      tags: [classes, bookings]
+      summary: Lists the caller's enrolments and trials, without holds that were never paid.
+      parameters: [{ $ref: '#/components/parameters/Cursor' }]
+      responses:
+        '200':
+          description: One page of enrolments, current ones first.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/EnrollmentPage' }
+        default: { $ref: '#/components/responses/Problem' }
+    post:
+      operationId: createEnrollment
+      tags: [classes, bookings]
+      summary: Holds a seat and starts the payment of its first month.
+      description: |
+        A request identical to the caller's live hold in that class resumes it, and any other replaces it.
+      parameters: [{ $ref: '#/components/parameters/IdempotencyKey' }]
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/EnrollmentInput' }
+      responses:
+        '201':
+          description: The enrolment.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Enrollment' }
+        default: { $ref: '#/components/responses/Problem' }
+  /enrollments/{id}:
+    get:
+      operationId: getEnrollment
+      tags: [classes, bookings]
+      summary: Returns one of the caller's enrolments.
+      parameters: [{ $ref: '#/components/parameters/Id' }]
+      responses:
+        '200':
+          description: The enrolment.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Enrollment' }
+        default: { $ref: '#/components/responses/Problem' }
+  /enrollments/{id}/release:
+    post:
+      operationId: releaseEnrollment
+      tags: [classes, bookings]
+      summary: Gives up an unpaid seat. An enrolment that is no longer held is returned unchanged.
+      parameters: [{ $ref: '#/components/parameters/Id' }]
+      responses:
+        '200':
+          description: The enrolment.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Enrollment' }
+        default: { $ref: '#/components/responses/Problem' }
+  /enrollments/{id}/cancel:
+    post:
+      operationId: cancelEnrollment
+      tags: [classes, bookings]
+      summary: Cancels a trial, or a paid enrolment from its next month.
+      description: |
+        Until 24 hours before the paid month's first class, that month is refunded and the seat is
+        freed at once. Later, the seat stays until the month ends.
+      parameters: [{ $ref: '#/components/parameters/Id' }]
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/CancellationInput' }
+      responses:
+        '200':
+          description: The enrolment.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Enrollment' }
+        default: { $ref: '#/components/responses/Problem' }
+  /venues/{id}/teachers:
+    get:
+      operationId: listTeachers
+      tags: [teachers]
+      x-owner-only: true
+      summary: Lists the teachers of one of the caller's venues. A venue has at most 50.
+      parameters: [{ $ref: '#/components/parameters/Id' }]
+      responses:
+        '200':
+          description: The teachers by name.
+          content:
+            application/json:
+              schema: { type: array, items: { $ref: '#/components/schemas/Teacher' } }
+        default: { $ref: '#/components/responses/Problem' }
+    post:
+      operationId: createTeacher
+      tags: [teachers]
+      x-owner-only: true
+      summary: Adds a teacher to one of the caller's venues.
+      parameters: [{ $ref: '#/components/parameters/Id' }]
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/TeacherInput' }
+      responses:
+        '201':
+          description: The teacher.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Teacher' }
+        default: { $ref: '#/components/responses/Problem' }
+  /teachers/{id}:
+    put:
+      operationId: updateTeacher
+      tags: [teachers, classes]
+      x-owner-only: true
+      summary: Replaces a teacher's profile, which must keep the sports of their classes.
+      parameters: [{ $ref: '#/components/parameters/Id' }]
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/TeacherInput' }
+      responses:
+        '200':
+          description: The teacher.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Teacher' }
+        default: { $ref: '#/components/responses/Problem' }
+    delete:
+      operationId: deleteTeacher
+      tags: [teachers]
+      x-owner-only: true
+      summary: Deletes a teacher who has no class.
+      parameters: [{ $ref: '#/components/parameters/Id' }]
+      responses:
+        '204': { description: The teacher is deleted. }
+        default: { $ref: '#/components/responses/Problem' }
 
   # Notifications
   /notifications:
@@ -1407,6 +1692,21 @@ components:
         - renewal_not_due
         - renewal_in_progress
         # Classes
+        - class_full
+        - class_ended
+        - class_conflict
+        - class_outside_hours
+        - class_limit_reached
+        - capacity_below_enrolled
+        - sport_not_on_court
+        - sport_not_taught
+        - teacher_has_classes
+        - teacher_limit_reached
+        - already_enrolled
+        - trial_not_offered
+        - trial_already_used
+        - invalid_trial_date
+        - enrollment_not_cancellable
         # Privacy and support
         - account_has_commitments
     Problem:
@@ -1438,7 +1738,7 @@ components:
           type: array
           items: { $ref: '#/components/schemas/SlotAlternative' }
         conflicts:
-          description: Sent with `block_conflict` and `court_has_commitments`.
+          description: Sent with `block_conflict`, `class_conflict` and `court_has_commitments`.
           type: array
           items: { $ref: '#/components/schemas/Occupancy' }
         isConfirmable:
@@ -2536,6 +2836,209 @@ components:
         expectedRefundCents: { type: integer, minimum: 0, maximum: 100000000 }
 
     # Classes
+    TeacherInput:
+      type: object
+      required: [name, sports, bio]
+      properties:
+        name: { type: string, minLength: 1, maxLength: 80 }
+        sports:
+          type: array
+          minItems: 1
+          maxItems: 14
+          uniqueItems: true
+          items: { $ref: '#/components/schemas/Sport' }
+        bio: { type: string, maxLength: 600 }
+    Teacher:
+      type: object
+      required: [id, venueId, name, sports, bio]
+      properties:
+        id: { type: string, format: uuid }
+        venueId: { type: string, format: uuid }
+        name: { type: string }
+        sports: { type: array, items: { $ref: '#/components/schemas/Sport' } }
+        bio: { type: string }
+    ClassLevel: { type: string, enum: [all_levels, beginner, intermediate, advanced] }
+    ClassInput:
+      type: object
+      required:
+        - sport
+        - teacherId
+        - courtId
+        - weekday
+        - time
+        - durationMin
+        - level
+        - capacity
+        - monthlyPriceCents
+        - trialOffered
+      properties:
+        sport: { $ref: '#/components/schemas/Sport' }
+        teacherId: { type: string, format: uuid }
+        courtId: { type: string, format: uuid }
+        weekday: { $ref: '#/components/schemas/Weekday' }
+        time: { $ref: '#/components/schemas/TimeOfDay' }
+        durationMin: { type: integer, minimum: 30, maximum: 240 }
+        level: { $ref: '#/components/schemas/ClassLevel' }
+        capacity: { type: integer, minimum: 1, maximum: 60 }
+        monthlyPriceCents: { $ref: '#/components/schemas/PriceCents' }
+        trialOffered: { type: boolean }
+    ClassGroup:
+      type: object
+      required:
+        - id
+        - venueId
+        - courtId
+        - teacherId
+        - sport
+        - level
+        - weekday
+        - time
+        - durationMin
+        - capacity
+        - enrolledCount
+        - monthlyPriceCents
+        - trialOffered
+        - isEnded
+        - teacher
+        - venue
+        - court
+      properties:
+        id: { type: string, format: uuid }
+        venueId: { type: string, format: uuid }
+        courtId: { type: string, format: uuid }
+        teacherId: { type: string, format: uuid }
+        sport: { $ref: '#/components/schemas/Sport' }
+        level: { $ref: '#/components/schemas/ClassLevel' }
+        weekday: { $ref: '#/components/schemas/Weekday' }
+        time: { $ref: '#/components/schemas/TimeOfDay' }
+        durationMin: { type: integer }
+        capacity: { type: integer }
+        enrolledCount:
+          type: integer
+          description: The players with a paid seat, a live hold or a trial to come.
+        monthlyPriceCents: { type: integer }
+        trialOffered: { type: boolean }
+        isEnded: { type: boolean }
+        teacher: { $ref: '#/components/schemas/Teacher' }
+        venue: { $ref: '#/components/schemas/VenueSummary' }
+        court: { $ref: '#/components/schemas/CourtSummary' }
+        distanceKm: { type: number, format: double, description: Sent by the search. }
+    ClassSearchPage:
+      type: object
+      required: [items]
+      properties:
+        items: { type: array, items: { $ref: '#/components/schemas/ClassGroup' } }
+        nextCursor: { type: string }
+    ClassSession:
+      type: object
+      required: [date, start, end]
+      properties:
+        date: { $ref: '#/components/schemas/CalendarDate' }
+        start: { type: string, format: date-time }
+        end: { type: string, format: date-time }
+    ClassDetail:
+      type: object
+      required: [classGroup, nextSessions, isOwnVenue, isOnSale]
+      properties:
+        classGroup: { $ref: '#/components/schemas/ClassGroup' }
+        nextSessions: { type: array, items: { $ref: '#/components/schemas/ClassSession' } }
+        isOwnVenue: { type: boolean }
+        isOnSale: { type: boolean, description: False once the class ends or its venue is paused. }
+        enrollment: { $ref: '#/components/schemas/EnrollmentReference' }
+        trial: { $ref: '#/components/schemas/EnrollmentReference' }
+    EnrollmentKind: { type: string, enum: [trial, paid] }
+    EnrollmentStatus:
+      type: string
+      description: '`cancelling` keeps the seat until the paid month ends. `used` is a trial that started.'
+      enum: [held, active, cancelling, cancelled, used]
+    TrialEndCause:
+      type: string
+      enum: [player, owner, converted]
+    EnrollmentReference:
+      type: object
+      required: [id, status, date]
+      properties:
+        id: { type: string, format: uuid }
+        status: { $ref: '#/components/schemas/EnrollmentStatus' }
+        date: { $ref: '#/components/schemas/CalendarDate' }
+    RosterEntry:
+      type: object
+      required: [enrollmentId, kind, status, date, playerName, playerPhone]
+      properties:
+        enrollmentId: { type: string, format: uuid }
+        kind: { $ref: '#/components/schemas/EnrollmentKind' }
+        status: { $ref: '#/components/schemas/EnrollmentStatus' }
+        date: { $ref: '#/components/schemas/CalendarDate' }
+        playerName: { type: string }
+        playerPhone: { type: string }
+    ClassRoster:
+      type: object
+      required: [classGroup, entries, endRefundCents]
+      properties:
+        classGroup: { $ref: '#/components/schemas/ClassGroup' }
+        entries: { type: array, items: { $ref: '#/components/schemas/RosterEntry' } }
+        endRefundCents: { type: integer, description: What ending the class now would refund. }
+    TrialInput:
+      type: object
+      required: [date]
+      properties:
+        date: { $ref: '#/components/schemas/CalendarDate' }
+    EnrollmentQuote:
+      type: object
+      required: [classGroup, venue, firstSession, renewalDate, totalCents, paymentOptions]
+      properties:
+        classGroup: { $ref: '#/components/schemas/ClassGroup' }
+        venue: { $ref: '#/components/schemas/VenueSummary' }
+        firstSession: { $ref: '#/components/schemas/ClassSession' }
+        renewalDate: { $ref: '#/components/schemas/CalendarDate' }
+        totalCents: { type: integer }
+        paymentOptions: { type: array, items: { $ref: '#/components/schemas/PaymentOption' } }
+        freeCancellationUntil: { type: string, format: date-time }
+    EnrollmentInput:
+      type: object
+      required: [classId, method, expectedTotalCents]
+      properties:
+        classId: { type: string, format: uuid }
+        method: { $ref: '#/components/schemas/PaymentMethod' }
+        installments: { type: integer, minimum: 1, maximum: 6, default: 1 }
+        expectedTotalCents: { type: integer, minimum: 0, maximum: 100000000 }
+        wallet: { $ref: '#/components/schemas/WalletToken' }
+    Enrollment:
+      type: object
+      required:
+        - id
+        - classId
+        - playerId
+        - kind
+        - status
+        - date
+        - classGroup
+        - nextSessions
+        - cancellationRefundCents
+        - refundedCents
+        - isRefundPending
+        - createdAt
+      properties:
+        id: { type: string, format: uuid }
+        classId: { type: string, format: uuid }
+        playerId: { type: string, format: uuid }
+        kind: { $ref: '#/components/schemas/EnrollmentKind' }
+        status: { $ref: '#/components/schemas/EnrollmentStatus' }
+        date: { $ref: '#/components/schemas/CalendarDate' }
+        classGroup: { $ref: '#/components/schemas/ClassGroup' }
+        nextSessions: { type: array, items: { $ref: '#/components/schemas/ClassSession' } }
+        subscription: { $ref: '#/components/schemas/Subscription' }
+        trialEndCause: { $ref: '#/components/schemas/TrialEndCause' }
+        cancellationRefundCents: { type: integer, description: What cancelling now would refund. }
+        refundedCents: { type: integer }
+        isRefundPending: { type: boolean }
+        createdAt: { type: string, format: date-time }
+    EnrollmentPage:
+      type: object
+      required: [items]
+      properties:
+        items: { type: array, items: { $ref: '#/components/schemas/Enrollment' } }
+        nextCursor: { type: string }
 
     # Notifications
     Notification:

@@ -51,6 +51,7 @@ func FillIfEmpty(ctx context.Context, server *app.App, fakeServices *fakes.Servi
 			s.createBlocks,
 			s.createCustomerBookings,
 			s.createPlans,
+			s.createClasses,
 			s.createBookings,
 		}
 		for _, step := range steps {

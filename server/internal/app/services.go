@@ -8,6 +8,7 @@ import (
 	"temquadra/server/internal/account"
 	"temquadra/server/internal/booking"
 	"temquadra/server/internal/checkout"
+	"temquadra/server/internal/class"
 	"temquadra/server/internal/clock"
 	"temquadra/server/internal/config"
 	"temquadra/server/internal/httpapi"
@@ -83,6 +84,11 @@ func newServices(settings config.Config, db *gorm.DB, serverClock clock.Clock, l
 	}
 	s.Subscriptions.Products[subscription.KindPlan] = s.Plans
 	s.Bookings.ReplacePlanHolds = s.Plans.ReplaceOverlappingHolds
+	s.Classes = &class.Service{
+		DB: db, Clock: serverClock, Schedule: s.Schedule, Checkout: s.Checkout, Payments: s.Payments,
+		Notifications: s.Notifications, Subscriptions: s.Subscriptions, Live: live,
+	}
+	s.Subscriptions.Products[subscription.KindEnrollment] = s.Classes
 	s.Settlement = &settlement.Service{
 		DB: db, Clock: serverClock, Gateway: gateway, Payments: s.Payments, Live: live,
 		Payouts: s.Payouts, Notifications: s.Notifications,
@@ -94,7 +100,8 @@ func newServices(settings config.Config, db *gorm.DB, serverClock clock.Clock, l
 	}
 	s.VenueAdmin = &venueadmin.Service{
 		DB: db, Clock: serverClock, Venues: s.Venues, Schedule: s.Schedule, Bookings: s.Bookings, Notifications: s.Notifications,
-		Plans: s.Plans,
+		Plans:   s.Plans,
+		Classes: s.Classes,
 	}
 	return s, nil
 }

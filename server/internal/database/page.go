@@ -17,15 +17,16 @@ type Page[Row any] struct {
 }
 
 // FindPage returns one page of an ordered query. A cursor is the ID of the previous page's last row,
-// and afterCursorCondition is SQL that selects the rows after it, with one placeholder for that ID.
-func FindPage[Row any](orderedQuery *gorm.DB, cursor, afterCursorCondition string, getID func(Row) uuid.UUID) (Page[Row], error) {
+// and afterCursorCondition is SQL that selects the rows after it, with placeholders for
+// conditionArguments and then one for that ID.
+func FindPage[Row any](orderedQuery *gorm.DB, cursor, afterCursorCondition string, getID func(Row) uuid.UUID, conditionArguments ...any) (Page[Row], error) {
 	var page Page[Row]
 	if cursor != "" {
 		lastID, err := uuid.Parse(cursor)
 		if err != nil {
 			return page, apperror.NewInvalidField("cursor", "invalid_request", "cursor is not a nextCursor of this route")
 		}
-		orderedQuery = orderedQuery.Where(afterCursorCondition, lastID)
+		orderedQuery = orderedQuery.Where(afterCursorCondition, append(conditionArguments, lastID)...)
 	}
 	if err := orderedQuery.Limit(PageSize + 1).Find(&page.Rows).Error; err != nil {
 		return page, err

@@ -4,6 +4,7 @@ import (
 	"temquadra/server/internal/account"
 	"temquadra/server/internal/booking"
 	"temquadra/server/internal/checkout"
+	"temquadra/server/internal/class"
 	"temquadra/server/internal/identity"
 	"temquadra/server/internal/notification"
 	"temquadra/server/internal/payment"
@@ -25,6 +26,7 @@ type Services struct {
 	Accounts      *account.Service
 	Bookings      *booking.Service
 	Checkout      *checkout.Service
+	Classes       *class.Service
 	Identities    *identity.Service
 	Notifications *notification.Service
 	Payments      *payment.Service

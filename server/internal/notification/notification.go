@@ -12,6 +12,7 @@ import (
 	"temquadra/server/internal/database"
 	"temquadra/server/internal/mail"
 	"temquadra/server/internal/realtime"
+	"temquadra/server/internal/timerange"
 )
 
 // Category groups notifications for the user's preferences.
@@ -98,4 +99,11 @@ func (s *Service) Notify(tx *database.Tx, userID uuid.UUID, message Message) err
 // FormatTime writes a time, in its own location, as both languages read it: "12/01 18:00".
 func FormatTime(venueTime time.Time) string {
 	return venueTime.Format("02/01 15:04")
+}
+
+var portugueseWeekdays = [...]string{"domingo", "segunda", "terça", "quarta", "quinta", "sexta", "sábado"}
+
+// FormatWeeklyTime writes a time that repeats every week: "quarta 19:00" and "Wednesday 19:00".
+func FormatWeeklyTime(weekday time.Weekday, timeOfDay timerange.TimeOfDay) (portuguese, english string) {
+	return portugueseWeekdays[weekday] + " " + timeOfDay.String(), weekday.String() + " " + timeOfDay.String()
 }

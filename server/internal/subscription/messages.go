@@ -41,16 +41,21 @@ func (s *Service) notify(tx *database.Tx, subscription Subscription, userID uuid
 	if err != nil {
 		return err
 	}
-	link := description.PlayerLink
+	return s.Notifications.Notify(tx, userID, description.NewNotification(category, message))
+}
+
+// NewNotification returns the description continued by message, for the player or the owner.
+func (d Description) NewNotification(category notification.Category, message Message) notification.Message {
+	link := d.PlayerLink
 	if category == notification.CategoryOwner {
-		link = description.OwnerLink
+		link = d.OwnerLink
 	}
-	return s.Notifications.Notify(tx, userID, notification.Message{
+	return notification.Message{
 		Category:   category,
 		Link:       link,
-		Portuguese: joinTexts(description.Portuguese, message.Portuguese),
-		English:    joinTexts(description.English, message.English),
-	})
+		Portuguese: joinTexts(d.Portuguese, message.Portuguese),
+		English:    joinTexts(d.English, message.English),
+	}
 }
 
 func joinTexts(description, message notification.Text) notification.Text {

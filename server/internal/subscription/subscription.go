@@ -199,7 +199,12 @@ func Lock(tx *database.Tx, subscriptionID uuid.UUID) (Subscription, error) {
 	if _, err := venue.LockCourt(tx, unlocked.CourtID); err != nil {
 		return Subscription{}, err
 	}
-	return Find(tx.DB, subscriptionID)
+	subscription, err := Find(tx.DB, subscriptionID)
+	if err == nil && subscription.CourtID != unlocked.CourtID {
+		// Its product moved to another court while this transaction waited.
+		return Lock(tx, subscriptionID)
+	}
+	return subscription, err
 }
 
 // lockOwn is Lock for a subscription of playerID.

@@ -132,6 +132,9 @@ func (s *Service) cancelEntry(tx *database.Tx, court venue.Court, entry Entry) e
 		if entry.Kind == schedule.KindPlan {
 			return s.Plans.SkipDate(tx, entry.SourceID, date)
 		}
+		if entry.Kind == schedule.KindClass {
+			return s.Classes.SkipDate(tx, entry.SourceID, date)
+		}
 		return s.Schedule.SkipWeeklyDate(tx, court, entry.SourceID, date)
 	}
 }

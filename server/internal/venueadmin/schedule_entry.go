@@ -8,6 +8,7 @@ import (
 	"gorm.io/gorm"
 
 	"temquadra/server/internal/apperror"
+	"temquadra/server/internal/class"
 	"temquadra/server/internal/schedule"
 )
 
@@ -16,6 +17,7 @@ type Entry struct {
 	schedule.Occupancy
 	EntryLabel
 	*EntryPayment
+	*EntryClass
 }
 
 // EntryLabel says who or what takes the court.
@@ -32,6 +34,13 @@ type EntryPayment struct {
 	PaidCents       int       `json:"paidCents"`
 	BalanceCents    int       `json:"balanceCents"`
 	PaidOnSiteCents int       `json:"paidOnSiteCents"`
+}
+
+// EntryClass is the sport and the seats of an entry that is a class.
+type EntryClass struct {
+	Sport         string `json:"sport"`
+	EnrolledCount int    `json:"enrolledCount"`
+	Capacity      int    `json:"capacity"`
 }
 
 type bookingSource struct {
@@ -51,9 +60,10 @@ type entrySources struct {
 	plans     map[uuid.UUID]planSource
 	blocks    map[uuid.UUID]schedule.Block
 	customers map[uuid.UUID]CustomerBooking
+	classes   map[uuid.UUID]*class.Class
 }
 
-// loadEntrySources runs at most one query for each kind of occupancy.
+// loadEntrySources runs a fixed number of queries for each kind of occupancy.
 func (s *Service) loadEntrySources(db *gorm.DB, occupancies []schedule.Occupancy) (entrySources, error) {
 	idsByKind := map[schedule.Kind][]uuid.UUID{}
 	for _, occupancy := range schedule.KeepFirstPerSource(occupancies) {
@@ -71,7 +81,9 @@ func (s *Service) loadEntrySources(db *gorm.DB, occupancies []schedule.Occupancy
 		func(row schedule.Block) uuid.UUID { return row.ID })
 	customers, customerErr := findByIDs(db, "id", idsByKind[schedule.KindCustomer],
 		func(row CustomerBooking) uuid.UUID { return row.ID })
-	return entrySources{bookings: bookings, plans: plans, blocks: blocks, customers: customers}, errors.Join(bookingErr, planErr, blockErr, customerErr)
+	classes, classErr := s.Classes.FindByIDs(db, idsByKind[schedule.KindClass])
+	return entrySources{bookings: bookings, plans: plans, blocks: blocks, customers: customers, classes: classes},
+		errors.Join(bookingErr, planErr, blockErr, customerErr, classErr)
 }
 
 func findByIDs[Row any](query *gorm.DB, idColumn string, ids []uuid.UUID, getID func(Row) uuid.UUID) (map[uuid.UUID]Row, error) {
@@ -119,6 +131,10 @@ func (sources entrySources) buildEntry(occupancy schedule.Occupancy) Entry {
 	}
 	if customer, isCustomer := sources.customers[occupancy.SourceID]; isCustomer {
 		entry.EntryLabel = EntryLabel{Name: customer.Name, Phone: customer.Phone, IsWeekly: customer.IsWeekly}
+	}
+	if source, isClass := sources.classes[occupancy.SourceID]; isClass {
+		entry.Name = source.Teacher.Name
+		entry.EntryClass = &EntryClass{Sport: source.Sport, EnrolledCount: source.EnrolledCount, Capacity: source.Capacity}
 	}
 	return entry
 }

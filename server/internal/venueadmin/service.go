@@ -5,6 +5,7 @@ import (
 	"gorm.io/gorm"
 
 	"temquadra/server/internal/booking"
+	"temquadra/server/internal/class"
 	"temquadra/server/internal/clock"
 	"temquadra/server/internal/notification"
 	"temquadra/server/internal/plan"
@@ -19,6 +20,7 @@ type Service struct {
 	Venues        *venue.Service
 	Schedule      *schedule.Service
 	Bookings      *booking.Service
+	Classes       *class.Service
 	Plans         *plan.Service
 	Notifications *notification.Service
 }
