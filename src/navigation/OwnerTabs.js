@@ -1,3 +1,4 @@
+import { payoutsTab } from '../features/owner/payouts/routes';
 import { OwnerVenuesScreen } from '../features/owner/venues/screens/OwnerVenuesScreen';
 import { profileTab } from '../features/profile/routes';
 import { Tabs } from './Tabs';
@@ -9,6 +10,7 @@ const OWNER_TABS = [
     icon: 'stadium-outline',
     component: OwnerVenuesScreen,
   },
+  payoutsTab,
   profileTab,
 ];
 

@@ -8,6 +8,7 @@ import { bookingRoutes } from '../features/bookings/routes';
 import { checkoutRoutes } from '../features/checkout/routes';
 import { notificationRoutes } from '../features/notifications/routes';
 import { usePushMessages } from '../features/notifications/usePushMessages';
+import { payoutRoutes } from '../features/owner/payouts/routes';
 import { ownerVenueRoutes } from '../features/owner/venues/routes';
 import { profileRoutes } from '../features/profile/routes';
 import { venueRoutes } from '../features/venue/routes';
@@ -32,6 +33,7 @@ const signedInRoutes = {
   ...checkoutRoutes,
   ...bookingRoutes,
   ...notificationRoutes,
+  ...payoutRoutes,
   ...profileRoutes,
 };
 

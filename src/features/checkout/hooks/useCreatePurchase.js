@@ -1,7 +1,7 @@
 import { useRef, useState } from 'react';
 
+import { useIdempotencyKey } from '../../../hooks/useIdempotencyKey';
 import { useServices } from '../../../services/ServicesContext';
-import { useIdempotencyKey } from './useIdempotencyKey';
 
 /**
  * Holds what a quote offers and starts its payment, one request at a time. `createPurchase`

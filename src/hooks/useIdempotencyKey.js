@@ -22,7 +22,7 @@ export function useIdempotencyKey() {
     return attemptRef.current.key;
   }
 
-  /** @param {import('../../../api/baseQuery').ApiError} [error] Undefined after a success. */
+  /** @param {import('../api/baseQuery').ApiError} [error] Undefined after a success. */
   function recordOutcome(error) {
     if (!INDETERMINATE_ERROR_CODES.includes(error?.code)) {
       attemptRef.current = null;
