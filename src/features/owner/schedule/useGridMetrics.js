@@ -1,0 +1,45 @@
+import { useMemo } from 'react';
+import { useWindowDimensions } from 'react-native';
+
+import { spacing } from '../../../theme';
+import { MINUTES_PER_HOUR } from './gridLayout';
+
+/** The grid grows with the text size up to this factor. */
+export const MAX_GRID_FONT_SCALE = 1.5;
+
+const HOUR_HEIGHT = 60;
+const TIME_AXIS_WIDTH = 50;
+const MIN_COURT_WIDTH = 100;
+const MIN_DAY_WIDTH = 46;
+/** The share of a column that stays in view to show that the grid scrolls sideways. */
+const PARTIAL_COLUMN_RATIO = 0.35;
+
+/** Returns the grid's dimensions, and conversions between minutes and vertical offsets. */
+export function useGridMetrics({ startMinute, endMinute }, columnCount, isWeek) {
+  const { width, fontScale } = useWindowDimensions();
+
+  return useMemo(() => {
+    const scale = Math.min(Math.max(fontScale, 1), MAX_GRID_FONT_SCALE);
+    const minuteHeight = (HOUR_HEIGHT * scale) / MINUTES_PER_HOUR;
+    const axisWidth = TIME_AXIS_WIDTH * scale;
+    const bodyWidth = width - axisWidth - spacing.sm;
+    const fittingCount = Math.floor(bodyWidth / ((isWeek ? MIN_DAY_WIDTH : MIN_COURT_WIDTH) * scale));
+    const visibleCount = columnCount <= fittingCount ? columnCount : fittingCount + PARTIAL_COLUMN_RATIO;
+    const getOffset = minute => (minute - startMinute) * minuteHeight;
+    return {
+      visibleRange: { startMinute, endMinute },
+      axisWidth,
+      columnWidth: bodyWidth / visibleCount,
+      height: getOffset(endMinute),
+      getOffset,
+      getMinute: offset => startMinute + offset / minuteHeight,
+      getFrame: range => ({
+        position: 'absolute',
+        left: 0,
+        right: 0,
+        top: getOffset(range.startMinute),
+        height: (range.endMinute - range.startMinute) * minuteHeight,
+      }),
+    };
+  }, [startMinute, endMinute, columnCount, isWeek, width, fontScale]);
+}
