@@ -2339,7 +2339,19 @@ components:
     VenueInput:
       type: object
       required:
-        [name, address, district, city, state, lat, lng, confirmsPin, amenities, allowsDeposit, allowsMonthly]
+        [
+          name,
+          address,
+          district,
+          city,
+          state,
+          lat,
+          lng,
+          confirmsPin,
+          amenities,
+          allowsDeposit,
+          allowsMonthly,
+        ]
       properties:
         name: { type: string, minLength: 1, maxLength: 80 }
         address: { type: string, minLength: 1, maxLength: 160, description: Street and number. }
@@ -2351,7 +2363,8 @@ components:
           maxLength: 2
           pattern: '^(A[CLMP]|BA|CE|DF|ES|GO|M[AGST]|P[ABEIR]|R[JNORS]|S[CEP]|TO)$'
         lat: { type: number, format: double, minimum: -34, maximum: 6, description: Within Brazil. }
-        lng: { type: number, format: double, minimum: -74, maximum: -28, description: Within Brazil. }
+        lng:
+          { type: number, format: double, minimum: -74, maximum: -28, description: Within Brazil. }
         confirmsPin:
           type: boolean
           description: |
@@ -2399,9 +2412,11 @@ components:
       type: object
       required: [startMinute, priceCents]
       properties:
-        startMinute: { type: integer, description: Minutes since the midnight of the day that opens. }
+        startMinute:
+          { type: integer, description: Minutes since the midnight of the day that opens. }
         priceCents: { type: integer }
-        ruleIndex: { type: integer, description: The rule that sets the price; absent for the base price. }
+        ruleIndex:
+          { type: integer, description: The rule that sets the price; absent for the base price. }
     WeekdayPreview:
       type: object
       required: [weekday, hours, bands]

@@ -1,9 +1,11 @@
 import { payoutsTab } from '../features/owner/payouts/routes';
+import { scheduleTab } from '../features/owner/schedule/routes';
 import { OwnerVenuesScreen } from '../features/owner/venues/screens/OwnerVenuesScreen';
 import { profileTab } from '../features/profile/routes';
 import { Tabs } from './Tabs';
 
 const OWNER_TABS = [
+  scheduleTab,
   {
     name: 'OwnerVenues',
     titleKey: 'ownerVenues:list.title',

@@ -10,6 +10,7 @@ import { notificationRoutes } from '../features/notifications/routes';
 import { usePushMessages } from '../features/notifications/usePushMessages';
 import { payoutRoutes } from '../features/owner/payouts/routes';
 import { ownerVenueRoutes } from '../features/owner/venues/routes';
+import { ownerScheduleRoutes } from '../features/owner/schedule/routes';
 import { profileRoutes } from '../features/profile/routes';
 import { venueRoutes } from '../features/venue/routes';
 import { selectIsOwnerMode } from '../state/ownerSlice';
@@ -34,6 +35,7 @@ const signedInRoutes = {
   ...bookingRoutes,
   ...notificationRoutes,
   ...payoutRoutes,
+  ...ownerScheduleRoutes,
   ...profileRoutes,
 };
 

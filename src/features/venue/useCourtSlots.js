@@ -1,18 +1,13 @@
-import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import { useCallback, useEffect, useMemo } from 'react';
 
 import { useListHoldsQuery, useListSlotsQuery } from '../../api';
 import { useIsOffline } from '../../hooks/useIsOffline';
 import { useOfflineFallback } from '../../hooks/useOfflineFallback';
+import { usePollingOptions } from '../../hooks/usePollingOptions';
 import { markOwnHolds } from './slots';
 
-const POLL_INTERVAL_MS = 15000;
 const NO_HOLDS = [];
-
-/** Returns the query options that poll while the screen is visible, covering a lost live message. */
-export function usePollingOptions() {
-  return { pollingInterval: useIsFocused() ? POLL_INTERVAL_MS : 0, skipPollingIfUnfocused: true };
-}
 
 /**
  * Loads the slots of `courtId` on `date` with the player's holds marked, and refetches both on a

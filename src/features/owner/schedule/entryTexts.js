@@ -1,9 +1,5 @@
 import { i18n } from '../../../i18n';
-import {
-  formatDateAndTimeRange,
-  formatShortDate,
-  formatTime,
-} from '../../../utils/datetime';
+import { formatDateAndTimeRange, formatShortDate, formatTime } from '../../../utils/datetime';
 import { formatPrice } from '../../../utils/money';
 
 const DAY_MS = 24 * 60 * 60 * 1000;

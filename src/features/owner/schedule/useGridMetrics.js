@@ -23,8 +23,11 @@ export function useGridMetrics({ startMinute, endMinute }, columnCount, isWeek) 
     const minuteHeight = (HOUR_HEIGHT * scale) / MINUTES_PER_HOUR;
     const axisWidth = TIME_AXIS_WIDTH * scale;
     const bodyWidth = width - axisWidth - spacing.sm;
-    const fittingCount = Math.floor(bodyWidth / ((isWeek ? MIN_DAY_WIDTH : MIN_COURT_WIDTH) * scale));
-    const visibleCount = columnCount <= fittingCount ? columnCount : fittingCount + PARTIAL_COLUMN_RATIO;
+    const fittingCount = Math.floor(
+      bodyWidth / ((isWeek ? MIN_DAY_WIDTH : MIN_COURT_WIDTH) * scale),
+    );
+    const visibleCount =
+      columnCount <= fittingCount ? columnCount : fittingCount + PARTIAL_COLUMN_RATIO;
     const getOffset = minute => (minute - startMinute) * minuteHeight;
     return {
       visibleRange: { startMinute, endMinute },

@@ -8,7 +8,7 @@ import { EmptyState } from '../../../components/EmptyState';
 import { Text } from '../../../components/Text';
 import { spacing } from '../../../theme';
 import { formatRelativeDate, parseVenueTime } from '../../../utils/datetime';
-import { usePollingOptions } from '../useCourtSlots';
+import { usePollingOptions } from '../../../hooks/usePollingOptions';
 
 /** Returns what to do instead of this day: a `message`, and a `button` when a later day is free. */
 function useNextFreeDateOffer({ court, date, today, selectDate }) {

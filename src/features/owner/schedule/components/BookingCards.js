@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Avatar } from '../../../../components/Avatar';
 import { Badge } from '../../../../components/Badge';
 import { Card } from '../../../../components/Card';
 import { DetailRow } from '../../../../components/DetailRow';
@@ -25,12 +24,9 @@ const STATUS_BADGES = {
 export function PlayerCard({ player }) {
   return (
     <Card style={styles.card}>
-      <View accessible style={styles.row}>
-        <Avatar name={player.name} size={52} />
-        <View style={styles.texts}>
-          <Text variant="headline">{player.name}</Text>
-          {player.phone ? <Text color="textMuted">{formatPhone(player.phone)}</Text> : null}
-        </View>
+      <View accessible>
+        <Text variant="headline">{player.name}</Text>
+        {player.phone ? <Text color="textMuted">{formatPhone(player.phone)}</Text> : null}
       </View>
       {player.phone ? <ContactButtons phone={player.phone} /> : null}
     </Card>
@@ -42,10 +38,19 @@ export function GameCard({ booking }) {
   const { venue, court, start, end, code, status } = booking;
   return (
     <Card style={styles.card}>
-      <VenueSummary venue={venue} subtitle={court.name} schedule={formatDateAndTimeRange(start, end)} photoSize={60} />
+      <VenueSummary
+        venue={venue}
+        subtitle={court.name}
+        schedule={formatDateAndTimeRange(start, end)}
+        photoSize={60}
+      />
       <Divider />
       <View style={styles.row}>
-        <View accessible accessibilityLabel={`${t('booking.code')}: ${[...code].join(' ')}`} style={styles.texts}>
+        <View
+          accessible
+          accessibilityLabel={`${t('booking.code')}: ${[...code].join(' ')}`}
+          style={styles.texts}
+        >
           <Text variant="overline" color="textMuted">
             {t('booking.code')}
           </Text>
@@ -73,7 +78,10 @@ export function AmountsCard({ booking }) {
       />
       {paidOnSiteAt && (
         <DetailRow
-          label={t('booking.paidOnSiteAt', { date: formatShortDate(paidOnSiteAt), time: formatTime(paidOnSiteAt) })}
+          label={t('booking.paidOnSiteAt', {
+            date: formatShortDate(paidOnSiteAt),
+            time: formatTime(paidOnSiteAt),
+          })}
           value={formatAmount(paidOnSiteCents)}
         />
       )}

@@ -43,7 +43,9 @@ function BlockConsequences({ conflicts }) {
     (hasKind('plan') || hasKind('class')) && t('conflict.skippedDates'),
     hasKind('customer') && t('conflict.tellCustomers'),
   ];
-  return <Notice tone="warning" icon="alert-outline" message={sentences.filter(Boolean).join(' ')} />;
+  return (
+    <Notice tone="warning" icon="alert-outline" message={sentences.filter(Boolean).join(' ')} />
+  );
 }
 
 /** Lists the entries of a `block_conflict` or `customer_conflict`, and asks when they can be confirmed. */

@@ -13,7 +13,12 @@ import { UnsavedChangesGuard } from '../../../../components/UnsavedChangesGuard'
 import { useApiForm } from '../../../../hooks/useApiForm';
 import { useIsOffline } from '../../../../hooks/useIsOffline';
 import { useVenueToday } from '../../../../hooks/useServerTime';
-import { createDefaultValues, entrySchema, toBlockInput, toCustomerBookingInput } from '../entryForm';
+import {
+  createDefaultValues,
+  entrySchema,
+  toBlockInput,
+  toCustomerBookingInput,
+} from '../entryForm';
 import { useLeaveAfterSave } from '../useLeaveAfterSave';
 import { ConflictSheet } from './ConflictSheet';
 import { CourtPicker } from './CourtPicker';
@@ -38,7 +43,10 @@ export function EntryForm({ venue, range, header }) {
       const blockInput = { ...toBlockInput(values, venue.timeZone), confirmedSourceIds };
       return createBlock({ id: values.courtId, blockInput });
     }
-    const customerBookingInput = { ...toCustomerBookingInput(values, venue.timeZone), confirmedSourceIds };
+    const customerBookingInput = {
+      ...toCustomerBookingInput(values, venue.timeZone),
+      confirmedSourceIds,
+    };
     return createCustomerBooking({ id: values.courtId, customerBookingInput });
   }
 
@@ -82,7 +90,10 @@ export function EntryForm({ venue, range, header }) {
       }
     >
       <SegmentedControl
-        options={Object.keys(FIELDS_BY_KIND).map(value => ({ value, label: t(`form.${value}.tab`) }))}
+        options={Object.keys(FIELDS_BY_KIND).map(value => ({
+          value,
+          label: t(`form.${value}.tab`),
+        }))}
         value={kind}
         onChange={setKind}
       />

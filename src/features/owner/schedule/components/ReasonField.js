@@ -30,7 +30,9 @@ export function ReasonField({ form, hint }) {
             key={label}
             label={label}
             isSelected={label === reason}
-            onPress={() => form.setValue('reason', label, { shouldDirty: true, shouldValidate: true })}
+            onPress={() =>
+              form.setValue('reason', label, { shouldDirty: true, shouldValidate: true })
+            }
           />
         ))}
       </ChipRow>

@@ -20,7 +20,11 @@ function CancellationNotices({ booking }) {
   const reason = cancellationReason && t('booking.reason', { reason: cancellationReason });
   return (
     <>
-      <Notice tone="danger" icon="close-circle-outline" message={[cause, reason].filter(Boolean).join(' ')} />
+      <Notice
+        tone="danger"
+        icon="close-circle-outline"
+        message={[cause, reason].filter(Boolean).join(' ')}
+      />
       {paidOnSiteCents > 0 && (
         <Notice
           tone="warning"
@@ -47,7 +51,8 @@ export function OwnerBookingDetailScreen({ navigation, route }) {
   }
 
   const isCancellable = booking.status === 'confirmed';
-  const hasBalanceDue = booking.balanceCents > 0 && (isCancellable || booking.status === 'completed');
+  const hasBalanceDue =
+    booking.balanceCents > 0 && (isCancellable || booking.status === 'completed');
   const footer = hasBalanceDue && (
     <Button
       icon="cash-check"

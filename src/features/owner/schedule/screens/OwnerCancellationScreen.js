@@ -35,7 +35,11 @@ function RefundSummary({ booking }) {
         <Text variant="subheading">{booking.player?.name}</Text>
         <Text color="textMuted">{`${booking.court.name} · ${formatPeriod(booking)}`}</Text>
         <Divider />
-        <DetailRow label={t('cancellation.refund')} value={formatAmount(booking.paidCents)} valueColor="success" />
+        <DetailRow
+          label={t('cancellation.refund')}
+          value={formatAmount(booking.paidCents)}
+          valueColor="success"
+        />
         <Text variant="caption" color="textMuted">
           {t('cancellation.refundHint')}
         </Text>

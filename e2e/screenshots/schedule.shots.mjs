@@ -1,0 +1,162 @@
+import { getButton, getRadio, test } from '../support/booking.mjs';
+import { capture, expect, OWNER_EMAIL, setOffline } from '../support/index.mjs';
+import {
+  createPaidBooking,
+  dragOverFreeCells,
+  getCell,
+  openSchedule,
+  searchBooking,
+  showScheduleTab,
+} from '../support/schedule.mjs';
+import { createDayActions, getNextWeekday, MONDAY } from '../support/venue.mjs';
+
+const SCHEDULE_URL = /\/schedule\?/;
+const BOOKING_URL = /\/bookings\/[\w-]+$/;
+
+test.use({ serverName: 'schedule' });
+
+const getAddButton = page => getButton(page, /Block or book a time|Bloquear ou reservar um/);
+
+async function captureSheet(page, name) {
+  await expect(page.getByRole('dialog').getByRole('button').last()).toBeInViewport({ ratio: 1 });
+  await capture(page, name);
+}
+
+async function closeSheet(page) {
+  await page.getByRole('dialog').getByRole('button').last().click();
+  await expect(page.getByRole('dialog')).toBeHidden();
+}
+
+/** Captures the loading and error states of the request to `url` that `openScreen` causes. */
+async function capturePendingStates(page, name, url, openScreen) {
+  let resolveRoute;
+  const pendingRoute = new Promise(resolve => (resolveRoute = resolve));
+  await page.route(url, route => resolveRoute(route));
+  await openScreen();
+  await expect(page.getByRole('progressbar')).toBeVisible();
+  await capture(page, `${name}-loading`);
+  await (await pendingRoute).fulfill({ status: 500 });
+  await expect(getButton(page, /Try again|Tentar de novo/)).toBeVisible();
+  await capture(page, `${name}-error`);
+}
+
+test('day, week and entries', async ({ openApp, createApi, control }) => {
+  const monday = await getNextWeekday(control, MONDAY);
+  await control.setClock(monday.clone().hour(17).minute(42).format());
+  const ownerApi = await createApi(OWNER_EMAIL);
+  const [venue] = (await ownerApi.get('/owner/venues')).items;
+  const [firstCourt] = venue.courts;
+  const formatHour = hour => monday.clone().hour(hour).format();
+  const block = { start: formatHour(17), end: formatHour(22), reason: 'Troca da rede' };
+  const schedule = await ownerApi.get(`/venues/${venue.id}/schedule`, {
+    date: monday.format('YYYY-MM-DD'),
+  });
+  const confirmedSourceIds = schedule.courts[0].days[0].entries.map(entry => entry.sourceId);
+  // Frees the evening of the first court for the block, the hold and the drag.
+  const { id } = await ownerApi.post(`/courts/${firstCourt.id}/blocks`, {
+    ...block,
+    confirmedSourceIds,
+  });
+  await ownerApi.delete(`/blocks/${id}`);
+  const actions = createDayActions(createApi, firstCourt, monday);
+  await actions.blockHours(17, 19);
+  await actions.holdHour(19);
+
+  const page = await openSchedule(openApp);
+  await expect(getAddButton(page)).toBeVisible();
+  await capture(page, 'schedule-day');
+
+  await getCell(page, 'Blocked|Bloqueio', firstCourt.name, '17:00').click();
+  await captureSheet(page, 'schedule-block');
+  await closeSheet(page);
+  await getButton(page, /^Pelada do Seu Jorge/).click();
+  await captureSheet(page, 'schedule-customer');
+  await closeSheet(page);
+
+  await dragOverFreeCells(page, firstCourt.name, '20:00', '21:00');
+  await capture(page, 'schedule-drag');
+  await page.mouse.up();
+  await expect(getRadio(page, /Rain|Chuva/)).toBeVisible();
+  await capture(page, 'schedule-form-block');
+  await page.getByRole('tab', { name: /Off-app|por fora/ }).click();
+  await capture(page, 'schedule-form-customer');
+  await getButton(page, /^(Back|Voltar)$/).click();
+
+  await page.getByRole('tab', { name: /Week|Semana/ }).click();
+  await getRadio(page, 'Society 2').click();
+  await expect(getButton(page, /^Time da Padaria/)).toBeAttached();
+  await capture(page, 'schedule-week');
+
+  await setOffline(page, true);
+  await expect(getAddButton(page)).toBeDisabled();
+  await capture(page, 'schedule-offline');
+});
+
+test('booking, cancellation and conflict', async ({ openApp, createApi, control, court }) => {
+  const { booking } = await createPaidBooking({ createApi, control, court }, 'deposit');
+  const page = await openSchedule(openApp, court.start);
+  await dragOverFreeCells(page, court.name, '17:00', '17:00');
+  await page.mouse.up();
+  await getButton(page, /^(End|Fim): /).click();
+  await page.getByLabel('Time', { exact: true }).fill('21:00');
+  await getButton(page, 'OK').click();
+  await getRadio(page, /Rain|Chuva/).click();
+  await getButton(page, /Block this time|Bloquear horário/).click();
+  await captureSheet(page, 'schedule-conflict');
+  await closeSheet(page);
+  await getButton(page, /^(Back|Voltar)$/).click();
+  await getButton(page, /^(Discard|Descartar)$/).click();
+  await expect(page.getByRole('dialog')).toBeHidden();
+  await capture(page, 'schedule-scrolled');
+
+  await searchBooking(page, 'AAAAAA');
+  await expect(page.getByRole('alert')).toBeVisible();
+  await capture(page, 'schedule-search');
+  await page.getByRole('textbox').fill(booking.code);
+  await page.getByRole('textbox').press('Enter');
+  const balanceButton = getButton(page, /Mark balance paid|Marcar saldo/);
+  await expect(balanceButton).toBeVisible();
+  await capture(page, 'owner-booking');
+  await balanceButton.click();
+  await captureSheet(page, 'owner-booking-balance');
+  await getButton(page, /Yes, I received|Sim, recebi/).click();
+  await expect(balanceButton).toBeHidden();
+
+  await getButton(page, /Cancel booking|Cancelar reserva/).click();
+  await getRadio(page, /Rain|Chuva/).click();
+  await capture(page, 'owner-booking-cancellation');
+  await getButton(page, /Cancel and refund|Cancelar e devolver/).click();
+  await expect(page.getByText(/^(Cancelled|Cancelada)$/)).toBeVisible();
+  await capture(page, 'owner-booking-cancelled');
+});
+
+test('schedule loading, then error', async ({ openApp }) => {
+  const page = await openSchedule(openApp);
+  await expect(getAddButton(page)).toBeVisible();
+  await capturePendingStates(page, 'schedule', SCHEDULE_URL, () =>
+    page.getByRole('tab', { name: /Week|Semana/ }).click(),
+  );
+});
+
+test('booking loading, then error', async ({ openApp }) => {
+  const page = await openSchedule(openApp);
+  await capturePendingStates(page, 'owner-booking', BOOKING_URL, () =>
+    getButton(page, /, (Paid|Pago), /)
+      .first()
+      .click(),
+  );
+});
+
+test('venue without courts', async ({ openApp, createApi }) => {
+  const { items } = await (await createApi(OWNER_EMAIL)).get('/owner/venues');
+  const page = await openApp({ email: OWNER_EMAIL });
+  await page.route(/\/owner\/venues$/, async route =>
+    route.fulfill({
+      response: await route.fetch(),
+      json: { items: [{ ...items[0], courts: [] }] },
+    }),
+  );
+  await showScheduleTab(page);
+  await expect(getButton(page, /Add a court|Cadastrar quadra/)).toBeVisible();
+  await capture(page, 'schedule-empty');
+});
