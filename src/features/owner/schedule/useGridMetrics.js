@@ -7,7 +7,8 @@ import { MINUTES_PER_HOUR } from './gridLayout';
 /** The grid grows with the text size up to this factor. */
 export const MAX_GRID_FONT_SCALE = 1.5;
 
-const HOUR_HEIGHT = 60;
+const DAY_HOUR_HEIGHT = 60;
+const WEEK_HOUR_HEIGHT = 46;
 const TIME_AXIS_WIDTH = 50;
 const MIN_COURT_WIDTH = 100;
 const MIN_DAY_WIDTH = 46;
@@ -20,7 +21,7 @@ export function useGridMetrics({ startMinute, endMinute }, columnCount, isWeek) 
 
   return useMemo(() => {
     const scale = Math.min(Math.max(fontScale, 1), MAX_GRID_FONT_SCALE);
-    const minuteHeight = (HOUR_HEIGHT * scale) / MINUTES_PER_HOUR;
+    const minuteHeight = ((isWeek ? WEEK_HOUR_HEIGHT : DAY_HOUR_HEIGHT) * scale) / MINUTES_PER_HOUR;
     const axisWidth = TIME_AXIS_WIDTH * scale;
     const bodyWidth = width - axisWidth - spacing.sm;
     const fittingCount = Math.floor(

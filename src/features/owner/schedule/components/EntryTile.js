@@ -10,6 +10,8 @@ import { GridText } from './GridText';
 
 export const TILE_RADIUS = 10;
 const HATCH_SPACING = 9;
+/** An entry this long has room for a second line of its title. */
+const TALL_ENTRY_DURATION_MS = 90 * 60000;
 
 function HatchFill() {
   const { colors } = useTheme();
@@ -38,6 +40,7 @@ export function EntryTile({ entry, courtName, frame, isCompact, onPress }) {
   const { title, status, icon, tone } = describeEntry(entry);
   const { foreground, background } = tones[tone];
   const kind = getDisplayKind(entry);
+  const isTall = Date.parse(entry.end) - Date.parse(entry.start) >= TALL_ENTRY_DURATION_MS;
   const surface =
     kind === 'hold'
       ? [styles.held, { borderColor: colors[foreground], backgroundColor: colors.background }]
@@ -51,7 +54,12 @@ export function EntryTile({ entry, courtName, frame, isCompact, onPress }) {
     >
       <View style={[styles.tile, isCompact && styles.compactTile, surface]}>
         {kind === 'block' && <HatchFill />}
-        <GridText isStrong color={foreground} ellipsizeMode={isCompact ? 'clip' : 'tail'}>
+        <GridText
+          isStrong
+          color={foreground}
+          numberOfLines={isTall && !isCompact ? 2 : 1}
+          ellipsizeMode={isCompact ? 'clip' : 'tail'}
+        >
           {isCompact ? title.split(' ')[0] : title}
         </GridText>
         <View style={styles.status}>
@@ -79,6 +87,6 @@ const styles = StyleSheet.create({
   compactTile: { paddingLeft: 3, paddingRight: 1, borderRadius: spacing.sm },
   held: { borderWidth: 1, borderStyle: 'dashed' },
   status: { flexDirection: 'row', gap: 3 },
-  icon: { marginTop: 1.5 },
+  icon: { marginTop: 1 },
   statusText: { flex: 1 },
 });

@@ -11,6 +11,10 @@ import { useRangeSelection } from '../useRangeSelection';
 import { EntryTile, TILE_RADIUS } from './EntryTile';
 import { GridText } from './GridText';
 
+/** A longer press belongs to the drag gesture, and must not also end as a tap on its first slot. */
+const MAX_TAP_DURATION_MS = 250;
+const ignoreLongPress = () => {};
+
 function SelectionTile({ selection, frame, isCompact }) {
   const { t } = useTranslation('ownerSchedule');
   const styles = useStyles();
@@ -63,9 +67,11 @@ export const GridColumn = memo(function GridColumnView({
         aria-label={[t('grid.free'), court.name, period].join(', ')}
         isDisabled={!isEditable}
         onPress={() => selectRange(slot)}
+        delayLongPress={MAX_TAP_DURATION_MS}
+        onLongPress={ignoreLongPress}
         style={[getFrame(slot), styles.centered]}
       >
-        <GridText color="textMuted">{t('grid.free')}</GridText>
+        {!isCompact && <GridText color="textMuted">{t('grid.free')}</GridText>}
       </Touchable>
     );
   }
@@ -85,7 +91,10 @@ export const GridColumn = memo(function GridColumnView({
 
   return (
     <GestureDetector gesture={gesture} touchAction="manipulation">
-      <View collapsable={false} style={{ width: metrics.columnWidth, height: metrics.height }}>
+      <View
+        collapsable={false}
+        style={[{ width: metrics.columnWidth, height: metrics.height }, isCompact && styles.ruled]}
+      >
         {listClosedRanges(column, visibleRange).map(range => (
           <View key={range.startMinute} style={[getFrame(range), styles.centered, styles.closed]}>
             {!isCompact && <GridText color="textMuted">{t('grid.closed')}</GridText>}
@@ -106,6 +115,7 @@ export const GridColumn = memo(function GridColumnView({
 
 const useStyles = createStyles(({ colors }) => ({
   centered: { alignItems: 'center', justifyContent: 'center', overflow: 'hidden' },
+  ruled: { borderLeftWidth: 1, borderLeftColor: colors.border },
   closed: { backgroundColor: colors.surfaceMuted },
   selection: {
     overflow: 'hidden',

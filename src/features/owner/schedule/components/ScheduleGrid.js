@@ -26,13 +26,12 @@ function formatHour(minute) {
   return `${String((minute / MINUTES_PER_HOUR) % HOURS_PER_DAY).padStart(2, '0')}:00`;
 }
 
-/** Returns the minute to show first: an hour before now, or before the first entry of another day. */
-function getInitialMinute(columns, nowMs, isWeek) {
-  const nowMinute = getMinuteAt(columns[0], nowMs);
-  const isToday = !isWeek && nowMinute >= 0 && nowMinute < columns[0].dayRange.endMinute;
+/** Returns the minute to show first: an hour before now or, without today, before the first entry. */
+function getInitialMinute(columns, today, nowMs) {
+  const todayColumn = columns.find(column => column.date === today);
   const entryMinutes = columns.flatMap(column => column.items.map(item => item.startMinute));
   const firstEntryMinute = entryMinutes.length > 0 ? Math.min(...entryMinutes) : 0;
-  const minute = isToday ? nowMinute : firstEntryMinute;
+  const minute = todayColumn ? getMinuteAt(todayColumn, nowMs) : firstEntryMinute;
   return (Math.floor(minute / MINUTES_PER_HOUR) - 1) * MINUTES_PER_HOUR;
 }
 
@@ -65,7 +64,7 @@ export function ScheduleGrid({ columns, isWeek, today, nowMs, ...columnProps }) 
   function scrollToInitialMinute() {
     if (!hasScrolledRef.current) {
       hasScrolledRef.current = true;
-      const y = Math.max(0, getOffset(getInitialMinute(columns, nowMs, isWeek)));
+      const y = Math.max(0, getOffset(getInitialMinute(columns, today, nowMs)));
       verticalScrollRef.current.scrollTo({ y, animated: false });
     }
   }
