@@ -51,7 +51,9 @@ test('day, week and entries', async ({ openApp, createApi, control }) => {
   const schedule = await ownerApi.get(`/venues/${venue.id}/schedule`, {
     date: monday.format('YYYY-MM-DD'),
   });
-  const confirmedSourceIds = schedule.courts[0].days[0].entries.map(entry => entry.sourceId);
+  const confirmedSourceIds = schedule.courts[0].days[0].entries.map(
+    entry => entry.bookingId ?? entry.sourceId,
+  );
   // Frees the evening of the first court for the block, the hold and the drag.
   const { id } = await ownerApi.post(`/courts/${firstCourt.id}/blocks`, {
     ...block,

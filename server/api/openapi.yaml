@@ -2508,7 +2508,7 @@ components:
           { type: boolean, description: Blocks the range instead of putting it back on sale. }
     ConfirmedSourceIds:
       type: array
-      description: The `sourceId` of each conflict that the owner saw and confirmed.
+      description: The `bookingId`, or else the `sourceId`, of each conflict that the owner saw and confirmed.
       maxItems: 1000
       items: { type: string, format: uuid }
     CustomerBookingInput:

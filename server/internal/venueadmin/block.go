@@ -106,7 +106,7 @@ func checkBlockConflicts(conflicts []Entry, confirmedSourceIDs []uuid.UUID) erro
 	}
 	for _, conflict := range conflicts {
 		isUnpaidPlanDate := conflict.Kind == schedule.KindPlan && conflict.EntryPayment == nil
-		if !isUnpaidPlanDate && !slices.Contains(confirmedSourceIDs, conflict.SourceID) {
+		if !isUnpaidPlanDate && !slices.Contains(confirmedSourceIDs, conflict.getConfirmationID()) {
 			return newConflictError("block_conflict", conflicts, true)
 		}
 	}

@@ -20,6 +20,15 @@ type Entry struct {
 	*EntryClass
 }
 
+// getConfirmationID returns the ID by which the owner confirms a conflict. Each paid date of a plan has
+// its own, so that a date paid after the warning is not refunded unseen.
+func (e Entry) getConfirmationID() uuid.UUID {
+	if e.EntryPayment != nil {
+		return e.BookingID
+	}
+	return e.SourceID
+}
+
 // EntryLabel says who or what takes the court.
 type EntryLabel struct {
 	Name     string `json:"name,omitempty"`

@@ -38,7 +38,9 @@ export function EntryForm({ venue, range, header }) {
 
   function createEntry(values) {
     // While there are conflicts on screen, only their sheet can submit.
-    const confirmedSourceIds = conflictProblem?.conflicts.map(entry => entry.sourceId);
+    const confirmedSourceIds = conflictProblem?.conflicts.map(
+      entry => entry.bookingId ?? entry.sourceId,
+    );
     if (values.kind === 'block') {
       const blockInput = { ...toBlockInput(values, venue.timeZone), confirmedSourceIds };
       return createBlock({ id: values.courtId, blockInput });
