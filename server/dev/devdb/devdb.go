@@ -25,11 +25,16 @@ func GetConfiguredURL() string {
 
 // NewScratchURL returns the address of a uniquely named database on the configured server.
 func NewScratchURL(namePrefix string) (string, error) {
+	return NewURL(namePrefix + "_" + strings.ToLower(rand.Text()))
+}
+
+// NewURL returns the address of the database called name on the configured server.
+func NewURL(name string) (string, error) {
 	address, err := url.Parse(GetConfiguredURL())
 	if err != nil {
 		return "", errors.New("DATABASE_URL is not a valid URL")
 	}
-	address.Path = namePrefix + "_" + strings.ToLower(rand.Text())
+	address.Path = name
 	return address.String(), nil
 }
 
