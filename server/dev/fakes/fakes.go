@@ -57,6 +57,7 @@ func (s *Services) NewConfig(databaseURL, publicURL string) config.Config {
 	return config.Config{
 		PublicURL:              publicURL,
 		SessionSecret:          sessionSecret,
+		RequestsPerSecond:      1_000_000, // Tests and benchmarks send requests as fast as they are answered.
 		DatabaseURL:            databaseURL,
 		DatabaseMaxConnections: 16,
 		SMTPURL:                s.Mail.URL(),

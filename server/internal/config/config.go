@@ -22,6 +22,8 @@ type Config struct {
 	PublicURL      string         `env:"PUBLIC_URL,notEmpty"`
 	TrustedProxies []netip.Prefix `env:"TRUSTED_PROXIES"`
 	SessionSecret  string         `env:"SESSION_SECRET,notEmpty"`
+	// RequestsPerSecond is the sustained rate that one user may send to one instance.
+	RequestsPerSecond int `env:"REQUESTS_PER_SECOND" envDefault:"25"`
 
 	DatabaseURL            string `env:"DATABASE_URL,notEmpty"`
 	DatabaseMaxConnections int    `env:"DATABASE_MAX_CONNECTIONS" envDefault:"16"`

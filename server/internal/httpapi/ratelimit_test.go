@@ -24,7 +24,9 @@ func TestUserOverTheRateLimitIsRefusedWithoutAffectingOthers(t *testing.T) {
 }
 
 func TestClientIPComesFromTheHeaderOfAConfiguredProxy(t *testing.T) {
-	env := apitest.Start(t, func(settings *config.Config) { settings.TrustedProxies = []netip.Prefix{netip.MustParsePrefix("127.0.0.1/32")} })
+	env := apitest.Start(t, func(settings *config.Config) {
+		settings.TrustedProxies = []netip.Prefix{netip.MustParsePrefix("127.0.0.1/32")}
+	})
 
 	env.NewClient("").WithHeader("X-Forwarded-For", "198.51.100.1, 203.0.113.7").
 		Post("/auth/email-codes", openapi.EmailCodeInput{Email: "ana@example.com"}).RequireSuccess()

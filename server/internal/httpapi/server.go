@@ -51,9 +51,10 @@ func NewHandler(server *Server) (http.Handler, error) {
 		NoGroupAutoRegister404Routes: true,
 	})
 	router.Use(server.logRequest, middleware.Recover(), server.setResponseHeaders)
-	router.GET("/live", echo.WrapHandler(server.Hub))
+	limitRate := server.limitRate()
+	router.GET("/live", echo.WrapHandler(server.Hub), limitRate)
 
-	contractGroup := router.Group("", limitDuration, server.authenticate(routes), limitBody(routes), validateRequest(routes))
+	contractGroup := router.Group("", limitDuration, server.authenticate(routes), limitRate, limitBody(routes), validateRequest(routes))
 	openapi.RegisterHandlers(contractGroup, openapi.NewStrictHandler(server, nil))
 	return router, nil
 }
