@@ -12,7 +12,8 @@ CREATE TABLE court_reservations (
     CHECK (ends_at > starts_at AND ends_at - starts_at <= interval '24 hours'),
     EXCLUDE USING gist (court_id WITH =, tstzrange(starts_at, ends_at) WITH &&)
 );
-CREATE INDEX court_reservations_start ON court_reservations (court_id, starts_at);
+-- It covers every column, so that a day's rows, which lie scattered in the table, come from one index page.
+CREATE INDEX court_reservations_start ON court_reservations (court_id, starts_at) INCLUDE (ends_at, kind, source_id, expires_at);
 CREATE INDEX court_reservations_expiry ON court_reservations (court_id, expires_at) WHERE expires_at IS NOT NULL;
 
 CREATE TABLE weekly_reservations (

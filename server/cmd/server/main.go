@@ -9,6 +9,7 @@ import (
 	"net"
 	"os"
 	"os/signal"
+	"runtime/debug"
 	"syscall"
 
 	"github.com/caarlos0/env/v11"
@@ -18,7 +19,11 @@ import (
 	"temquadra/server/internal/config"
 )
 
+// The live heap is a few megabytes, so Go's default of 100 would collect dozens of times a second.
+const garbageCollectionPercent = 400
+
 func main() {
+	debug.SetGCPercent(garbageCollectionPercent)
 	logger := slog.New(slog.NewJSONHandler(os.Stdout, nil))
 	if err := runServer(logger); err != nil {
 		logger.Error("server stopped", "error", err)

@@ -2,6 +2,8 @@ package account
 
 import (
 	"context"
+	"database/sql"
+	"errors"
 	"time"
 
 	"github.com/golang-jwt/jwt/v5"
@@ -49,12 +51,14 @@ func (s *Service) Authenticate(ctx context.Context, token string) (Session, erro
 			"the bearer token is missing, invalid or expired")
 	}
 
+	// Every request runs this query, so it skips GORM's query builder.
 	var session Session
-	result := s.DB.WithContext(ctx).Find(&session, "id = ?", claims.ID)
-	if result.Error == nil && result.RowsAffected == 0 {
+	err = s.DB.WithContext(ctx).Raw("SELECT id, user_id FROM sessions WHERE id = ?", claims.ID).Row().
+		Scan(&session.ID, &session.UserID)
+	if errors.Is(err, sql.ErrNoRows) {
 		return Session{}, apperror.New(apperror.Unauthenticated, "unauthenticated", "the bearer token is revoked")
 	}
-	return session, result.Error
+	return session, err
 }
 
 // RevokeSession makes a session's token invalid.

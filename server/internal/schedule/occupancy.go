@@ -57,41 +57,14 @@ func (s *Service) ListOccupancies(db *gorm.DB, court venue.Court, window timeran
 	return occupanciesByCourt[court.ID], err
 }
 
-// ListOccupanciesByCourt is ListOccupancies for any number of courts, each with its Venue, in two queries.
+// ListOccupanciesByCourt is ListOccupancies for any number of courts, each with its Venue, in one query.
 func (s *Service) ListOccupanciesByCourt(db *gorm.DB, courts []venue.Court, window timerange.Range) (map[uuid.UUID][]Occupancy, error) {
 	courtIDs := make(database.UUIDArray, len(courts))
-	locationsByCourt := make(map[uuid.UUID]*time.Location, len(courts))
 	for index, court := range courts {
 		courtIDs[index] = court.ID
-		locationsByCourt[court.ID] = court.Venue.Location()
 	}
-	unexpiredRows := db.Where("court_id = ANY(?) AND (expires_at IS NULL OR expires_at > ?)", courtIDs, s.Clock.Now()).
-		Session(&gorm.Session{})
-
-	var datedRows []Reservation
-	err := unexpiredRows.Find(&datedRows, "starts_at > ? AND starts_at < ? AND ends_at > ?",
-		window.Start.Add(-maxReservationDuration), window.End, window.Start).Error
-	if err != nil {
-		return nil, err
-	}
-	var weeklyRows []WeeklyReservation
-	err = unexpiredRows.Find(&weeklyRows, "last_date IS NULL OR last_date >= ?",
-		timerange.DateOf(window.Start).AddDays(-weeklyLookbackDayCount)).Error
-	if err != nil {
-		return nil, err
-	}
-
-	occupanciesByCourt := make(map[uuid.UUID][]Occupancy, len(courts))
-	for _, row := range datedRows {
-		occupanciesByCourt[row.CourtID] = append(occupanciesByCourt[row.CourtID], row.toOccupancy(locationsByCourt[row.CourtID]))
-	}
-	for _, row := range weeklyRows {
-		occupanciesByCourt[row.CourtID] = append(occupanciesByCourt[row.CourtID], row.listOccupancies(window, locationsByCourt[row.CourtID])...)
-	}
-	for _, occupancies := range occupanciesByCourt {
-		slices.SortStableFunc(occupancies, func(a, b Occupancy) int { return a.Start.Compare(b.Start) })
-	}
-	return occupanciesByCourt, nil
+	found, err := findReservations(db, courtIDs, window, s.Clock.Now())
+	return found.groupOccupancies(courts, window), err
 }
 
 // ListFutureOccupancies returns everything that takes a court from now to the planning horizon.

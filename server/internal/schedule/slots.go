@@ -98,19 +98,19 @@ func CheckDateBookable(courtVenue *venue.Venue, field string, date timerange.Dat
 
 // ListSlots returns the slots of a court on date that have not started.
 func (s *Service) ListSlots(ctx context.Context, viewerID, courtID uuid.UUID, date timerange.Date) ([]Slot, error) {
-	db, now := s.DB.WithContext(ctx), s.Clock.Now()
-	court, err := venue.FindVisibleCourt(db, viewerID, courtID)
+	now := s.Clock.Now()
+	court, found, err := findCourtDay(s.DB.WithContext(ctx), courtID, date, now)
 	if err != nil {
+		return nil, err
+	}
+	if err := court.Venue.CheckVisibleTo(viewerID); err != nil {
 		return nil, err
 	}
 	if err := CheckDateBookable(court.Venue, "date", date, now); err != nil {
 		return nil, err
 	}
-	occupancies, err := s.ListOccupancies(db, court, GetDatesWindow(date, date, court.Venue.Location()))
-	if err != nil {
-		return nil, err
-	}
-	return BuildSlots(court, date, occupancies, now), nil
+	occupanciesByCourt := found.groupOccupancies([]venue.Court{court}, GetDatesWindow(date, date, court.Venue.Location()))
+	return BuildSlots(court, date, occupanciesByCourt[courtID], now), nil
 }
 
 // FindNextFreeDate returns the first bookable date after afterDate with a free slot, or nil.
