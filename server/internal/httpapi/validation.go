@@ -2,9 +2,11 @@ package httpapi
 
 import (
 	"errors"
+	"fmt"
 	"net/http"
 	"strings"
 	"sync"
+	"time"
 
 	"github.com/getkin/kin-openapi/openapi3"
 	"github.com/getkin/kin-openapi/openapi3filter"
@@ -14,6 +16,12 @@ import (
 	"temquadra/server/api"
 	"temquadra/server/internal/apperror"
 )
+
+// The validator's formats are global, so they are set before any request is served.
+func init() {
+	openapi3.DefineStringFormatValidator("date", newTimeValidator(time.DateOnly))
+	openapi3.DefineStringFormatValidator("date-time", newTimeValidator(time.RFC3339))
+}
 
 // RouteKey names a route by its method and Echo path, such as GET and /courts/:id/slots.
 type RouteKey struct {
@@ -41,6 +49,18 @@ var LoadContractRoutes = sync.OnceValues(func() (ContractRoutes, error) {
 	}
 	return routes, nil
 })
+
+// newTimeValidator also bounds the year, so that arithmetic on a value never leaves the range of
+// PostgreSQL or of RFC 3339.
+func newTimeValidator(layout string) openapi3.StringFormatValidator {
+	const minYear, maxYear = 1900, 2999
+	return openapi3.NewCallbackValidator(func(text string) error {
+		if parsed, err := time.Parse(layout, text); err != nil || parsed.Year() < minYear || parsed.Year() > maxYear {
+			return fmt.Errorf("it must be a valid RFC 3339 value in the years %d to %d", minYear, maxYear)
+		}
+		return nil
+	})
+}
 
 // find reuses Echo's match, which spares the validator a router of its own.
 func (routes ContractRoutes) find(c *echo.Context) *routers.Route {
