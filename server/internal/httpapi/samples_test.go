@@ -54,9 +54,9 @@ func (s samples) buildValid(name string, schema *openapi3.Schema) any {
 func listInvalid(schema *openapi3.Schema) []any {
 	switch {
 	case schema.Format == "date":
-		return []any{nil, "0000-01-01", "1900-01-01", "2999-12-31", "9999-12-31", "2027-02-30"}
+		return []any{nil, "0000-01-01", "1900-01-01", "2998-12-31", "9999-12-31", "2027-02-30"}
 	case schema.Format == "date-time":
-		return []any{nil, "0000-01-01T00:00:00+23:59", "1900-01-01T00:00:00Z", "2999-12-31T23:59:59Z", "9999-12-31T23:59:59-23:59", "2027-02-30T25:00:00Z"}
+		return []any{nil, "0000-01-01T00:00:00+23:59", "1900-01-01T00:00:00Z", "2998-12-31T23:59:59Z", "9999-12-31T23:59:59-23:59", "2027-02-30T25:00:00Z"}
 	case schema.Format == "uuid":
 		return []any{nil, "1", uuid.Nil}
 	case schema.Type.Is("string"):
