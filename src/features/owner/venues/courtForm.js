@@ -1,3 +1,4 @@
+import moment from 'moment';
 import { array, object, string } from 'yup';
 
 import { WEEKDAYS } from '../../../components/WeekdayPicker';
@@ -7,6 +8,8 @@ import { formatAmountInput, priceSchema } from '../../../utils/money';
 
 export const DEFAULT_INTERVAL = { open: '07:00', close: '23:00' };
 export const MAX_COURT_NAME_LENGTH = 60;
+
+const LUNCH_BREAK = { start: '12:00', end: '14:00' };
 
 /** Casts the price fields, which hold typed text, to cents. */
 export const pricesSchema = object({
@@ -46,6 +49,20 @@ export function toCourtValues(court) {
 /** Converts values that a schema has cast to the API's shape. */
 export function toCourtInput(values) {
   return { ...values, openingHours: { ...values.openingHours } };
+}
+
+/** Splits the last of `intervals` at lunchtime if it spans that; otherwise appends a later hour. */
+export function addInterval(intervals) {
+  const { open, close } = intervals.at(-1);
+  if (open < LUNCH_BREAK.start && (close > LUNCH_BREAK.end || close <= open)) {
+    const halves = [
+      { open, close: LUNCH_BREAK.start },
+      { open: LUNCH_BREAK.end, close },
+    ];
+    return [...intervals.slice(0, -1), ...halves];
+  }
+  const addHours = hourCount => moment.utc(close, 'HH:mm').add(hourCount, 'hours').format('HH:mm');
+  return [...intervals, { open: addHours(1), close: addHours(2) }];
 }
 
 /** Returns the first numbered name after `name` that none of `courts` has: `Areia 1` gives `Areia 2`. */

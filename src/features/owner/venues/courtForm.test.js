@@ -1,4 +1,4 @@
-import { formatWeekdayList, suggestCourtName } from './courtForm';
+import { addInterval, formatWeekdayList, suggestCourtName } from './courtForm';
 
 test.each([
   ['Areia 1', ['Areia 1', 'Areia 2'], 'Areia 3'],
@@ -20,4 +20,12 @@ test.each([
   [[0, 1, 2, 3, 4, 5, 6], 'Todos os dias'],
 ])('weekdays %j read "%s"', (weekdays, expectedText) => {
   expect(formatWeekdayList(weekdays)).toBe(expectedText);
+});
+
+test.each([
+  ['07:00', '23:00', ['07:00', '12:00', '14:00', '23:00']],
+  ['06:00', '01:00', ['06:00', '12:00', '14:00', '01:00']],
+  ['08:00', '12:30', ['08:00', '12:30', '13:30', '14:30']],
+])('an interval added to %s–%s does not overlap it', (open, close, expectedTimes) => {
+  expect(addInterval([{ open, close }]).flatMap(Object.values)).toEqual(expectedTimes);
 });

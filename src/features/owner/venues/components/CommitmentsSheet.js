@@ -6,7 +6,7 @@ import { ListRow } from '../../../../components/ListRow';
 import { Sheet } from '../../../../components/Sheet';
 import { formatDateAndTimeRange } from '../../../../utils/datetime';
 
-const MAX_LISTED_COUNT = 20;
+const MAX_LISTED_COUNT = 6;
 
 /** Lists the holds, bookings, plans and classes that made the server refuse a change to a court. */
 export function CommitmentsSheet({ title, conflicts, onClose }) {

@@ -7,16 +7,9 @@ import { IconButton } from '../../../../components/IconButton';
 import { SwitchRow } from '../../../../components/SwitchRow';
 import { Text } from '../../../../components/Text';
 import { spacing } from '../../../../theme';
-import { DEFAULT_INTERVAL } from '../courtForm';
+import { addInterval, DEFAULT_INTERVAL } from '../courtForm';
 
 const MAX_INTERVAL_COUNT = 6;
-
-/** Returns the hour that starts one hour after `interval` closes. */
-function createNextInterval({ close }) {
-  const addHours = hourCount =>
-    `${String((Number(close.slice(0, 2)) + hourCount) % 24).padStart(2, '0')}${close.slice(2)}`;
-  return { open: addHours(1), close: addHours(2) };
-}
 
 function IntervalRow({ interval, onChange, onRemove }) {
   const { t } = useTranslation('ownerVenues');
@@ -82,7 +75,7 @@ export function DayHours({ intervals, onChange, onCopy }) {
             variant="link"
             icon="plus"
             label={t('hours.addInterval')}
-            onPress={() => onChange([...intervals, createNextInterval(intervals.at(-1))])}
+            onPress={() => onChange(addInterval(intervals))}
           />
         )}
         <Button variant="link" icon="content-copy" label={t('hours.copy')} onPress={onCopy} />

@@ -72,8 +72,11 @@ export function PlaceField({ form }) {
 
   function selectPlace({ district, city, state, lat, lng }) {
     Keyboard.dismiss();
-    form.setValue('pin', { lat, lng }, { shouldDirty: true });
-    field.onChange({ district, city, state });
+    const place = { district, city, state };
+    const saved = form.formState.defaultValues;
+    const isSavedPlace = saved.place && formatPlace(saved.place) === formatPlace(place);
+    form.setValue('pin', isSavedPlace ? saved.pin : { lat, lng }, { shouldDirty: true });
+    field.onChange(place);
   }
 
   return (
@@ -87,7 +90,7 @@ export function PlaceField({ form }) {
         errorMessage={fieldState.error && t(fieldState.error.message)}
         maxLength={200}
         autoCorrect={false}
-        selectTextOnFocus
+        selectTextOnFocus={Boolean(field.value)}
         onChangeText={handleChangeText}
       />
       {!field.value && searchText.length >= MIN_QUERY_LENGTH && (

@@ -1,5 +1,5 @@
-import { useState } from 'react';
-import { useFieldArray, useFormState } from 'react-hook-form';
+import { useEffect, useEffectEvent, useState } from 'react';
+import { useFieldArray } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../../../components/Button';
@@ -17,11 +17,19 @@ const RULE_TEMPLATES = [
 ];
 
 /** The base price of a court, its ordered price rules and their weekly preview. */
-export function PriceFields({ form: { control, getValues } }) {
+export function PriceFields({ form: { control, formState, getValues } }) {
   const { t } = useTranslation('ownerVenues');
   const { fields, append, remove, swap } = useFieldArray({ control, name: 'priceRules' });
-  const { errors } = useFormState({ control, name: 'priceRules' });
+  const { errors, submitCount } = formState;
   const [expandedIndex, setExpandedIndex] = useState(null);
+
+  const expandInvalidRule = useEffectEvent(() => {
+    const invalidIndex = fields.findIndex((_, index) => errors.priceRules?.[index]);
+    if (invalidIndex >= 0) {
+      setExpandedIndex(invalidIndex);
+    }
+  });
+  useEffect(() => expandInvalidRule(), [submitCount]);
 
   function addRule() {
     const template = RULE_TEMPLATES[fields.length % RULE_TEMPLATES.length];
@@ -50,22 +58,19 @@ export function PriceFields({ form: { control, getValues } }) {
           )
         }
       >
-        {fields.map(({ id }, index) => {
-          const isInvalid = Boolean(errors.priceRules?.[index]);
-          return (
-            <PriceRuleCard
-              key={id}
-              control={control}
-              index={index}
-              isInvalid={isInvalid}
-              isExpanded={isInvalid || index === expandedIndex}
-              onToggle={() => setExpandedIndex(index === expandedIndex ? null : index)}
-              onMoveUp={index > 0 ? () => moveRule(index, index - 1) : undefined}
-              onMoveDown={index < fields.length - 1 ? () => moveRule(index, index + 1) : undefined}
-              onRemove={() => removeRule(index)}
-            />
-          );
-        })}
+        {fields.map(({ id }, index) => (
+          <PriceRuleCard
+            key={id}
+            control={control}
+            index={index}
+            isInvalid={Boolean(errors.priceRules?.[index])}
+            isExpanded={index === expandedIndex}
+            onToggle={() => setExpandedIndex(index === expandedIndex ? null : index)}
+            onMoveUp={index > 0 ? () => moveRule(index, index - 1) : undefined}
+            onMoveDown={index < fields.length - 1 ? () => moveRule(index, index + 1) : undefined}
+            onRemove={() => removeRule(index)}
+          />
+        ))}
         <Text variant="caption" color="textMuted">
           {t(fields.length === 0 ? 'prices.noRules' : 'prices.orderHint')}
         </Text>

@@ -31,14 +31,7 @@ export function VenueFields({ form, onAdjustPin }) {
     icon,
     label: t(`common:amenities.${value}`),
   }));
-  const getTextProps = nextName => ({
-    control,
-    autoCapitalize: 'words',
-    autoCorrect: false,
-    enterKeyHint: 'next',
-    submitBehavior: 'submit',
-    onSubmitEditing: () => form.setFocus(nextName),
-  });
+  const textProps = { control, autoCapitalize: 'words', autoCorrect: false };
 
   return (
     <>
@@ -46,16 +39,20 @@ export function VenueFields({ form, onAdjustPin }) {
         name="name"
         label={t('venueEditor.name')}
         maxLength={80}
-        {...getTextProps('address')}
+        enterKeyHint="next"
+        submitBehavior="submit"
+        onSubmitEditing={() => form.setFocus('place')}
+        {...textProps}
       />
+      {/* High on the screen, its suggestions stay above the keyboard. */}
+      <PlaceField form={form} />
       <FormTextField
         name="address"
         label={t('venueEditor.address')}
         autoComplete="street-address"
         maxLength={160}
-        {...getTextProps('place')}
+        {...textProps}
       />
-      <PlaceField form={form} />
       {onAdjustPin && (
         <ListGroup>
           <ListRow icon="map-outline" title={t('venueEditor.adjustPin')} onPress={onAdjustPin} />

@@ -89,6 +89,18 @@ test('a failed save opens the tab that has the error', async () => {
   expect(await screen.findByText('Informe o nome da quadra.')).toBeOnTheScreen();
 });
 
+test('a failed save expands the rule that has the error', async () => {
+  const { user } = await renderEditor();
+  await user.press(getTab('Preços'));
+  await user.press(getButton(/Seg a sex/));
+  await user.paste(screen.getByLabelText('Preço especial por hora'), '0');
+  await user.press(getButton(/Seg a sex/));
+
+  await user.press(getButton('Salvar quadra'));
+
+  expect(await screen.findByText('O valor mínimo é R$ 1,00.')).toBeOnTheScreen();
+});
+
 test('a refused deletion lists the commitments', async () => {
   const conflicts = [{ kind: 'plan', sourceId: 'plan-1', ...createHourRange(19, 20) }];
   mockRoute('DELETE /courts/:id', () =>
