@@ -23,9 +23,15 @@ import { PriceFields } from '../components/PriceFields';
 import { COURT_TABS, useCourtForm } from '../hooks/useCourtForm';
 import { useExitAfterSave } from '../hooks/useExitAfterSave';
 
-function HoursError({ error, weekday }) {
+/** Shows the first error of the fields that cannot take focus, and so may be scrolled out of view. */
+function FormErrorNotice({ errors, weekday }) {
   const { t } = useTranslation();
-  const prefix = weekday === undefined ? '' : `${formatWeekday(weekday, 'dddd')}: `;
+  const error = errors.openingHours ?? errors.sports ?? errors.surface;
+  if (!error) {
+    return null;
+  }
+  const hasWeekday = errors.openingHours && weekday !== undefined;
+  const prefix = hasWeekday ? `${formatWeekday(weekday, 'dddd')}: ` : '';
   return (
     <Notice isAlert tone="danger" icon="alert-circle-outline" message={prefix + t(error.message)} />
   );
@@ -72,9 +78,7 @@ function CourtForm({ venue, courtId, sourceCourtId }) {
   );
   const footer = (
     <>
-      {errors.openingHours && (
-        <HoursError error={errors.openingHours} weekday={saveError?.weekday} />
-      )}
+      <FormErrorNotice errors={errors} weekday={saveError?.weekday} />
       <ErrorNotice error={requestError} />
       {isStepByStep ? (
         <Button label={t('common:actions.continue')} onPress={editor.advanceTab} />
