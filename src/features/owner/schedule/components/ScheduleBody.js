@@ -8,19 +8,13 @@ import { useIsOffline } from '../../../../hooks/useIsOffline';
 import { useServerTime } from '../../../../hooks/useServerTime';
 import { createStyles, radii, shadows, spacing } from '../../../../theme';
 import { toVenueTime } from '../../../../utils/datetime';
+import { ENTRY_ROUTES } from '../../entryRoutes';
 import { getDisplayKind } from '../entryTexts';
 import { buildColumns, listFreeSlots } from '../gridLayout';
 import { EntrySheet } from './EntrySheet';
 import { ScheduleGrid } from './ScheduleGrid';
 
 const HOUR_MS = 3600000;
-
-/** The kinds of entry that have a screen of their own. The others open a sheet. */
-const ENTRY_ROUTES = {
-  booking: bookingId => ['OwnerBookingDetail', { bookingId }],
-  plan: planId => ['OwnerPlanDetail', { planId }],
-  class: classId => ['ClassRoster', { classId }],
-};
 
 /** Returns the first free slot in view, or the next whole hour when there is none. */
 function suggestRange(columns, nowMs, timeZone) {

@@ -2,31 +2,20 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Icon } from '../../../../components/Icon';
 import { ListGroup } from '../../../../components/ListGroup';
 import { ListRow } from '../../../../components/ListRow';
 import { Section } from '../../../../components/Section';
 import { Text } from '../../../../components/Text';
-import { createStyles, radii, spacing, tones, useTheme } from '../../../../theme';
+import { createStyles, radii, spacing } from '../../../../theme';
+import { ToneIcon } from '../../components/ToneIcon';
 import { listChecklistItems } from '../checklist';
 
 const STATE_MARKS = {
-  done: { tone: tones.success, icon: 'check' },
-  pending: { tone: tones.warning, icon: 'clock-outline' },
-  failed: { tone: tones.danger, icon: 'alert-outline' },
-  missing: { tone: tones.neutral },
+  done: { tone: 'success', icon: 'check' },
+  pending: { tone: 'warning', icon: 'clock-outline' },
+  failed: { tone: 'danger', icon: 'alert-outline' },
+  missing: { tone: 'neutral' },
 };
-
-function StateMark({ state, icon }) {
-  const styles = useStyles();
-  const { colors } = useTheme();
-  const { tone, icon: stateIcon = icon } = STATE_MARKS[state];
-  return (
-    <View style={[styles.mark, { backgroundColor: colors[tone.background] }]}>
-      <Icon name={stateIcon} size={20} color={tone.foreground} />
-    </View>
-  );
-}
 
 export function Checklist({ listing }) {
   const { t } = useTranslation('ownerVenues');
@@ -62,7 +51,7 @@ export function Checklist({ listing }) {
             key={requirement}
             title={t(`checklist.${requirement}.title`)}
             subtitle={subtitle}
-            leading={<StateMark state={state} icon={icon} />}
+            leading={<ToneIcon icon={icon} {...STATE_MARKS[state]} />}
             onPress={() => navigation.navigate(...route)}
           />
         ))}
@@ -72,13 +61,6 @@ export function Checklist({ listing }) {
 }
 
 const useStyles = createStyles(({ colors }) => ({
-  mark: {
-    width: 36,
-    height: 36,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: radii.pill,
-  },
   progress: { flexDirection: 'row', gap: spacing.xs, marginVertical: spacing.xs },
   step: { flex: 1, height: 6, borderRadius: radii.pill, backgroundColor: colors.border },
   doneStep: { backgroundColor: colors.accent },
