@@ -2,13 +2,14 @@ package schedule
 
 import (
 	"database/sql"
-	"encoding/json"
 	"errors"
 	"slices"
 	"strconv"
+	"strings"
 	"time"
 
 	"github.com/google/uuid"
+	"github.com/segmentio/encoding/json"
 	"gorm.io/gorm"
 
 	"temquadra/server/internal/apperror"
@@ -30,9 +31,12 @@ const reservationsQuery = `
 	FROM weekly_reservations
 	WHERE court_id = ANY(?) AND (expires_at IS NULL OR expires_at > ?) AND (last_date IS NULL OR last_date >= ?)`
 
-const courtDayQuery = `
+// oneCourtReservationsQuery takes a single ID, for which PostgreSQL uses plain index scans instead of bitmaps.
+var oneCourtReservationsQuery = strings.ReplaceAll(reservationsQuery, "ANY(?)", "?")
+
+var courtDayQuery = `
 	SELECT reservations.*, court.*
-	FROM (` + reservationsQuery + `) AS reservations
+	FROM (` + oneCourtReservationsQuery + `) AS reservations
 	RIGHT JOIN (
 		SELECT coalesce(opening_hours -> ?::text, '[]'), base_price_cents, price_rules, owner_id, time_zone, status
 		FROM courts JOIN venues ON venues.id = venue_id WHERE courts.id = ? AND deleted_at IS NULL
@@ -44,7 +48,8 @@ type reservations struct {
 	weekly []WeeklyReservation
 }
 
-func listReservationArguments(courtIDs database.UUIDArray, window timerange.Range, now time.Time) []any {
+// listReservationArguments takes one court ID or a database.UUIDArray, to match the query.
+func listReservationArguments(courtIDs any, window timerange.Range, now time.Time) []any {
 	return []any{
 		courtIDs, now, window.Start.Add(-maxReservationDuration), window.End, window.Start,
 		courtIDs, now, timerange.DateOf(window.Start).AddDays(-weeklyLookbackDayCount),
@@ -52,6 +57,9 @@ func listReservationArguments(courtIDs database.UUIDArray, window timerange.Rang
 }
 
 func findReservations(db *gorm.DB, courtIDs database.UUIDArray, window timerange.Range, now time.Time) (reservations, error) {
+	if len(courtIDs) == 1 {
+		return scanReservations(db.Raw(oneCourtReservationsQuery, listReservationArguments(courtIDs[0], window, now)...))
+	}
 	return scanReservations(db.Raw(reservationsQuery, listReservationArguments(courtIDs, window, now)...))
 }
 
@@ -60,7 +68,7 @@ func findCourtDay(db *gorm.DB, courtID uuid.UUID, date timerange.Date, now time.
 	// The venue's zone is not known yet. Every Brazilian zone is up to five hours behind UTC.
 	window := GetDatesWindow(date, date, time.UTC)
 	window.End = window.End.Add(5 * time.Hour)
-	arguments := append(listReservationArguments(database.UUIDArray{courtID}, window, now), strconv.Itoa(int(date.Weekday())), courtID)
+	arguments := append(listReservationArguments(courtID, window, now), strconv.Itoa(int(date.Weekday())), courtID)
 
 	court := venue.Court{ID: courtID, Venue: &venue.Venue{}}
 	var intervalsJSON, priceRulesJSON []byte

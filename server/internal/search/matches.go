@@ -13,19 +13,24 @@ import (
 	"temquadra/server/internal/venue"
 )
 
-// selectNearbyVenues selects, as Match rows, the live venues in the radius that have a court of the sport.
-func selectNearbyVenues(db *gorm.DB, query Query) *gorm.DB {
-	cheapestCourt := db.Model(&venue.Court{}).Scopes(filterBySport(query.Sport)).
-		Select("min_price_cents AS price_cents, coalesce(nullif(?, ''), sports ->> 0) AS sport", query.Sport).
-		Where("venue_id = venues.id").Order("min_price_cents, id").Limit(1)
-	venues := db.Table("venues, LATERAL (?) AS cheapest_court", cheapestCourt).
-		Select(`id, name, address, lat, lng, time_zone, status, photo_ids, price_cents, sport,
-			round(? * 1000)::integer AS distance_meters, count(*) OVER () AS total_count`, geocode.BuildDistanceKmSQL(query.Center)).
+// selectVenuesInRadius selects the live venues in the radius, with their distance.
+func selectVenuesInRadius(db *gorm.DB, query Query) *gorm.DB {
+	venues := db.Table("venues").
+		Select("id, name, address, lat, lng, time_zone, status, photo_ids, round(? * 1000)::integer AS distance_meters",
+			geocode.BuildDistanceKmSQL(query.Center)).
 		Where("status = 'live' AND ?", geocode.BuildWithinRadiusSQL(query.Center, query.RadiusKm))
 	if query.VenueID != uuid.Nil {
 		venues = venues.Where("id = ?", query.VenueID)
 	}
 	return venues
+}
+
+// joinCheapestCourt keeps the venues that have a court of the sport, and adds its price and sport.
+func joinCheapestCourt(db, venues *gorm.DB, sport string) *gorm.DB {
+	cheapestCourt := db.Model(&venue.Court{}).Scopes(filterBySport(sport)).
+		Select("min_price_cents AS price_cents, coalesce(nullif(?, ''), sports ->> 0) AS sport", sport).
+		Where("venue_id = nearby.id").Order("min_price_cents, id").Limit(1)
+	return db.Table("(?) AS nearby, LATERAL (?) AS cheapest_court", venues, cheapestCourt)
 }
 
 func filterBySport(sport string) func(*gorm.DB) *gorm.DB {
@@ -39,17 +44,27 @@ func filterBySport(sport string) func(*gorm.DB) *gorm.DB {
 
 // listMatchesByLowestPrice serves a query without a date, which SQL alone can filter, sort and page.
 func listMatchesByLowestPrice(db *gorm.DB, query Query, afterKey sortKey, limit int) (matches []Match, err error) {
-	venues := selectNearbyVenues(db, query).Where("price_cents >= ?", query.MinPriceCents)
-	if query.MaxPriceCents != nil {
-		venues = venues.Where("price_cents <= ?", *query.MaxPriceCents)
-	}
+	venues := selectVenuesInRadius(db, query)
 	keyColumns := "0::integer, distance_meters, id"
 	if query.Sort == SortByPrice {
 		keyColumns = "price_cents, distance_meters, id"
 	}
-	err = db.Table("(?) AS matches", venues).
-		Where("("+keyColumns+") > (?, ?, ?)", afterKey.PriceCents, afterKey.DistanceMeters, afterKey.VenueID).
-		Order(keyColumns).Limit(limit).Find(&matches).Error
+	selectPage := func(rows *gorm.DB) *gorm.DB {
+		return db.Table("(SELECT *, count(*) OVER () AS total_count FROM (?) AS uncounted) AS counted", rows).
+			Where("("+keyColumns+") > (?, ?, ?)", afterKey.PriceCents, afterKey.DistanceMeters, afterKey.VenueID).
+			Order(keyColumns).Limit(limit)
+	}
+
+	// Every live venue has a court, so when no filter or order reads courts, only the page needs them.
+	if query.Sport == "" && query.MinPriceCents == 0 && query.MaxPriceCents == nil && query.Sort != SortByPrice {
+		err = joinCheapestCourt(db, selectPage(venues), "").Order(keyColumns).Find(&matches).Error
+		return matches, err
+	}
+	pricedVenues := joinCheapestCourt(db, venues, query.Sport).Where("price_cents >= ?", query.MinPriceCents)
+	if query.MaxPriceCents != nil {
+		pricedVenues = pricedVenues.Where("price_cents <= ?", *query.MaxPriceCents)
+	}
+	err = selectPage(pricedVenues).Find(&matches).Error
 	return matches, err
 }
 
@@ -57,7 +72,7 @@ func listMatchesByLowestPrice(db *gorm.DB, query Query, afterKey sortKey, limit 
 // hour is free and what it costs, so SQL narrows the venues by distance and sport alone.
 func (s *Service) listMatchesWithFreeHours(db *gorm.DB, query Query, afterKey sortKey, limit int, now time.Time) ([]Match, error) {
 	var candidates []Match
-	if err := selectNearbyVenues(db, query).Find(&candidates).Error; err != nil {
+	if err := joinCheapestCourt(db, selectVenuesInRadius(db, query), query.Sport).Find(&candidates).Error; err != nil {
 		return nil, err
 	}
 	courts, err := listCourts(db, candidates, query.Sport)

@@ -50,6 +50,7 @@ func (q Query) listUpcomingRuns(court *venue.Court, occupancies []schedule.Occup
 	for date := court.Venue.GetDateAt(window.Start); !date.After(lastDate) && len(runs) < maxOffersPerVenue; date = date.AddDays(1) {
 		runs = append(runs, schedule.ListFreeRuns(date, schedule.BuildSlots(*court, date, occupancies, window.Start), q.HourCount)...)
 	}
+	runs = runs[:min(len(runs), maxOffersPerVenue)]
 	return slices.DeleteFunc(runs, func(run schedule.Run) bool { return run.Period().End.After(window.End) })
 }
 

@@ -2,7 +2,8 @@ package timerange
 
 import (
 	"fmt"
-	"time"
+	"strconv"
+	"strings"
 )
 
 // Calendar constants.
@@ -20,13 +21,15 @@ func TimeOfDayAt(minuteCount int) TimeOfDay {
 	return TimeOfDay(minuteCount % MinutesPerDay)
 }
 
-// ParseTimeOfDay reads HH:mm.
+// ParseTimeOfDay reads HH:mm. A search parses thousands, for which time.Parse is too slow.
 func ParseTimeOfDay(text string) (TimeOfDay, error) {
-	parsed, err := time.Parse("15:04", text)
-	if err != nil {
+	hourText, minuteText, _ := strings.Cut(text, ":")
+	hour, hourErr := strconv.ParseUint(hourText, 10, 8)
+	minute, minuteErr := strconv.ParseUint(minuteText, 10, 8)
+	if hourErr != nil || minuteErr != nil || hour > 23 || minute > 59 || len(minuteText) != 2 {
 		return 0, fmt.Errorf("time of day %q is not a valid HH:mm", text)
 	}
-	return TimeOfDay(parsed.Hour()*MinutesPerHour + parsed.Minute()), nil
+	return TimeOfDay(hour*MinutesPerHour + minute), nil
 }
 
 func (t TimeOfDay) String() string {
