@@ -1,4 +1,5 @@
 import { capture, createUniqueEmail, expect, setOffline, test } from '../support/index.mjs';
+import { getDayTile, getNextWeekday, openVenue, TUESDAY } from '../support/venue.mjs';
 
 const VENUE_SEARCH_URL = /\/venues\?/;
 const MANAUS = { lat: -3.119, lng: -60.0217 };
@@ -15,7 +16,9 @@ test('results', async ({ openApp }) => {
   const page = await openMap(openApp);
   await capture(page, 'map');
 
-  await getButton(page, /(No mapa|On the map): Arena Vila Madalena/).dispatchEvent('click');
+  await getButton(page, /^(No mapa|On the map): .*R\$/)
+    .first()
+    .dispatchEvent('click');
   await capture(page, 'map-selected');
 
   await getButton(page, /Ver lista|Show list/).click();
@@ -60,4 +63,86 @@ test('offline', async ({ openApp }) => {
   await setOffline(page, true);
   await expect(page.getByText('Offline.')).toBeVisible();
   await capture(page, 'map-offline');
+});
+
+test('dragged map', async ({ openApp }) => {
+  const page = await openMap(openApp);
+  await page.mouse.move(30, 200);
+  await page.mouse.down();
+  await page.mouse.move(170, 230, { steps: 4 });
+  await page.mouse.up();
+  await expect(getButton(page, /Buscar nesta área|Search this area/)).toBeVisible();
+  await capture(page, 'map-dragged');
+});
+
+test('filters', async ({ openApp, control }) => {
+  const page = await openMap(openApp);
+  const resultsButton = getButton(page, /^(Ver|Show) \d+ /);
+  await getButton(page, /^(Filtros|Filters)/).click();
+  await expect(resultsButton).toBeVisible();
+  await capture(page, 'filters');
+
+  await getDayTile(page, await getNextWeekday(control, TUESDAY)).click();
+  await page.getByRole('radio', { name: '18:00' }).click();
+  await page.getByRole('radio', { name: /^2 (horas|hours)/ }).click();
+  await expect(resultsButton).toBeVisible();
+  await capture(page, 'filters-time');
+
+  await resultsButton.click();
+  await expect(page.getByText(/com horário livre|with a free court/)).toBeVisible();
+  await capture(page, 'map-by-time');
+
+  await getButton(page, /^(Ordenar por|Sort by)/).click();
+  await expect(page.getByRole('radio', { name: /Menor preço|Lowest price/ })).toBeInViewport({
+    ratio: 1,
+  });
+  await capture(page, 'map-sort');
+});
+
+test('place search', async ({ openApp }) => {
+  const page = await openMap(openApp);
+  await getButton(page, /^(Mudar o local|Change the search)/).click();
+  await expect(getButton(page, 'Recife')).toBeVisible();
+  await capture(page, 'places');
+
+  await page.getByRole('textbox').fill('santa');
+  await expect(getButton(page, /^Santana/).first()).toBeVisible();
+  await capture(page, 'places-suggestions');
+
+  await page.getByRole('textbox').fill('Rua Harmonia, 820, São Paulo');
+  await expect(page.getByText(/não a rua|not the street/)).toBeVisible();
+  await capture(page, 'places-address');
+
+  await page.getByRole('textbox').fill('xyzzy');
+  await expect(page.getByText(/Não achamos esse|could not find/)).toBeVisible();
+  await capture(page, 'places-empty');
+});
+
+test('venue details and photos', async ({ openApp }) => {
+  const page = await openMap(openApp);
+  await openVenue(page);
+  await expect(page.getByText(/^(Live|Ao vivo)$/)).toBeVisible();
+  await capture(page, 'venue-tabs');
+
+  await page.getByRole('tab', { name: /Sobre|About/ }).click();
+  await capture(page, 'venue-about');
+
+  await getButton(page, /(Ampliar foto|Enlarge photo) 1/).click();
+  await getButton(page, /Próxima foto|Next photo/).click();
+  await expect(page.getByRole('img', { name: /^(Foto|Photo) 2 / })).toBeVisible();
+  await capture(page, 'venue-photo-viewer');
+
+  await getButton(page, /Fechar|Close/).click();
+  await page.getByText(/Cancelamento grátis|Free cancellation/).scrollIntoViewIfNeeded();
+  await capture(page, 'venue-about-policies');
+});
+
+test('venue that is gone', async ({ openApp }) => {
+  const page = await openMap(openApp);
+  await page.route(/\/venues\/[\w-]+$/, route =>
+    route.fulfill({ status: 404, json: { code: 'not_found' } }),
+  );
+  await openVenue(page);
+  await expect(getButton(page, /Ver outras arenas|See other venues/)).toBeVisible();
+  await capture(page, 'venue-gone');
 });

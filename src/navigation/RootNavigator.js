@@ -12,6 +12,7 @@ import { payoutRoutes } from '../features/owner/payouts/routes';
 import { ownerVenueRoutes } from '../features/owner/venues/routes';
 import { ownerScheduleRoutes } from '../features/owner/schedule/routes';
 import { profileRoutes } from '../features/profile/routes';
+import { searchRoutes } from '../features/search/routes';
 import { venueRoutes } from '../features/venue/routes';
 import { selectIsOwnerMode } from '../state/ownerSlice';
 import { selectSessionUser, selectToken } from '../state/sessionSlice';
@@ -29,6 +30,7 @@ function HomeTabs() {
 
 const signedInRoutes = {
   Home: HomeTabs,
+  ...searchRoutes,
   ...venueRoutes,
   ...ownerVenueRoutes,
   ...checkoutRoutes,

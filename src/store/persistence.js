@@ -36,7 +36,7 @@ export function createPersistConfig(storage) {
     key: 'temquadra',
     version: STATE_VERSION,
     storage,
-    whitelist: ['offlineCache', 'owner', 'searchArea', 'session', 'settings'],
+    whitelist: ['offlineCache', 'owner', 'search', 'searchArea', 'session', 'settings'],
     transforms: [offlineCacheTransform, sessionTransform],
     migrate: createMigrate(migrations),
     // After a timeout redux-persist would overwrite the stored state with the initial state.

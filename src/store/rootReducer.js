@@ -1,6 +1,7 @@
 import { combineSlices } from '@reduxjs/toolkit';
 
 import { api } from '../api';
+import { searchSlice } from '../features/search/searchSlice';
 import { networkSlice } from '../state/networkSlice';
 import { offlineCacheSlice } from '../state/offlineCacheSlice';
 import { ownerSlice } from '../state/ownerSlice';
@@ -14,6 +15,7 @@ const combinedReducer = combineSlices(
   offlineCacheSlice,
   ownerSlice,
   searchAreaSlice,
+  searchSlice,
   sessionSlice,
   settingsSlice,
 );

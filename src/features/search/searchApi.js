@@ -1,20 +1,6 @@
-import { api } from '../../api';
+import { createPagedEndpoint } from '../../hooks/usePagedList';
 
-/** The generated `searchVenues` returns one page; this endpoint accumulates them by cursor. */
-const searchApi = api.injectEndpoints({
-  endpoints: build => ({
-    searchVenuePages: build.infiniteQuery({
-      query: ({ queryArg, pageParam }) => ({
-        url: '/venues',
-        params: { ...queryArg, cursor: pageParam },
-      }),
-      infiniteQueryOptions: {
-        initialPageParam: null,
-        getNextPageParam: lastPage => lastPage.nextCursor,
-      },
-      providesTags: ['search'],
-    }),
-  }),
+export const venuePagesEndpoint = createPagedEndpoint('searchVenuePages', {
+  getRequest: params => ({ url: '/venues', params }),
+  tags: ['search'],
 });
-
-export const { useSearchVenuePagesInfiniteQuery } = searchApi;

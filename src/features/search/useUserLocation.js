@@ -1,91 +1,122 @@
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppState } from 'react-native';
+import { useDispatch, useSelector, useStore } from 'react-redux';
 
 import { useShowToast } from '../../components/Toast';
 import { useServices } from '../../services/ServicesContext';
+import { selectSearchArea, setSearchCenter } from '../../state/searchAreaSlice';
+import { markLocationExplained, selectHasExplainedLocation } from './searchSlice';
 
 function isAllowed(permission) {
   return permission === 'granted' || permission === 'approximate';
 }
 
 /**
- * Finds the user's position. The system prompt opens only from `requestPermission`, which the
- * screen offers while `isExplaining`. `isSettled` turns true when the first attempt has ended.
+ * Finds the user's position and centres the search on it. The system prompt opens only from
+ * `requestPermission`, which the screen offers while `isExplaining`. `isSettled` turns true when
+ * the first attempt has ended.
+ *
+ * @param {() => void} openPlaceSearch Offered when there is no position.
  */
-export function useUserLocation() {
+export function useUserLocation(openPlaceSearch) {
   const { t } = useTranslation('search');
   const { location, device } = useServices();
+  const store = useStore();
+  const dispatch = useDispatch();
   const showToast = useShowToast();
+  const hasExplained = useSelector(selectHasExplainedLocation);
   const [position, setPosition] = useState(null);
   const [isSettled, setIsSettled] = useState(false);
   const [isLocating, setIsLocating] = useState(false);
   const [isExplaining, setIsExplaining] = useState(false);
   const [isBlocked, setIsBlocked] = useState(false);
 
-  async function updatePosition() {
+  const placeAction = { actionLabel: t('location.typeCity'), onAction: openPlaceSearch };
+  const settingsAction = { actionLabel: t('location.openSettings'), onAction: device.openSettings };
+  const showProblem = (messageKey, action) =>
+    showToast({ icon: 'crosshairs-off', message: t(messageKey), ...action });
+
+  async function updatePosition({ keepsTypedPlace = false } = {}) {
+    const getArea = () => selectSearchArea(store.getState());
+    const initialCenter = getArea().center;
+    // A fix can take seconds, in which the user may choose another area.
+    const shouldRecenter = () =>
+      getArea().center === initialCenter && !(keepsTypedPlace && getArea().source === 'place');
+
     setIsBlocked(false);
     setIsLocating(true);
     try {
-      // A new object recentres the map even when the coordinates are the same.
-      setPosition({ ...(await location.getPosition()) });
+      const center = await location.getPosition();
+      setPosition(center);
+      if (shouldRecenter()) {
+        dispatch(setSearchCenter({ center, source: 'device' }));
+      }
     } catch {
-      showToast({ icon: 'crosshairs-off', message: t('location.unavailable') });
+      if (shouldRecenter()) {
+        showProblem('location.unavailable', placeAction);
+      }
     }
     setIsLocating(false);
   }
 
   async function applyPermission(permission) {
+    if (permission === 'approximate') {
+      showProblem('location.approximate', settingsAction);
+    }
     if (isAllowed(permission)) {
       await updatePosition();
     } else if (permission === 'blocked') {
       setIsBlocked(true);
-      showToast({
-        icon: 'crosshairs-off',
-        message: t('location.blocked'),
-        actionLabel: t('location.openSettings'),
-        onAction: device.openSettings,
-      });
+      showProblem('location.blocked', settingsAction);
+    } else {
+      showProblem('location.denied', placeAction);
     }
   }
 
   async function locate() {
     const permission = await location.getPermission();
-    setIsExplaining(permission === 'undetermined' || permission === 'denied');
-    await applyPermission(permission);
+    if (permission === 'undetermined' || permission === 'denied') {
+      setIsExplaining(true);
+    } else {
+      await applyPermission(permission);
+    }
+  }
+
+  function closeExplanation() {
+    setIsExplaining(false);
+    dispatch(markLocationExplained());
   }
 
   async function requestPermission() {
-    setIsExplaining(false);
+    closeExplanation();
     await applyPermission(await location.requestPermission());
   }
 
-  // Unlike `locate`, this does not remind a user who refused.
-  const locateSilently = useEffectEvent(async () => {
+  // Android reports every missing permission as undetermined, so `hasExplained` tells a refusal.
+  const locateAtStart = useEffectEvent(async () => {
     const permission = await location.getPermission();
     if (isAllowed(permission)) {
-      await updatePosition();
+      await updatePosition({ keepsTypedPlace: true });
     }
-    return permission;
+    setIsExplaining(permission === 'undetermined' && !hasExplained);
+    setIsSettled(true);
   });
-
   useEffect(() => {
-    locateSilently().then(permission => {
-      setIsExplaining(permission === 'undetermined');
-      setIsSettled(true);
-    });
+    locateAtStart();
   }, []);
 
   // The user may return from the system settings with the permission granted.
+  const handleAppStateChange = useEffectEvent(async appState => {
+    if (appState === 'active' && isAllowed(await location.getPermission())) {
+      await updatePosition();
+    }
+  });
   useEffect(() => {
     if (!isBlocked) {
       return undefined;
     }
-    const subscription = AppState.addEventListener('change', appState => {
-      if (appState === 'active') {
-        locateSilently();
-      }
-    });
+    const subscription = AppState.addEventListener('change', state => handleAppStateChange(state));
     return () => subscription.remove();
   }, [isBlocked]);
 
@@ -96,6 +127,6 @@ export function useUserLocation() {
     isExplaining,
     locate,
     requestPermission,
-    closeExplanation: () => setIsExplaining(false),
+    closeExplanation,
   };
 }

@@ -1,29 +1,88 @@
-import { skipToken } from '@reduxjs/toolkit/query';
+import { useIsFocused } from '@react-navigation/native';
 import { useMemo, useState } from 'react';
+import { useSelector } from 'react-redux';
 
-import { roundCoordinates } from '../../utils/geo';
-import { DEFAULT_FILTERS } from './filters';
-import { useSearchVenuePagesInfiniteQuery } from './searchApi';
+import { useListVenuePinsQuery, useSearchVenuesQuery } from '../../api';
+import { useIsOffline } from '../../hooks/useIsOffline';
+import { useOfflineFallback } from '../../hooks/useOfflineFallback';
+import { usePagedList } from '../../hooks/usePagedList';
+import { venuePagesEndpoint } from './searchApi';
+import { selectFilters } from './searchSlice';
+
+const POLL_INTERVAL_MS = 60000;
+
+function toPin({ id, name, lat, lng, sports, minPriceCents }) {
+  return { id, name, lat, lng, sport: sports[0], minPriceCents };
+}
+
+/** Pins for the loaded venues and, when there are more pages, for the venues on those. */
+function usePins(args, venues, hasSeveralPages) {
+  const { currentData: allPins } = useListVenuePinsQuery(
+    { ...args, sort: undefined },
+    { skip: !hasSeveralPages },
+  );
+  return useMemo(() => {
+    const otherPins = allPins?.filter(pin => !venues.some(venue => venue.id === pin.id)) ?? [];
+    return [...venues.map(toPin), ...otherPins];
+  }, [venues, allPins]);
+}
 
 /**
- * Holds the filters and searches around `center`. `venues` joins the pages loaded so far.
+ * Runs the search of `criteria`. `venues` joins the pages loaded so far. Offline, it is the saved
+ * result; `isStale` then forbids showing free hours.
  *
- * @param {import('../../services/types').Coordinates | null} center Null postpones the search.
+ * @param {import('./useSearchFilters').SearchCriteria} criteria
+ * @param {{isPostponed: boolean}} options
  */
-export function useVenueSearch(center) {
-  const [filters, setFilters] = useState(DEFAULT_FILTERS);
-  const query = useSearchVenuePagesInfiniteQuery(
-    center ? { ...roundCoordinates(center), ...filters } : skipToken,
-  );
+export function useVenueSearch({ args, area }, { isPostponed }) {
+  const isOffline = useIsOffline();
+  const list = usePagedList(venuePagesEndpoint, args, {
+    skip: isPostponed,
+    pollingInterval: useIsFocused() ? POLL_INTERVAL_MS : 0,
+    skipPollingIfUnfocused: true,
+  });
+
+  // After a cold start the device is rarely where it last searched. The last result still applies
+  // until the player asks for something else.
+  const filters = useSelector(selectFilters);
+  const [initial] = useState({ filters, radiusKm: area.radiusKm });
+  const acceptsLatest =
+    area.source === 'device' && filters === initial.filters && area.radiusKm === initial.radiusKm;
+  const query = useOfflineFallback(list.query, venuePagesEndpoint.name, args, { acceptsLatest });
+
   const pages = query.currentData?.pages;
   const venues = useMemo(() => pages?.flatMap(page => page.items) ?? [], [pages]);
+  const { savedArgs } = query;
+  const center = useMemo(
+    () => (savedArgs ? { lat: savedArgs.lat, lng: savedArgs.lng } : area.center),
+    [savedArgs, area.center],
+  );
 
   return {
     query,
+    center,
     venues,
+    pins: usePins(args, venues, !savedArgs && Boolean(pages?.[0].nextCursor)),
     isLoading: !pages && !query.error,
-    totalCount: pages?.[0].totalCount,
-    filters,
-    updateFilters: changes => setFilters(current => ({ ...current, ...changes })),
+    isStale: isOffline || (query.error !== undefined && !query.isFetchNextPageError),
+    totalCount: savedArgs ? venues.length : pages?.[0].totalCount,
+    loadNextPage: list.loadNextPage,
   };
+}
+
+/**
+ * Returns `venues` with the venue of the pressed pin first, because the sheet's list does not
+ * scroll until the sheet is fully open. A venue on a later page is fetched alone.
+ */
+export function usePinnedVenueFirst(venues, pinnedVenueId, args) {
+  const loadedVenue = venues.find(venue => venue.id === pinnedVenueId);
+  const { currentData: page } = useSearchVenuesQuery(
+    { ...args, venueId: pinnedVenueId },
+    { skip: !pinnedVenueId || loadedVenue !== undefined },
+  );
+  const pinnedVenue = loadedVenue ?? page?.items[0];
+  return useMemo(
+    () => (pinnedVenue ? [pinnedVenue, ...venues.filter(venue => venue !== pinnedVenue)] : venues),
+    [venues, pinnedVenue],
+  );
 }

@@ -2,34 +2,42 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../../components/Button';
 import { EmptyState } from '../../../components/EmptyState';
-import { MAX_RADIUS_KM } from '../filters';
+import { MAX_RADIUS_KM } from '../../../state/searchAreaSlice';
+import { countFilters, NO_FILTERS } from '../filters';
 
-/** The empty result, with a button for each filter that can still be relaxed. */
-export function NoVenues({ filters, onChangeFilters }) {
+/** The empty result, with the first two actions that could still find a venue. */
+export function NoVenues({ criteria, onOpenPlaceSearch }) {
   const { t } = useTranslation('search');
-  const { radiusKm, sport } = filters;
-  const canWidenRadius = radiusKm < MAX_RADIUS_KM;
-  const message = sport
-    ? t('empty.sportMessage', { radiusKm, sport: t(`common:sports.${sport}`) })
-    : t('empty.message', { radiusKm });
+  const { area, filters, changeFilters, changeRadius } = criteria;
+  const hasFilters = countFilters(filters) > 0;
+  const actions = [
+    hasFilters && { label: t('filters.clear'), onPress: () => changeFilters(NO_FILTERS) },
+    area.radiusKm < MAX_RADIUS_KM && {
+      label: t('empty.widenRadius', { radiusKm: MAX_RADIUS_KM }),
+      onPress: () => changeRadius(MAX_RADIUS_KM),
+    },
+    { label: t('empty.changeCity'), onPress: onOpenPlaceSearch },
+  ];
 
   return (
-    <EmptyState icon="magnify" title={t('empty.title')} message={message}>
-      {canWidenRadius && (
-        <Button
-          isCompact={Boolean(sport)}
-          label={t('empty.widenRadius', { radiusKm: MAX_RADIUS_KM })}
-          onPress={() => onChangeFilters({ radiusKm: MAX_RADIUS_KM })}
-        />
-      )}
-      {sport && (
-        <Button
-          variant={canWidenRadius ? 'secondary' : 'primary'}
-          isCompact={canWidenRadius}
-          label={t('empty.clearSport')}
-          onPress={() => onChangeFilters({ sport: null })}
-        />
-      )}
+    <EmptyState
+      icon={hasFilters ? 'tune-variant' : 'magnify'}
+      title={t(hasFilters ? 'empty.filteredTitle' : 'empty.title')}
+      message={t(hasFilters ? 'empty.filteredMessage' : 'empty.message', {
+        radiusKm: area.radiusKm,
+      })}
+    >
+      {actions
+        .filter(Boolean)
+        .slice(0, 2)
+        .map((action, index) => (
+          <Button
+            key={action.label}
+            isCompact
+            variant={index === 0 ? 'primary' : 'secondary'}
+            {...action}
+          />
+        ))}
     </EmptyState>
   );
 }

@@ -1,77 +1,57 @@
 import { BottomSheetFlatList } from '@gorhom/bottom-sheet';
-import { useEffect, useMemo, useRef } from 'react';
+import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
-import { Button } from '../../../components/Button';
-import { ErrorNotice } from '../../../components/Notice';
+import { NextPageStatus } from '../../../components/PagedList';
 import { QueryView } from '../../../components/QueryView';
-import { spacing, useTheme } from '../../../theme';
-import { NoVenues } from './NoVenues';
+import { spacing } from '../../../theme';
+import { usePinnedVenueFirst } from '../useVenueSearch';
 import { VenueCard, VenueCardSkeletons } from './VenueCard';
 
-function NextPageStatus({ query }) {
-  const { t } = useTranslation();
-  const { colors } = useTheme();
-
-  if (query.isFetchingNextPage) {
-    return <ActivityIndicator aria-label={t('states.loading')} color={colors.textMuted} />;
-  }
-  if (query.isFetchNextPageError) {
-    return (
-      <View style={styles.pageError}>
-        <ErrorNotice error={query.error} />
-        <Button variant="secondary" label={t('actions.retry')} onPress={query.fetchNextPage} />
-      </View>
-    );
-  }
-  return null;
-}
-
-/**
- * The paged results of `search`. The selected venue comes first, because the sheet's list does not
- * scroll until the sheet is fully open.
- */
-export function VenueList({ search, selectedVenueId, onOpenVenue }) {
+/** The paged results of `search`. */
+export function VenueList({
+  search,
+  criteria,
+  pinnedVenueId,
+  selectedVenueId,
+  empty,
+  onOpenVenue,
+}) {
   const { t } = useTranslation('search');
-  const { query, venues, filters, updateFilters } = search;
+  const { filters, today, args } = criteria;
   const listRef = useRef(null);
-  const orderedVenues = useMemo(
-    () => [
-      ...venues.filter(venue => venue.id === selectedVenueId),
-      ...venues.filter(venue => venue.id !== selectedVenueId),
-    ],
-    [venues, selectedVenueId],
-  );
+  const venues = usePinnedVenueFirst(search.venues, pinnedVenueId, args);
 
   useEffect(() => {
-    if (selectedVenueId) {
+    if (pinnedVenueId) {
       listRef.current.scrollToOffset({ offset: 0, animated: false });
     }
-  }, [selectedVenueId]);
-
-  function loadNextPage() {
-    if (query.hasNextPage && !query.isFetching && !query.isFetchNextPageError) {
-      query.fetchNextPage();
-    }
-  }
+  }, [pinnedVenueId]);
 
   return (
     <BottomSheetFlatList
       ref={listRef}
       role="group"
       aria-label={t('list.label')}
-      data={orderedVenues}
+      data={venues}
       renderItem={({ item: venue }) => (
-        <VenueCard venue={venue} isSelected={venue.id === selectedVenueId} onOpen={onOpenVenue} />
+        <VenueCard
+          venue={venue}
+          baseDate={filters.date ?? today}
+          hasStartTime={filters.startTime !== null}
+          isStale={search.isStale}
+          isSelected={venue.id === selectedVenueId}
+          onOpen={onOpenVenue}
+        />
       )}
-      onEndReached={loadNextPage}
+      onEndReached={search.loadNextPage}
       ListEmptyComponent={
-        <QueryView query={query} skeleton={<VenueCardSkeletons />}>
-          {() => <NoVenues filters={filters} onChangeFilters={updateFilters} />}
+        <QueryView query={search.query} skeleton={<VenueCardSkeletons />}>
+          {() => empty}
         </QueryView>
       }
-      ListFooterComponent={<NextPageStatus query={query} />}
+      ListFooterComponent={<NextPageStatus query={search.query} />}
       ListFooterComponentStyle={styles.footer}
     />
   );
@@ -79,5 +59,4 @@ export function VenueList({ search, selectedVenueId, onOpenVenue }) {
 
 const styles = StyleSheet.create({
   footer: { paddingHorizontal: spacing.gutter, paddingVertical: spacing.md },
-  pageError: { gap: spacing.sm },
 });

@@ -1,18 +1,24 @@
-import { useEffect, useRef } from 'react';
+import { useEffect, useEffectEvent, useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { useServices } from '../../../services/ServicesContext';
 import { useTheme } from '../../../theme';
-import { createRegion } from '../../../utils/geo';
+import { createRegion, getRegionRadiusKm, measureDistanceKm } from '../../../utils/geo';
 import { formatPrice } from '../../../utils/money';
+import { clusterPins } from '../clusters';
+import { ClusterPin } from './ClusterPin';
 import { PositionDot } from './PositionDot';
 import { PricePin } from './PricePin';
 
-// Framing every result would pile the nearest pins on top of each other.
+// Framing every result would merge the nearest pins into one cluster.
 const FRAMED_VENUE_COUNT = 4;
 const FRAME_MARGIN_RATIO = 1.15;
 const MIN_FRAME_RADIUS_KM = 1.5;
+const CLUSTER_MARGIN_RATIO = 2;
+// Zooming further does not separate venues that share an address.
+const MIN_CLUSTER_RADIUS_KM = 0.02;
+const Z_INDEXES = { userPosition: 0, venue: 1, selectedVenue: 2 };
 
 function getFrameRadiusKm(venues) {
   const distancesKm = venues.slice(0, FRAMED_VENUE_COUNT).map(venue => venue.distanceKm);
@@ -20,52 +26,108 @@ function getFrameRadiusKm(venues) {
 }
 
 /**
- * The map with a price pin per venue. It frames the first results around `center`.
+ * The map with a price pin per venue, clustered where they would overlap.
  *
  * @param {object} props
- * @param {string | null} props.sport The filtered sport, which every pin then shows.
- * @param {boolean} props.isLoading Keeps the camera still until the results arrive.
- * @param {(venueId: string | null) => void} props.onSelectVenue
+ * @param {ReturnType<typeof import('../useVenueSearch').useVenueSearch>} props.search
+ * @param {boolean} props.isFramed Moves the camera to the first results of each search.
+ * @param {(venueId: string | null) => void} props.onSelectPin
+ * @param {(region: object | null) => void} props.onDraggedRegionChange Null when the app, not the
+ *   user, moved the camera.
  */
 export function VenueMap({
-  center,
+  search: { center, venues, pins, isLoading },
+  isFramed,
   userPosition,
-  venues,
-  sport,
-  isLoading,
   selectedVenueId,
   padding,
-  onSelectVenue,
+  onSelectPin,
+  onDraggedRegionChange,
 }) {
   const { t } = useTranslation('search');
   const { MapView } = useServices();
   const { isDark } = useTheme();
+  const { width } = useWindowDimensions();
   const mapRef = useRef(null);
   const frameRadiusKm = getFrameRadiusKm(venues);
+  const [initialRegion] = useState(() => createRegion(center, frameRadiusKm));
+  const [region, setRegion] = useState(initialRegion);
+  const selectedPin = pins.find(pin => pin.id === selectedVenueId);
 
   useEffect(() => {
-    if (!isLoading) {
+    if (isFramed && !isLoading) {
       mapRef.current.animateToRegion(createRegion(center, frameRadiusKm));
     }
-  }, [center, frameRadiusKm, isLoading]);
+  }, [center, frameRadiusKm, isFramed, isLoading]);
 
-  function createVenueMarker(venue, index) {
-    const isSelected = venue.id === selectedVenueId;
-    const price = formatPrice(venue.minPriceCents);
-    const pinSport = sport ?? venue.sports[0];
+  const revealSelectedPin = useEffectEvent(() => {
+    const { lat, lng } = selectedPin ?? region;
+    const isOutside =
+      Math.abs(lat - region.lat) > region.latDelta / 2 ||
+      Math.abs(lng - region.lng) > region.lngDelta / 2;
+    if (isOutside) {
+      mapRef.current.animateToRegion(createRegion({ lat, lng }, getRegionRadiusKm(region)));
+    }
+  });
+  useEffect(() => revealSelectedPin(), [selectedVenueId]);
+
+  const groups = useMemo(
+    () =>
+      clusterPins(
+        pins.filter(pin => pin !== selectedPin),
+        region.lngDelta,
+        width,
+      ),
+    [pins, selectedPin, region.lngDelta, width],
+  );
+
+  function handleRegionChange(nextRegion, { isGesture }) {
+    setRegion(nextRegion);
+    onDraggedRegionChange(isGesture ? nextRegion : null);
+  }
+
+  function expandCluster(cluster) {
+    const radiusKm = Math.max(...cluster.pins.map(pin => measureDistanceKm(cluster, pin)));
+    if (radiusKm < MIN_CLUSTER_RADIUS_KM) {
+      onSelectPin(cluster.pins[0].id);
+    } else {
+      mapRef.current.animateToRegion(createRegion(cluster, radiusKm * CLUSTER_MARGIN_RATIO));
+    }
+  }
+
+  function createClusterMarker(cluster) {
+    const venueCount = cluster.pins.length;
     return {
-      id: venue.id,
-      coordinates: { lat: venue.lat, lng: venue.lng },
-      content: <PricePin sport={pinSport} price={price} isSelected={isSelected} />,
-      contentKey: [pinSport, price, isSelected, isDark].join(),
-      accessibilityLabel: t('map.pin', { name: venue.name, price }),
-      // Where pins overlap, the selected one is on top, then the earlier result.
-      zIndex: isSelected ? venues.length + 1 : venues.length - index,
-      onPress: () => onSelectVenue(venue.id),
+      id: `cluster-${cluster.pins[0].id}`,
+      coordinates: { lat: cluster.lat, lng: cluster.lng },
+      content: <ClusterPin venueCount={venueCount} />,
+      contentKey: [venueCount, isDark].join(),
+      accessibilityLabel: t('map.cluster', { venueCount }),
+      zIndex: Z_INDEXES.venue,
+      onPress: () => expandCluster(cluster),
     };
   }
 
-  const markers = venues.map(createVenueMarker);
+  function createVenueMarker(pin) {
+    const isSelected = pin === selectedPin;
+    const price = formatPrice(pin.minPriceCents);
+    return {
+      id: pin.id,
+      coordinates: { lat: pin.lat, lng: pin.lng },
+      content: <PricePin sport={pin.sport} price={price} isSelected={isSelected} />,
+      contentKey: [pin.sport, price, isSelected, isDark].join(),
+      accessibilityLabel: t('map.pin', { name: pin.name, price }),
+      zIndex: isSelected ? Z_INDEXES.selectedVenue : Z_INDEXES.venue,
+      onPress: () => onSelectPin(pin.id),
+    };
+  }
+
+  const markers = groups.map(group =>
+    group.pins.length > 1 ? createClusterMarker(group) : createVenueMarker(group.pins[0]),
+  );
+  if (selectedPin) {
+    markers.push(createVenueMarker(selectedPin));
+  }
   if (userPosition) {
     markers.push({
       id: 'userPosition',
@@ -73,18 +135,19 @@ export function VenueMap({
       content: <PositionDot />,
       contentKey: 'userPosition',
       accessibilityLabel: t('map.userPosition'),
-      zIndex: 0,
+      zIndex: Z_INDEXES.userPosition,
     });
   }
 
   return (
     <MapView
       ref={mapRef}
-      initialRegion={createRegion(center, frameRadiusKm)}
+      initialRegion={initialRegion}
       markers={markers}
       isDark={isDark}
       padding={padding}
-      onPress={() => onSelectVenue(null)}
+      onRegionChange={handleRegionChange}
+      onPress={() => onSelectPin(null)}
       style={StyleSheet.absoluteFill}
     />
   );

@@ -4,18 +4,18 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 
-import { Button } from '../../../components/Button';
 import { SheetBackground, SheetHandle } from '../../../components/Sheet';
 import { Skeleton } from '../../../components/Skeleton';
 import { Text } from '../../../components/Text';
+import { Touchable } from '../../../components/Touchable';
 import { sizes, spacing } from '../../../theme';
-import { VenueList } from './VenueList';
+import { SortButton } from './SortButton';
 
 const SNAP_INDEXES = { collapsed: 0, resting: 1, expanded: 2 };
 const COLLAPSED_HEIGHT = 66;
 const RESTING_HEIGHT_RATIO = 0.39;
 // The height of an empty or error state with one row of buttons.
-const MESSAGE_HEIGHT = 330;
+const MESSAGE_HEIGHT = 340;
 const MAP_ACTION_OFFSET = sizes.touchTarget + spacing.lg;
 
 /** Returns the sheet's height before the user drags it. */
@@ -26,12 +26,23 @@ export function useRestingSheetHeight({ isLoading, venues }) {
 }
 
 /** The results over the map. `mapAction` is a round button that follows the sheet's top edge. */
-export function VenueSheet({ search, restingHeight, selectedVenueId, mapAction, onOpenVenue }) {
+export function VenueSheet({
+  search,
+  criteria,
+  restingHeight,
+  pinnedVenueId,
+  mapAction,
+  children,
+}) {
   const { t } = useTranslation('search');
   const sheetRef = useRef(null);
   const [snapIndex, setSnapIndex] = useState(SNAP_INDEXES.resting);
   const snapPoints = useMemo(() => [COLLAPSED_HEIGHT, restingHeight, '100%'], [restingHeight]);
   const isExpanded = snapIndex === SNAP_INDEXES.expanded;
+  const { filters, changeFilters } = criteria;
+  const title = t(filters.date && !search.isStale ? 'list.freeTitle' : 'list.title', {
+    count: search.totalCount,
+  });
 
   // Near the top, the sheet slides over the button.
   const sheetTop = useSharedValue(0);
@@ -41,10 +52,10 @@ export function VenueSheet({ search, restingHeight, selectedVenueId, mapAction, 
   }));
 
   useEffect(() => {
-    if (selectedVenueId) {
+    if (pinnedVenueId) {
       sheetRef.current.snapToIndex(SNAP_INDEXES.resting);
     }
-  }, [selectedVenueId]);
+  }, [pinnedVenueId]);
 
   function toggleExpanded() {
     sheetRef.current.snapToIndex(isExpanded ? SNAP_INDEXES.resting : SNAP_INDEXES.expanded);
@@ -74,18 +85,19 @@ export function VenueSheet({ search, restingHeight, selectedVenueId, mapAction, 
         )}
         {search.totalCount > 0 && (
           <View style={styles.header}>
-            <Text role="heading" variant="subheading" style={styles.title}>
-              {t('list.title', { count: search.totalCount })}
-            </Text>
-            <Button
-              variant="link"
-              label={t(isExpanded ? 'list.showMap' : 'list.showList')}
-              trailingIcon={isExpanded ? 'chevron-down' : 'chevron-up'}
+            <Touchable
+              aria-label={`${title}. ${t(isExpanded ? 'list.showMap' : 'list.showList')}`}
               onPress={toggleExpanded}
-            />
+              style={styles.title}
+            >
+              <Text variant="subheading" maxFontSizeMultiplier={1.4}>
+                {title}
+              </Text>
+            </Touchable>
+            <SortButton sort={filters.sort} onChange={sort => changeFilters({ sort })} />
           </View>
         )}
-        <VenueList search={search} selectedVenueId={selectedVenueId} onOpenVenue={onOpenVenue} />
+        {children}
       </BottomSheet>
     </View>
   );
@@ -101,5 +113,5 @@ const styles = StyleSheet.create({
     gap: spacing.md,
     paddingHorizontal: spacing.gutter,
   },
-  title: { flex: 1 },
+  title: { flex: 1, minHeight: sizes.touchTarget, justifyContent: 'center' },
 });

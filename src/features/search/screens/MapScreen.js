@@ -4,69 +4,99 @@ import { View } from 'react-native';
 
 import { IconButton } from '../../../components/IconButton';
 import { createStyles } from '../../../theme';
-import { DEFAULT_CENTER } from '../../../utils/geo';
 import { LocationExplanation } from '../components/LocationExplanation';
+import { NoVenues } from '../components/NoVenues';
+import { SearchAreaButton } from '../components/SearchAreaButton';
 import { SearchHeader } from '../components/SearchHeader';
+import { VenueList } from '../components/VenueList';
 import { VenueMap } from '../components/VenueMap';
 import { useRestingSheetHeight, VenueSheet } from '../components/VenueSheet';
+import { useAreaLabelLookup } from '../places';
+import { useSearchFilters } from '../useSearchFilters';
 import { useUserLocation } from '../useUserLocation';
 import { useVenueSearch } from '../useVenueSearch';
-
-function getAreaNameKey({ position, isSettled }) {
-  if (position) {
-    return 'area.nearUser';
-  }
-  return isSettled ? 'area.default' : 'area.locating';
-}
 
 export function MapScreen({ navigation }) {
   const { t } = useTranslation('search');
   const styles = useStyles();
-  const location = useUserLocation();
-  const center = location.position ?? DEFAULT_CENTER;
-  const search = useVenueSearch(location.isSettled ? center : null);
+  const openPlaceSearch = () => navigation.navigate('PlaceSearch');
+  const location = useUserLocation(openPlaceSearch);
+  const criteria = useSearchFilters();
+  const { area, filters } = criteria;
+  // Without an earlier area, searching before the first fix would flash São Paulo's results.
+  const isAwaitingPosition = area.source === 'default' && !location.isSettled;
+  const search = useVenueSearch(criteria, { isPostponed: isAwaitingPosition });
+  useAreaLabelLookup();
+
   const sheetHeight = useRestingSheetHeight(search);
   const [headerHeight, setHeaderHeight] = useState(0);
+  const [draggedRegion, setDraggedRegion] = useState(null);
+  // Either a pin or a card selects a venue; only a pin also moves its card to the top.
   const [selectedVenueId, setSelectedVenueId] = useState(null);
+  const [pressedPinId, setPressedPinId] = useState(null);
+  const pinnedVenueId = search.pins.find(pin => pin.id === pressedPinId)?.id;
 
+  function selectPin(venueId) {
+    setSelectedVenueId(venueId);
+    setPressedPinId(venueId);
+  }
+
+  const { sport, date } = filters;
   const openVenue = useCallback(
-    venue => navigation.navigate('Venue', { venueId: venue.id, distanceKm: venue.distanceKm }),
-    [navigation],
+    ({ id: venueId, distanceKm }, freeHours) => {
+      const { courtId, start, end } = freeHours ?? {};
+      const hours = { courtId, date: freeHours?.date ?? date, start, end };
+      setSelectedVenueId(venueId);
+      navigation.navigate('Venue', { venueId, distanceKm, sport, ...hours });
+    },
+    [navigation, sport, date],
   );
 
   return (
     <View style={styles.screen}>
       <VenueMap
-        center={center}
+        search={search}
+        isFramed={area.source !== 'map'}
         userPosition={location.position}
-        venues={search.venues}
-        sport={search.filters.sport}
-        isLoading={search.isLoading}
         selectedVenueId={selectedVenueId}
         padding={{ top: headerHeight, bottom: sheetHeight }}
-        onSelectVenue={setSelectedVenueId}
+        onSelectPin={selectPin}
+        onDraggedRegionChange={setDraggedRegion}
       />
       <SearchHeader
-        areaName={t(getAreaNameKey(location))}
-        filters={search.filters}
-        onChangeFilters={search.updateFilters}
+        areaName={isAwaitingPosition ? t('area.locating') : area.label}
+        criteria={criteria}
+        onOpenPlaceSearch={openPlaceSearch}
+        onOpenFilters={() => navigation.navigate('SearchFilters')}
         onLayout={event => setHeaderHeight(event.nativeEvent.layout.height)}
       />
-      <VenueSheet
-        search={search}
-        restingHeight={sheetHeight}
-        selectedVenueId={selectedVenueId}
-        onOpenVenue={openVenue}
-        mapAction={
-          <IconButton
-            isFloating
-            icon={location.position ? 'crosshairs-gps' : 'crosshairs'}
-            label={t('map.recenter')}
-            isBusy={location.isLocating}
-            onPress={location.locate}
+      <View style={styles.body}>
+        {draggedRegion && <SearchAreaButton region={draggedRegion} area={area} />}
+        <VenueSheet
+          search={search}
+          criteria={criteria}
+          restingHeight={sheetHeight}
+          pinnedVenueId={pinnedVenueId}
+          mapAction={
+            <IconButton
+              isFloating
+              icon={location.position ? 'crosshairs-gps' : 'crosshairs'}
+              label={t('map.recenter')}
+              isBusy={location.isLocating}
+              onPress={location.locate}
+            />
+          }
+        >
+          <VenueList
+            search={search}
+            criteria={criteria}
+            pinnedVenueId={pinnedVenueId}
+            selectedVenueId={selectedVenueId}
+            empty={<NoVenues criteria={criteria} onOpenPlaceSearch={openPlaceSearch} />}
+            onOpenVenue={openVenue}
           />
-        }
-      />
+        </VenueSheet>
+      </View>
       {location.isExplaining && (
         <LocationExplanation
           onAccept={location.requestPermission}
@@ -79,4 +109,5 @@ export function MapScreen({ navigation }) {
 
 const useStyles = createStyles(({ colors }) => ({
   screen: { flex: 1, backgroundColor: colors.surfaceMuted },
+  body: { flex: 1, pointerEvents: 'box-none' },
 }));
