@@ -16,10 +16,9 @@ const getFreeHours = page => getButton(page, /^Livre: /);
 const getVenueCard = page => getButton(page, new RegExp(`^${VENUE_NAME}`));
 
 function waitForPersistedText(page, text) {
+  // The state is stored as JSON within JSON, so its quotes are escaped.
   const containsText = value =>
-    Object.values(JSON.parse(localStorage.getItem('persist:temquadra')))
-      .join()
-      .includes(value);
+    Object.values(localStorage).join().replaceAll('\\', '').includes(value);
   return page.waitForFunction(containsText, text);
 }
 
@@ -60,7 +59,7 @@ test('a search by day and time drops a venue once that time is taken', async ({
   await getRadio(page, '18:00').click();
   await getRadio(page, '2 horas').click();
   await getButton(page, /^Ver \d+ arenas/).click();
-  await expect(getVenueCard(page)).toBeVisible();
+  await expect(getVenueCard(page)).toBeInViewport({ ratio: 1 });
   await waitForPersistedText(page, 'hourCount":2');
 
   const ownerApi = await createApi(OWNER_EMAIL);
@@ -90,6 +89,7 @@ test('without location, a typed address centres the search on its district', asy
   await getButton(page, /^Vila Madalena/).click();
 
   await expect(getButton(page, /^Mudar o local da busca\. Vila Madalena, São Paulo/)).toBeVisible();
+  await expect(getVenueCard(page)).toBeInViewport({ ratio: 1 });
   await expect(getVenueCard(page)).toContainText(/0,\d km/);
 });
 

@@ -90,6 +90,7 @@ test('filters', async ({ openApp, control }) => {
 
   await resultsButton.click();
   await expect(page.getByText(/com horário livre|with a free court/)).toBeVisible();
+  await expect(getButton(page, /^(Livre|Free): /).first()).toBeInViewport({ ratio: 1 });
   await capture(page, 'map-by-time');
 
   await getButton(page, /^(Ordenar por|Sort by)/).click();

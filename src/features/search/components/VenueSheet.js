@@ -1,4 +1,5 @@
 import BottomSheet from '@gorhom/bottom-sheet';
+import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
@@ -53,52 +54,68 @@ export function VenueSheet({
 
   useEffect(() => {
     if (pinnedVenueId) {
-      sheetRef.current.snapToIndex(SNAP_INDEXES.resting);
+      sheetRef.current?.snapToIndex(SNAP_INDEXES.resting);
     }
   }, [pinnedVenueId]);
+
+  // A screen that the navigator hides can measure 0 by 0. The library then loses its position, so
+  // the sheet is mounted again, at the last index that it had in focus.
+  const isFocused = useIsFocused();
+  const [isHidden, setIsHidden] = useState(false);
+
+  function handleSnap(index) {
+    if (isFocused) {
+      setSnapIndex(index);
+    }
+  }
 
   function toggleExpanded() {
     sheetRef.current.snapToIndex(isExpanded ? SNAP_INDEXES.resting : SNAP_INDEXES.expanded);
   }
 
   return (
-    <View style={styles.container}>
+    <View
+      onLayout={event => setIsHidden(event.nativeEvent.layout.height === 0)}
+      style={styles.container}
+    >
       <Animated.View style={[styles.mapAction, mapActionStyle]}>{mapAction}</Animated.View>
-      <BottomSheet
-        ref={sheetRef}
-        accessible={false}
-        accessibilityRole="none"
-        accessibilityLabel={null}
-        index={SNAP_INDEXES.resting}
-        snapPoints={snapPoints}
-        animateOnMount={false}
-        enableDynamicSizing={false}
-        animatedPosition={sheetTop}
-        backgroundComponent={SheetBackground}
-        handleComponent={SheetHandle}
-        onChange={setSnapIndex}
-      >
-        {search.isLoading && (
-          <View style={styles.header}>
-            <Skeleton width="50%" height={20} />
-          </View>
-        )}
-        {search.totalCount > 0 && (
-          <View style={styles.header}>
-            <Touchable
-              aria-label={`${title}. ${t(isExpanded ? 'list.showMap' : 'list.showList')}`}
-              onPress={toggleExpanded}
-              style={styles.title}
-            >
-              <Text variant="subheading" maxFontSizeMultiplier={1.4}>
-                {title}
-              </Text>
-            </Touchable>
-            <SortButton sort={filters.sort} onChange={sort => changeFilters({ sort })} />
-          </View>
-        )}
-        {children}
-      </BottomSheet>
+      {!isHidden && (
+        <BottomSheet
+          ref={sheetRef}
+          accessible={false}
+          accessibilityRole="none"
+          accessibilityLabel={null}
+          index={snapIndex}
+          snapPoints={snapPoints}
+          animateOnMount={false}
+          enableDynamicSizing={false}
+          animatedPosition={sheetTop}
+          backgroundComponent={SheetBackground}
+          handleComponent={SheetHandle}
+          onChange={handleSnap}
+        >
+          {search.isLoading && (
+            <View style={styles.header}>
+              <Skeleton width="50%" height={20} />
+            </View>
+          )}
+          {search.totalCount > 0 && (
+            <View style={styles.header}>
+              <Touchable
+                aria-label={`${title}. ${t(isExpanded ? 'list.showMap' : 'list.showList')}`}
+                onPress={toggleExpanded}
+                style={styles.title}
+              >
+                <Text variant="subheading" maxFontSizeMultiplier={1.4}>
+                  {title}
+                </Text>
+              </Touchable>
+              <SortButton sort={filters.sort} onChange={sort => changeFilters({ sort })} />
+            </View>
+          )}
+          {children}
+        </BottomSheet>
+      )}
     </View>
   );
 }

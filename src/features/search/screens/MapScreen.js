@@ -36,6 +36,13 @@ export function MapScreen({ navigation }) {
   const [pressedPinId, setPressedPinId] = useState(null);
   const pinnedVenueId = search.pins.find(pin => pin.id === pressedPinId)?.id;
 
+  function handleHeaderLayout({ nativeEvent: { layout } }) {
+    // The camera also moves while the navigator hides this screen, which can then measure 0 by 0.
+    if (layout.height > 0) {
+      setHeaderHeight(layout.height);
+    }
+  }
+
   function selectPin(venueId) {
     setSelectedVenueId(venueId);
     setPressedPinId(venueId);
@@ -68,7 +75,7 @@ export function MapScreen({ navigation }) {
         criteria={criteria}
         onOpenPlaceSearch={openPlaceSearch}
         onOpenFilters={() => navigation.navigate('SearchFilters')}
-        onLayout={event => setHeaderHeight(event.nativeEvent.layout.height)}
+        onLayout={handleHeaderLayout}
       />
       <View style={styles.body}>
         {draggedRegion && <SearchAreaButton region={draggedRegion} area={area} />}

@@ -58,7 +58,10 @@ function Suggestions({ suggestions: { items, isApproximate }, onSelect }) {
             key={`${place.lat},${place.lng},${place.name}`}
             icon={place.district ? 'map-marker-outline' : 'city-variant-outline'}
             title={place.name}
-            subtitle={t(place.district ? 'places.district' : 'places.city', place)}
+            subtitle={t(place.district ? 'places.district' : 'places.city', {
+              city: place.city,
+              state: place.state,
+            })}
             onPress={() => onSelect(place)}
           />
         ))}
