@@ -2710,7 +2710,7 @@ components:
     Renewal:
       type: object
       description: One attempt to pay a renewal. Its ID is that of its payment.
-      required: [id, subscriptionId, kind, venue, court, cycleStart, cycleEnd, isDelivered, payment]
+      required: [id, subscriptionId, kind, venue, court, cycleStart, cycleEnd, isDelivered, isReleased, payment]
       properties:
         id: { type: string, format: uuid }
         subscriptionId: { type: string, format: uuid }
@@ -2721,6 +2721,7 @@ components:
         cycleEnd: { type: string, format: date-time }
         isDelivered:
           { type: boolean, description: A paid renewal that is not delivered is refunded. }
+        isReleased: { type: boolean, description: It was given up before its time ran out. }
         payment: { $ref: '#/components/schemas/Payment' }
 
     # Monthly plans

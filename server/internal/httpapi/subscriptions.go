@@ -69,6 +69,7 @@ func (s *Server) toRenewal(source subscription.Renewal) openapi.Renewal {
 		CycleStart:     source.StartsAt.In(location),
 		CycleEnd:       source.EndsAt.In(location),
 		IsDelivered:    source.IsDelivered,
+		IsReleased:     source.Payment.Status == payment.StatusExpired && s.Clock.Now().Before(source.Payment.ExpiresAt),
 		Payment:        toPayment(source.Payment, s.Clock.Now(), location),
 	}
 }

@@ -1,0 +1,38 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '../../../components/Button';
+import { EmptyState } from '../../../components/EmptyState';
+import { PagedList } from '../../../components/PagedList';
+import { CardSkeletons } from '../../../components/Skeleton';
+import { createPagedEndpoint, usePagedList } from '../../../hooks/usePagedList';
+import { PlanCard } from './PlanCard';
+
+const planPages = createPagedEndpoint('listMonthlyPlanPages', {
+  getRequest: () => ({ url: '/monthly-plans' }),
+  tags: ['bookings'],
+});
+
+export function PlanList() {
+  const { t } = useTranslation('plans');
+  const navigation = useNavigation();
+  const list = usePagedList(planPages);
+
+  return (
+    <PagedList
+      list={list}
+      skeleton={<CardSkeletons heights={[190, 190]} />}
+      empty={
+        <EmptyState icon="repeat" title={t('list.emptyTitle')} message={t('list.emptyMessage')}>
+          <Button label={t('bookings:findCourt')} onPress={() => navigation.navigate('Map')} />
+        </EmptyState>
+      }
+      renderItem={({ item: plan }) => (
+        <PlanCard
+          plan={plan}
+          onPress={() => navigation.navigate('PlanDetail', { planId: plan.id })}
+        />
+      )}
+    />
+  );
+}
