@@ -1157,8 +1157,18 @@ paths:
       tags: [classes]
       summary: Lists the classes of the live venues near a point.
       parameters:
-        - { name: lat, in: query, required: true, schema: { $ref: '#/components/schemas/Latitude' } }
-        - { name: lng, in: query, required: true, schema: { $ref: '#/components/schemas/Longitude' } }
+        - {
+            name: lat,
+            in: query,
+            required: true,
+            schema: { $ref: '#/components/schemas/Latitude' },
+          }
+        - {
+            name: lng,
+            in: query,
+            required: true,
+            schema: { $ref: '#/components/schemas/Longitude' },
+          }
         - name: radiusKm
           in: query
           schema: { type: number, format: double, minimum: 0.1, maximum: 50, default: 10 }
@@ -1595,7 +1605,8 @@ components:
       name: hourCount
       in: query
       schema: { type: integer, minimum: 1, maximum: 8, default: 1 }
-    ProviderId: { name: providerId, in: path, required: true, schema: { type: string, maxLength: 50 } }
+    ProviderId:
+      { name: providerId, in: path, required: true, schema: { type: string, maxLength: 50 } }
     IdempotencyKey:
       name: Idempotency-Key
       in: header
@@ -1814,7 +1825,8 @@ components:
       required: [url, verifier]
       properties:
         url: { type: string }
-        verifier: { type: string, description: The secret that must accompany the deep link's code. }
+        verifier:
+          { type: string, description: The secret that must accompany the deep link's code. }
     CallbackForm:
       type: object
       properties:
@@ -2710,7 +2722,19 @@ components:
     Renewal:
       type: object
       description: One attempt to pay a renewal. Its ID is that of its payment.
-      required: [id, subscriptionId, kind, venue, court, cycleStart, cycleEnd, isDelivered, isReleased, payment]
+      required:
+        [
+          id,
+          subscriptionId,
+          kind,
+          venue,
+          court,
+          cycleStart,
+          cycleEnd,
+          isDelivered,
+          isReleased,
+          payment,
+        ]
       properties:
         id: { type: string, format: uuid }
         subscriptionId: { type: string, format: uuid }

@@ -18,6 +18,8 @@ export const api = generatedApi.enhanceEndpoints({
       ],
     },
     getQuote: { providesTags: provideTagById('slots') },
+    listPlanOptions: { providesTags: provideTagById('slots') },
+    getPlanQuote: { providesTags: provideTagById('slots') },
     listWeeklyPrices: { providesTags: provideTagById('slots') },
   },
 });

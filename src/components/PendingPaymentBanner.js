@@ -2,10 +2,10 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { useListHoldsQuery } from '../api';
 import { useHoldCountdown } from '../hooks/useHoldCountdown';
+import { usePendingPayments } from '../hooks/usePendingPayments';
 import { createStyles, radii, sizes, spacing } from '../theme';
-import { formatCountdown, formatDateAndTimeRange } from '../utils/datetime';
+import { formatCountdown } from '../utils/datetime';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -19,12 +19,12 @@ import { Touchable } from './Touchable';
  */
 export function PendingPaymentBanner({ onResume, style }) {
   const navigation = useNavigation();
-  const { data: holds = [] } = useListHoldsQuery();
+  const { holds } = usePendingPayments();
 
   function resumePayment(hold) {
     onResume?.();
     navigation.navigate('Payment', {
-      purchaseKind: 'booking',
+      purchaseKind: hold.purchaseKind,
       purchaseId: hold.id,
       isResumed: true,
     });
@@ -40,7 +40,7 @@ function HoldButton({ hold, onPress, style }) {
   const styles = useStyles();
   const { remainingMs } = useHoldCountdown(hold);
   const title = t('pending.title', { venueName: hold.venue.name });
-  const schedule = formatDateAndTimeRange(hold.start, hold.end);
+  const schedule = hold.formatSchedule();
 
   if (remainingMs === 0) {
     return null;

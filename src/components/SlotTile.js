@@ -41,6 +41,7 @@ function getAppearance(appearanceName, isStale) {
  *
  * @param {object} props
  * @param {'free' | 'ownHold' | 'held' | 'booked' | 'blocked'} props.state
+ * @param {string} [props.stateLabel] Replaces the name of a state other than `free`.
  * @param {boolean} [props.isStale] Greys the tile and disables it.
  * @param {(slot: {start: string, end: string, priceCents: number, state: string}) => void} props.onPress
  */
@@ -49,6 +50,7 @@ export const SlotTile = memo(function SlotTileView({
   end,
   priceCents,
   state,
+  stateLabel,
   isSelected = false,
   isDisabled = false,
   isStale = false,
@@ -60,7 +62,7 @@ export const SlotTile = memo(function SlotTileView({
   const { fill, foreground, border = fill, detail = foreground } = appearance;
   const time = formatTime(start);
   const price = formatPrice(priceCents);
-  const description = state === 'free' ? price : t(`states.${state}`);
+  const description = state === 'free' ? price : (stateLabel ?? t(`states.${state}`));
 
   return (
     <Touchable

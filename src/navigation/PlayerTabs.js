@@ -1,9 +1,10 @@
 import { bookingSegments, createBookingsTab } from '../features/bookings/routes';
+import { planSegment } from '../features/plans/routes';
 import { profileTab } from '../features/profile/routes';
 import { MapScreen } from '../features/search/screens/MapScreen';
 import { Tabs } from './Tabs';
 
-const BOOKINGS_TAB_SEGMENTS = [...bookingSegments];
+const BOOKINGS_TAB_SEGMENTS = [...bookingSegments, planSegment];
 
 const PLAYER_TABS = [
   { name: 'Map', titleKey: 'tabs.courts', icon: 'map-marker-radius-outline', component: MapScreen },

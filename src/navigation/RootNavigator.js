@@ -9,8 +9,10 @@ import { checkoutRoutes } from '../features/checkout/routes';
 import { notificationRoutes } from '../features/notifications/routes';
 import { usePushMessages } from '../features/notifications/usePushMessages';
 import { payoutRoutes } from '../features/owner/payouts/routes';
-import { ownerVenueRoutes } from '../features/owner/venues/routes';
+import { ownerPlanRoutes } from '../features/owner/plans/routes';
 import { ownerScheduleRoutes } from '../features/owner/schedule/routes';
+import { ownerVenueRoutes } from '../features/owner/venues/routes';
+import { planRoutes } from '../features/plans/routes';
 import { profileRoutes } from '../features/profile/routes';
 import { searchRoutes } from '../features/search/routes';
 import { venueRoutes } from '../features/venue/routes';
@@ -35,6 +37,8 @@ const signedInRoutes = {
   ...ownerVenueRoutes,
   ...checkoutRoutes,
   ...bookingRoutes,
+  ...planRoutes,
+  ...ownerPlanRoutes,
   ...notificationRoutes,
   ...payoutRoutes,
   ...ownerScheduleRoutes,

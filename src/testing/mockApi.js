@@ -6,7 +6,11 @@ export const API_URL = 'http://127.0.0.1:1';
 export const SERVER_TIME = '2027-03-01T10:00:00-03:00';
 
 // The app asks for the health route only while offline, so by default it stays unreachable.
-export const mockServer = setupServer(http.get(`${API_URL}/health`, createNetworkError));
+export const mockServer = setupServer(
+  http.get(`${API_URL}/health`, createNetworkError),
+  // Every screen with a pending payment banner asks for these.
+  http.get(`${API_URL}/plan-holds`, () => createJsonResponse([])),
+);
 
 export function createJsonResponse(body, { status = 200, serverTime = SERVER_TIME } = {}) {
   return HttpResponse.json(body, { status, headers: { 'Server-Time': serverTime } });

@@ -1,13 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
 import { useCallback, useEffect, useMemo } from 'react';
 
-import { useListHoldsQuery, useListSlotsQuery } from '../../api';
+import { useListHoldsQuery, useListPlanHoldsQuery, useListSlotsQuery } from '../../api';
 import { useIsOffline } from '../../hooks/useIsOffline';
 import { useOfflineFallback } from '../../hooks/useOfflineFallback';
 import { usePollingOptions } from '../../hooks/usePollingOptions';
 import { markOwnHolds } from './slots';
 
 const NO_HOLDS = [];
+
+const listHeldRanges = ({ courtId, games }) => games.map(game => ({ ...game, courtId }));
 
 /**
  * Loads the slots of `courtId` on `date` with the player's holds marked, and refetches both on a
@@ -20,6 +22,7 @@ export function useCourtSlots(courtId, date) {
   const args = { id: courtId, date };
   const slotsQuery = useOfflineFallback(useListSlotsQuery(args, pollingOptions), 'listSlots', args);
   const holdsQuery = useListHoldsQuery(undefined, pollingOptions);
+  const { data: planHolds = NO_HOLDS, isFetching: isFetchingPlanHolds } = useListPlanHoldsQuery();
   const { currentData: apiSlots, refetch: refetchSlots } = slotsQuery;
   const { refetch: refetchHolds } = holdsQuery;
 
@@ -32,14 +35,19 @@ export function useCourtSlots(courtId, date) {
   // Without `holds` the player's own hold would read as taken. A failure must not hide the grid.
   const holds = holdsQuery.currentData ?? (holdsQuery.error && NO_HOLDS);
   const slots = useMemo(
-    () => apiSlots && holds && markOwnHolds(apiSlots, holds),
-    [apiSlots, holds],
+    () =>
+      apiSlots && holds && markOwnHolds(apiSlots, [...holds, ...planHolds.flatMap(listHeldRanges)]),
+    [apiSlots, holds, planHolds],
   );
 
   return {
     query: { ...slotsQuery, currentData: slots, refetch },
     /** False while one response may be newer than the other. */
-    isSettled: slots !== undefined && !slotsQuery.isFetching && !holdsQuery.isFetching,
+    isSettled:
+      slots !== undefined &&
+      !slotsQuery.isFetching &&
+      !holdsQuery.isFetching &&
+      !isFetchingPlanHolds,
     isStale: slots !== undefined && (isOffline || slotsQuery.error !== undefined),
   };
 }

@@ -1,10 +1,10 @@
 import { StyleSheet } from 'react-native';
 
-import { useListHoldsQuery } from '../../../api';
 import { PagedList } from '../../../components/PagedList';
 import { PendingPaymentBanner } from '../../../components/PendingPaymentBanner';
 import { CardSkeletons } from '../../../components/Skeleton';
 import { usePagedList } from '../../../hooks/usePagedList';
+import { usePendingPayments } from '../../../hooks/usePendingPayments';
 import { useServerTime } from '../../../hooks/useServerTime';
 import { spacing } from '../../../theme';
 import { bookingPages } from '../bookingsApi';
@@ -15,14 +15,14 @@ import { NoBookings } from './NoBookings';
 
 export function UpcomingBookings() {
   const list = usePagedList(bookingPages, 'upcoming');
-  const holdsQuery = useListHoldsQuery();
+  const pendingPayments = usePendingPayments();
   const serverTimeMs = useServerTime();
-  const hasHolds = holdsQuery.data?.length > 0;
+  const hasHolds = pendingPayments.holds.length > 0;
   // A cached list still holds the games that have ended since it was fetched.
   const items = list.items.filter(booking => isActivePhase(getBookingPhase(booking, serverTimeMs)));
 
   function refresh() {
-    holdsQuery.refetch();
+    pendingPayments.refetch();
     return list.refresh();
   }
 

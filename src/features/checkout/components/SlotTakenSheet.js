@@ -7,16 +7,27 @@ import { Icon } from '../../../components/Icon';
 import { Sheet } from '../../../components/Sheet';
 import { Text } from '../../../components/Text';
 import { radii, spacing } from '../../../theme';
-import { formatTimeRange } from '../../../utils/datetime';
+import { formatShortDate, formatTimeRange } from '../../../utils/datetime';
 import { formatPrice } from '../../../utils/money';
 
 /** @param {{alternatives?: import('../purchases').Schemas['SlotAlternative'][]}} props */
-export function SlotTakenSheet({ alternatives = [], requestedStart, onSelect, onSeeAll, onClose }) {
+export function SlotTakenSheet({
+  alternatives = [],
+  takenDate,
+  requestedStart,
+  onSelect,
+  onSeeAll,
+  onClose,
+}) {
   const { t } = useTranslation('checkout');
   return (
     <Sheet
       title={t('errors:slot_taken')}
-      message={t(alternatives.length > 0 ? 'slotTaken.alternatives' : 'slotTaken.noAlternatives')}
+      message={
+        takenDate
+          ? t('slotTaken.takenDate', { date: formatShortDate(takenDate) })
+          : t(alternatives.length > 0 ? 'slotTaken.alternatives' : 'slotTaken.noAlternatives')
+      }
       onClose={onClose}
     >
       {alternatives.map(alternative => (

@@ -13,6 +13,8 @@
  * @property {(checkoutParams: object) => object} useQuoteQuery An RTK Query result with a `Quote`.
  * @property {(quote: Quote) => PurchaseSummary} getSummary
  * @property {(quote: Quote) => string} formatPriceBreakdown
+ * @property {import('react').ComponentType<{quote: Quote, method: string}>} [Terms] Replaces the
+ *   cancellation deadline under the payment methods.
  * @property {() => [Function, object]} useCreateMutation Resolves to the record.
  * @property {(quote: Quote, payment: PaymentInput) => object} buildCreateRequest The mutation's
  *   argument, without `Idempotency-Key`.
@@ -52,8 +54,10 @@
  * @property {number} refundCents
  */
 import { bookingPurchase } from './bookingPurchase';
+import { planPurchase } from './planPurchase';
+import { renewalPurchase } from './renewalPurchase';
 
-const PURCHASE_FLOWS = [bookingPurchase];
+const PURCHASE_FLOWS = [bookingPurchase, planPurchase, renewalPurchase];
 
 /** @returns {PurchaseFlow} */
 export function getPurchaseFlow(purchaseKind) {

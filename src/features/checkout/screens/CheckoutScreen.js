@@ -82,13 +82,18 @@ export function CheckoutScreen({ navigation, route }) {
               onChange={updateChoice}
             />
             <MethodPicker choice={choice} isDisabled={isBusy} onChange={updateChoice} />
-            <CancellationNotice
-              deadline={quote.freeCancellationUntil}
-              timeZone={quote.venue.timeZone}
-            />
+            {flow.Terms ? (
+              <flow.Terms quote={quote} method={choice.method} />
+            ) : (
+              <CancellationNotice
+                deadline={quote.freeCancellationUntil}
+                timeZone={quote.venue.timeZone}
+              />
+            )}
             {isSlotTaken && (
               <SlotTakenSheet
                 alternatives={error.alternatives}
+                takenDate={error.date}
                 requestedStart={quote.start}
                 onSelect={selectAlternative}
                 onSeeAll={returnToSelection}

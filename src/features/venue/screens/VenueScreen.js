@@ -11,6 +11,7 @@ import { QueryView } from '../../../components/QueryView';
 import { Screen } from '../../../components/Screen';
 import { ScreenHeader } from '../../../components/ScreenHeader';
 import { useOfflineFallback } from '../../../hooks/useOfflineFallback';
+import { PlanBanner } from '../components/PlanBanner';
 import { TimesControls } from '../components/TimesControls';
 import { TimesFooter } from '../components/TimesFooter';
 import { TimesPanel } from '../components/TimesPanel';
@@ -105,6 +106,7 @@ function VenueDetail({ venue, distanceKm, params, liveStatus }) {
       footer={<TimesFooter grid={grid} />}
     >
       <TimesPanel grid={grid} liveStatus={liveStatus} />
+      <PlanBanner venue={venue} grid={grid} />
     </VenueLayout>
   );
 }
