@@ -1,0 +1,115 @@
+import { getButton, getHeading, getPayButton, getRadio, test } from '../support/booking.mjs';
+import { capture, createUniqueEmail, expect, setOffline } from '../support/index.mjs';
+import {
+  buyPlan,
+  openPlan,
+  openPlanList,
+  openPlanSetup,
+  selectWednesdayEvening,
+  WEDNESDAY,
+} from '../support/plans.mjs';
+import { getCell, openSchedule } from '../support/schedule.mjs';
+import { createDayActions, getNextWeekday, openVenue } from '../support/venue.mjs';
+
+test.use({ serverName: 'planShots' });
+
+async function captureWith(page, locator, name) {
+  await expect(locator).toBeVisible();
+  await capture(page, name);
+}
+
+/** Captures the loading and error states of the request to `url` that `open` causes, then retries. */
+async function captureRequestStates(page, url, name, open) {
+  const { promise: failure, resolve: fail } = Promise.withResolvers();
+  await page.route(url, async route => {
+    await failure;
+    await route.fulfill({ status: 500, json: { code: 'internal_error' } });
+  });
+  await open();
+  await captureWith(page, page.getByRole('progressbar'), `${name}-loading`);
+  fail();
+  const retryButton = getButton(page, /Tentar de novo|Try again|Retry/);
+  await captureWith(page, retryButton, `${name}-error`);
+  await page.unroute(url);
+  await retryButton.click();
+}
+
+async function captureOffline(page, name) {
+  await setOffline(page, true);
+  await captureWith(page, page.getByText('Offline.').last(), name);
+  await setOffline(page, false);
+}
+
+test('from the banner to the confirmation', async ({ openApp, createApi, control, court }) => {
+  const wednesday = await getNextWeekday(control, WEDNESDAY);
+  await createDayActions(createApi, court, wednesday.clone().add(1, 'week')).blockHours(18, 19);
+  const email = createUniqueEmail();
+  const page = await openApp({ email });
+  await openVenue(page);
+  await getButton(page, /Joga toda semana|Play every week/).scrollIntoViewIfNeeded();
+  await capture(page, 'plan-banner');
+  await page.reload();
+
+  await captureRequestStates(page, /\/plan-options/, 'plan-setup', () =>
+    openPlanSetup(page, court),
+  );
+  await selectWednesdayEvening(page);
+  await capture(page, 'plan-setup');
+  await captureOffline(page, 'plan-setup-offline');
+  await getButton(page, /^(Continuar|Continue)$/).click();
+  await captureWith(page, getRadio(page, 'PIX'), 'plan-checkout');
+  await getPayButton(page).click();
+  await captureWith(page, page.getByRole('timer'), 'plan-payment');
+  const [hold] = await (await createApi(email)).get('/plan-holds');
+  await control.sendPaymentEvent(hold.paymentId, 'paid');
+  await captureWith(page, getHeading(page, /mensalista!|is yours!/), 'plan-confirmed');
+});
+
+test('the list and the detail', async ({ openApp, createApi, control, court }) => {
+  const email = createUniqueEmail();
+  const page = await openApp({ email });
+  await captureRequestStates(page, /\/monthly-plans(\?|$)/, 'plan-list', () => openPlanList(page));
+  await captureWith(page, getHeading(page, /Nenhum plano|No monthly/), 'plan-list-empty');
+  await buyPlan(await createApi(email), control, court);
+  await captureWith(page, getButton(page, /Plano ativo|Active plan/), 'plan-list');
+
+  await captureRequestStates(page, /\/monthly-plans\/.+/, 'plan-detail', () => openPlan(page));
+  const cancelButton = getButton(page, /Cancelar plano|Cancel plan/);
+  await captureWith(page, cancelButton, 'plan-detail');
+  await captureOffline(page, 'plan-detail-offline');
+  await cancelButton.click();
+  await expect(getButton(page, /Manter plano|Keep plan/)).toBeInViewport({ ratio: 0.99 });
+  await capture(page, 'plan-cancellation');
+});
+
+test("the owner's detail and ending", async ({ openApp, createApi, control, court }) => {
+  const plan = await buyPlan(await createApi(createUniqueEmail()), control, court);
+  const page = await openSchedule(openApp, plan.games[0].start);
+  await captureRequestStates(page, /\/owner\/monthly-plans\//, 'owner-plan', () =>
+    getCell(page, '.*(Monthly|Mensal)', court.name, '19:00').click(),
+  );
+  const endButton = getButton(page, /Encerrar plano|End plan/);
+  await captureWith(page, endButton, 'owner-plan');
+  await endButton.click();
+  await captureWith(page, page.getByRole('textbox'), 'owner-plan-end');
+});
+
+test('a due renewal, then the end', async ({ openApp, createApi, control, court }) => {
+  const email = createUniqueEmail();
+  const plan = await buyPlan(await createApi(email), control, court);
+  const skippedDay = (await getNextWeekday(control, WEDNESDAY)).add(5, 'weeks');
+  await createDayActions(createApi, court, skippedDay).blockHours(19, 20);
+  await control.setClock(plan.nextChargeAt);
+  const page = await openApp({ email });
+  await openPlanList(page);
+  await captureWith(page, getButton(page, /Pague até|Pay by/), 'plan-list-due');
+  await openPlan(page);
+  const renewButton = getButton(page, /Renovar por|Renew for/);
+  await captureWith(page, renewButton, 'plan-detail-due');
+  await renewButton.click();
+  await captureWith(page, getPayButton(page), 'plan-renewal-checkout');
+
+  await getButton(page, /^(Voltar|Back)$/).click();
+  await control.advanceClock(3 * 24 * 60 * 60);
+  await captureWith(page, getButton(page, /de novo|Start a new/), 'plan-detail-ended');
+});
