@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { memo, useCallback, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Icon } from '../../../components/Icon';
@@ -13,29 +14,37 @@ import { MAX_PLAN_HOUR_COUNT } from '../../../utils/plans';
  *
  * @param {{venue: object, grid: import('../useSlotGrid').SlotGrid}} props
  */
-export function PlanBanner({ venue, grid: { court, date, selection, restriction } }) {
+export function PlanBanner({ venue, grid }) {
+  const navigation = useNavigation();
+  // Reading the grid on press keeps the banner from rendering on every slot tap.
+  const gridRef = useRef(grid);
+  useEffect(() => {
+    gridRef.current = grid;
+  });
+  const openSetup = useCallback(
+    () => navigation.navigate('PlanSetup', { venueId: venue.id, ...getSelection(gridRef.current) }),
+    [navigation, venue.id],
+  );
+
+  return venue.allowsMonthly && !grid.restriction && <BannerButton onPress={openSetup} />;
+}
+
+function getSelection({ court, date, selection: { selectedSlots } }) {
+  return {
+    courtId: court.id,
+    weekday: parseVenueTime(date).day(),
+    ...(selectedSlots.length > 0 && {
+      startTime: formatTime(selectedSlots[0].start),
+      hourCount: Math.min(selectedSlots.length, MAX_PLAN_HOUR_COUNT),
+    }),
+  };
+}
+
+const BannerButton = memo(function BannerButtonView({ onPress }) {
   const { t } = useTranslation('plans');
   const styles = useStyles();
-  const navigation = useNavigation();
-
-  function openSetup() {
-    const { selectedSlots } = selection;
-    navigation.navigate('PlanSetup', {
-      venueId: venue.id,
-      courtId: court.id,
-      weekday: parseVenueTime(date).day(),
-      ...(selectedSlots.length > 0 && {
-        startTime: formatTime(selectedSlots[0].start),
-        hourCount: Math.min(selectedSlots.length, MAX_PLAN_HOUR_COUNT),
-      }),
-    });
-  }
-
-  if (!venue.allowsMonthly || restriction) {
-    return null;
-  }
   return (
-    <Touchable onPress={openSetup} style={styles.banner}>
+    <Touchable onPress={onPress} style={styles.banner}>
       <Icon name="repeat" size={20} color="plan" />
       <Text variant="caption" color="plan" style={styles.message}>
         <Text variant="captionStrong" color="plan">
@@ -46,7 +55,7 @@ export function PlanBanner({ venue, grid: { court, date, selection, restriction 
       <Icon name="chevron-right" size={20} color="plan" />
     </Touchable>
   );
-}
+});
 
 const useStyles = createStyles(({ colors }) => ({
   banner: {

@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { saveResponse } from '../../../state/offlineCacheSlice';
-import { createNetworkError, createProblemResponse } from '../../../testing/mockApi';
+import { createNetworkError, createProblemResponse, mockRoute } from '../../../testing/mockApi';
 import { findSlot, listSelectedTimes, renderVenue } from '../../../testing/renderVenue';
 import { createCourt, createDaySlots, createVenue, TUESDAY } from '../../../testing/venueFixtures';
 
@@ -100,6 +100,7 @@ test('offline, a visited venue shows its saved slots and when they were loaded',
   const savedAtMs = Date.now() - 30 * 60000;
   const save = (endpointName, args, data) =>
     saveResponse({ endpointName, args, data, savedAtMs, limit: 1 });
+  mockRoute('GET /plan-holds', createNetworkError);
 
   await renderVenue({
     venue: createNetworkError,
