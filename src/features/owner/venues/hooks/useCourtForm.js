@@ -42,7 +42,10 @@ export function useCourtForm({ venue, court, sourceCourt, onSaved }) {
   useEffect(() => showFirstError(), [submitCount]);
 
   async function advanceTab() {
-    if (await form.trigger(FIELD_NAMES_BY_TAB[tab], { shouldFocus: true })) {
+    const names = FIELD_NAMES_BY_TAB[tab];
+    // Before the first save, only a touched field is validated again when it changes.
+    names.forEach(name => form.setValue(name, form.getValues(name), { shouldTouch: true }));
+    if (await form.trigger(names, { shouldFocus: true })) {
       setTab(COURT_TABS[COURT_TABS.indexOf(tab) + 1]);
     }
   }

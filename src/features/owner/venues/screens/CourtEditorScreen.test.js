@@ -79,6 +79,18 @@ test('a new rule can be moved above another, with its typed price', async () => 
   expect(priceRules.map(rule => rule.priceCents)).toEqual([12995, 15000]);
 });
 
+test('the errors of a step clear as its fields are filled', async () => {
+  const { user } = await renderEditor({});
+  await user.press(getButton('Continuar'));
+  await screen.findByText('Informe o nome da quadra.');
+
+  fireEvent.changeText(screen.getByLabelText('Nome da quadra'), 'Areia 2');
+  await user.press(screen.getByRole('checkbox', { name: 'Futevôlei' }));
+  await user.press(screen.getByRole('radio', { name: 'Areia' }));
+
+  await waitFor(() => expect(screen.queryAllByRole('alert')).toHaveLength(0));
+});
+
 test('a failed save opens the tab that has the error', async () => {
   const { user } = await renderEditor();
   await user.clear(screen.getByLabelText('Nome da quadra'));
