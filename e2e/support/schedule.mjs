@@ -3,14 +3,10 @@ import { expect } from '@playwright/test';
 import moment from 'moment-timezone';
 import { createUniqueEmail, OWNER_EMAIL } from './accounts.mjs';
 import { getButton, getRadio } from './booking.mjs';
+import { openOwnerTab } from './dashboard.mjs';
 
+export const SCHEDULE_TAB = /Schedule|Agenda/;
 const LONG_PRESS_HINT = /Release to block or book|Solte para bloquear ou reservar/;
-
-export async function showScheduleTab(page) {
-  await page.getByRole('tab', { name: /Profile|Perfil/ }).click();
-  await getButton(page, /owner mode|modo dono/).click();
-  await page.getByRole('tab', { name: /Schedule|Agenda/ }).click();
-}
 
 /** Selects the day of `time`, which is within the next two weeks, in the date strip. */
 export function selectDay(page, time) {
@@ -29,10 +25,9 @@ export function selectDay(page, time) {
     .click();
 }
 
-/** Opens the test owner's Schedule, on the day of `time` if given, and waits until it is live. */
-export async function openSchedule(openApp, time) {
-  const page = await openApp({ email: OWNER_EMAIL });
-  await showScheduleTab(page);
+/** Opens an owner's Schedule, on the day of `time` if given, and waits until it is live. */
+export async function openSchedule(openApp, time, ownerEmail = OWNER_EMAIL) {
+  const page = await openOwnerTab(openApp, ownerEmail, SCHEDULE_TAB);
   await expect(page.getByText(/^(Live|Ao vivo)$/)).toBeVisible();
   if (time) {
     await selectDay(page, time);
@@ -75,4 +70,10 @@ export async function searchBooking(page, code) {
   await getButton(page, /Find a booking|Buscar reserva/).click();
   await page.getByRole('textbox').fill(code);
   await getButton(page, /^(Search|Buscar)$/).click();
+}
+
+export async function pickEndTime(page, time) {
+  await getButton(page, /^(End|Fim): /).click();
+  await page.getByLabel('Time', { exact: true }).fill(time);
+  await getButton(page, /^OK$/).click();
 }

@@ -13,6 +13,7 @@ export const api = generatedApi.enhanceEndpoints({
     getSchedule: {
       providesTags: (schedule, _error, { id }) => [
         'bookings',
+        'classes',
         { type: 'venues', id },
         ...(schedule?.courts ?? []).map(({ court }) => ({ type: 'slots', id: court.id })),
       ],
