@@ -10,6 +10,7 @@ import {
   SCHEDULE_TAB,
   searchBooking,
 } from '../support/schedule.mjs';
+import { COURT_INPUT } from '../support/scheduleOwner.mjs';
 import { createDayActions, getNextWeekday, MONDAY } from '../support/venue.mjs';
 
 const SCHEDULE_URL = /\/schedule\?/;
@@ -153,4 +154,31 @@ test('venue without courts', async ({ openApp, createApi }) => {
   const page = await openOwnerTab(openApp, await createDraftOwner(createApi), SCHEDULE_TAB);
   await expect(getButton(page, /Add a court|Cadastrar quadra/)).toBeVisible();
   await capture(page, 'schedule-empty');
+});
+
+test('twenty courts keep their headings and the time axis in view', async ({
+  openApp,
+  createApi,
+  control,
+}) => {
+  const email = await createDraftOwner(createApi);
+  const api = await createApi(email);
+  const [venue] = (await api.get('/owner/venues')).items;
+  for (let number = 1; number <= 20; number += 1) {
+    const openingHours = {
+      ...Array(7).fill([{ open: number % 2 ? '06:00' : '18:00', close: '23:00' }]),
+    };
+    await api.post(`/venues/${venue.id}/courts`, {
+      ...COURT_INPUT,
+      name: `Quadra coberta de areia ${number}`,
+      openingHours,
+    });
+  }
+  const page = await openSchedule(openApp, (await getNextWeekday(control, MONDAY)).format(), email);
+
+  await getCell(page, 'Free|Livre', 'Quadra coberta de areia 20', '19:00').scrollIntoViewIfNeeded();
+
+  await expect(page.getByText('Quadra coberta de areia 20')).toBeInViewport();
+  await expect(page.getByText('19:00', { exact: true })).toBeInViewport();
+  await capture(page, 'schedule-twenty-courts');
 });

@@ -9,9 +9,9 @@ export const MAX_GRID_FONT_SCALE = 1.5;
 
 const DAY_HOUR_HEIGHT = 60;
 const WEEK_HOUR_HEIGHT = 46;
-const TIME_AXIS_WIDTH = 50;
+const TIME_AXIS_WIDTH = 44;
 const MIN_COURT_WIDTH = 100;
-const MIN_DAY_WIDTH = 46;
+const MIN_DAY_WIDTH = 44;
 /** The share of a column that stays in view to show that the grid scrolls sideways. */
 const PARTIAL_COLUMN_RATIO = 0.35;
 

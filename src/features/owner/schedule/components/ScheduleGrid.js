@@ -131,7 +131,7 @@ const useStyles = createStyles(({ colors }) => ({
   grid: { flex: 1 },
   headingsClip: { overflow: 'hidden' },
   row: { flexDirection: 'row', alignItems: 'center' },
-  heading: { paddingHorizontal: 2, paddingTop: spacing.sm, paddingBottom: spacing.xs },
+  heading: { paddingHorizontal: spacing.xs, paddingTop: spacing.sm, paddingBottom: spacing.xs },
   dayHeading: { alignItems: 'center', paddingVertical: 2, borderRadius: radii.tile - 4 },
   todayHeading: { backgroundColor: colors.accent },
   content: { paddingTop: spacing.sm, paddingBottom: BOTTOM_PADDING },
