@@ -1,6 +1,7 @@
 import { useMemo, useState } from 'react';
 
 import { api } from '../api';
+import { useOfflineFallback } from './useOfflineFallback';
 
 /**
  * Defines an endpoint that accumulates the pages of a route that takes `cursor` and returns `items`
@@ -31,13 +32,15 @@ export function createPagedEndpoint(name, { getRequest, tags }) {
 }
 
 /**
- * Subscribes to an endpoint of `createPagedEndpoint`. `items` joins the pages loaded so far.
+ * Subscribes to an endpoint of `createPagedEndpoint`. `items` joins the pages loaded so far or,
+ * offline, those that the persisted cache has for the endpoint.
  *
  * @returns {{query: object, items: any[], loadNextPage: () => void, refresh: () => Promise<void>,
  *   isRefreshing: boolean}} The `list` of a `PagedList`.
  */
 export function usePagedList(endpoint, queryArg, queryOptions) {
-  const query = endpoint.useInfiniteQuery(queryArg, queryOptions);
+  const onlineQuery = endpoint.useInfiniteQuery(queryArg, queryOptions);
+  const query = useOfflineFallback(onlineQuery, endpoint.name, queryArg);
   // `query.isFetching` would also show the spinner for refetches that the user did not ask for.
   const [isRefreshing, setIsRefreshing] = useState(false);
   const pages = query.currentData?.pages;

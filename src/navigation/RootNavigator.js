@@ -59,7 +59,11 @@ export function RootNavigator() {
   useGetCurrentUserQuery(undefined, { skip: !token });
 
   return (
-    <Stack.Navigator screenOptions={{ headerShown: false }}>
+    <Stack.Navigator
+      screenOptions={{ headerShown: false }}
+      // Opens a deep link that arrived while signed out, once its screen exists.
+      UNSTABLE_routeNamesChangeBehavior="lastUnhandled"
+    >
       {Object.entries(selectRoutes(user)).map(([name, component]) => (
         <Stack.Screen key={name} name={name} component={component} />
       ))}

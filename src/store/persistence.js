@@ -13,6 +13,7 @@ const OFFLINE_ENDPOINT_LIMITS = {
   searchVenuePages: 3,
   getVenue: 20,
   listSlots: 20,
+  listBookingPages: 2,
 };
 const OFFLINE_PAGE_LIMIT = 3;
 /** Raise this whenever a response above changes shape; it discards what was saved. */

@@ -2,6 +2,7 @@ import { useSelector } from 'react-redux';
 
 import { useGetBookingQuery } from '../../api';
 import { createPagedEndpoint } from '../../hooks/usePagedList';
+import { selectSavedResponse } from '../../state/offlineCacheSlice';
 
 /** Its argument is the scope: `upcoming` or `past`. */
 export const bookingPages = createPagedEndpoint('listBookingPages', {
@@ -9,31 +10,29 @@ export const bookingPages = createPagedEndpoint('listBookingPages', {
   tags: ['bookings'],
 });
 
-const LIST_SELECTORS = [bookingPages.select('upcoming'), bookingPages.select('past')];
-
-function selectListWithBooking(state, bookingId) {
-  return LIST_SELECTORS.map(selectList => selectList(state)).find(list =>
-    findBooking(list, bookingId),
-  );
+function findBooking(savedList, bookingId) {
+  return savedList?.data.pages.flatMap(page => page.items).find(({ id }) => id === bookingId);
 }
 
-function findBooking(list, bookingId) {
-  return list?.data?.pages.flatMap(page => page.items).find(({ id }) => id === bookingId);
+function selectSavedListWithBooking(state, bookingId) {
+  return ['past', 'upcoming']
+    .map(scope => selectSavedResponse(state, bookingPages.name, scope))
+    .find(savedList => findBooking(savedList, bookingId));
 }
 
 /**
- * Queries one booking. A list's copy stands in while it is the newer one, so that a booking opens at
- * once, and offline.
+ * Queries one booking. A saved list's copy stands in while it is the newer one, so that a booking
+ * opens at once, and offline.
  */
 export function useBookingQuery(bookingId) {
   const query = useGetBookingQuery({ id: bookingId });
-  const list = useSelector(state => selectListWithBooking(state, bookingId));
+  const savedList = useSelector(state => selectSavedListWithBooking(state, bookingId));
   const isListNewer =
-    list && (!query.currentData || list.fulfilledTimeStamp > query.fulfilledTimeStamp);
-  return isListNewer ? { ...query, currentData: findBooking(list, bookingId) } : query;
+    savedList && (!query.currentData || savedList.savedAtMs > query.fulfilledTimeStamp);
+  return isListNewer ? { ...query, currentData: findBooking(savedList, bookingId) } : query;
 }
 
-/** Keeps the upcoming bookings cached, so that their codes show offline without an earlier visit. */
+/** Keeps the upcoming bookings saved, so that their codes show offline without an earlier visit. */
 export function usePrefetchUpcomingBookings() {
   bookingPages.useInfiniteQuerySubscription('upcoming');
 }
