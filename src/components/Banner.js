@@ -46,6 +46,12 @@ const useStyles = createStyles(({ colors }) => ({
     backgroundColor: colors.strong,
   },
   message: { flex: 1, paddingVertical: spacing.sm },
-  action: { minHeight: sizes.touchTarget, maxWidth: '40%', justifyContent: 'center' },
+  action: {
+    minHeight: sizes.touchTarget,
+    minWidth: sizes.touchTarget,
+    maxWidth: '40%',
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
   actionLabel: { textDecorationLine: 'underline' },
 }));

@@ -11,8 +11,8 @@ const TOAST_DURATION_MS = 5000;
 const ToastContext = createContext(null);
 
 /**
- * @returns {(toast: {message: string, icon?: string, actionLabel?: string, onAction?: Function})
- *   => void} Shows a brief message above every screen.
+ * @returns {(toast: {message: string, title?: string, icon?: string, actionLabel?: string,
+ *   onAction?: Function}) => void} Shows a brief message above every screen.
  */
 export function useShowToast() {
   return useContext(ToastContext);
@@ -46,6 +46,7 @@ export function ToastProvider({ children }) {
         >
           <Banner
             icon={toast.icon ?? 'check-circle-outline'}
+            title={toast.title}
             message={toast.message}
             actionLabel={toast.actionLabel}
             onAction={toast.onAction && handleAction}

@@ -36,7 +36,8 @@ export function usePushMessages() {
     if (!isShownOnRoute(message, navigationContainer.getCurrentRoute())) {
       showToast({
         icon: 'bell-outline',
-        message: `${message.title}. ${message.body}`,
+        title: `${message.title}.`,
+        message: message.body,
         actionLabel: t('open'),
         onAction: () => openNotification(message),
       });

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { useShowToast } from '../../components/Toast';
+import { useOpenDirections } from '../../hooks/useOpenDirections';
 import { useServices } from '../../services/ServicesContext';
 
 /** `Rua Harmonia, 820, Vila Madalena, São Paulo - SP` */
@@ -11,15 +12,9 @@ export function formatFullAddress({ address, district, city, state }) {
 /** The actions that hand `venue` to another app. */
 export function useVenueActions(venue) {
   const { t } = useTranslation('venue');
-  const { device, share } = useServices();
+  const { share } = useServices();
   const showToast = useShowToast();
-  const reportFailure = messageKey => () =>
-    showToast({ icon: 'alert-circle-outline', message: t(messageKey) });
-
-  function openDirections() {
-    const { lat, lng, name } = venue;
-    device.openDirections({ lat, lng, label: name }).catch(reportFailure('directions.failed'));
-  }
+  const openDirections = useOpenDirections(venue);
 
   function shareVenue() {
     const message = t('share.message', {
@@ -27,7 +22,9 @@ export function useVenueActions(venue) {
       address: formatFullAddress(venue),
       link: `temquadra://venues/${venue.id}`,
     });
-    share.shareText(message).catch(reportFailure('share.failed'));
+    share
+      .shareText(message)
+      .catch(() => showToast({ icon: 'alert-circle-outline', message: t('share.failed') }));
   }
 
   return { openDirections, shareVenue };

@@ -8,6 +8,7 @@ import { IconButton } from '../../../components/IconButton';
 import { Photo } from '../../../components/Photo';
 import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
+import { useOpenDirections } from '../../../hooks/useOpenDirections';
 import { spacing } from '../../../theme';
 import {
   formatBookingLabel,
@@ -15,7 +16,6 @@ import {
   formatTimeUntilStart,
   getBookingBadge,
 } from '../bookingTexts';
-import { useOpenDirections } from '../useOpenDirections';
 
 export function NextGameCard({ booking, serverTimeMs }) {
   const { t } = useTranslation('bookings');

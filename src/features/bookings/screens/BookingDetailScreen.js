@@ -12,6 +12,7 @@ import { QueryView } from '../../../components/QueryView';
 import { Screen } from '../../../components/Screen';
 import { ScreenHeader } from '../../../components/ScreenHeader';
 import { CardSkeletons } from '../../../components/Skeleton';
+import { useOpenDirections } from '../../../hooks/useOpenDirections';
 import { useServerTime } from '../../../hooks/useServerTime';
 import { useBookingQuery } from '../bookingsApi';
 import { getBookAgainParams, getBookingPhase, isActivePhase } from '../bookingState';
@@ -20,7 +21,6 @@ import { OnSiteRefundNotice } from '../components/OnSiteRefundNotice';
 import { PhaseNotice } from '../components/PhaseNotice';
 import { RefundList } from '../components/RefundList';
 import { UnplayedBookingCard } from '../components/UnplayedBookingCard';
-import { useOpenDirections } from '../useOpenDirections';
 
 /** Route parameter: `bookingId`. */
 export function BookingDetailScreen({ route }) {
