@@ -14,7 +14,6 @@ const NATIVE_LIBRARIES = [
   'react-native-config',
   'react-native-device-info',
   'react-native-geolocation-service',
-  'react-native-get-random-values',
   'react-native-image-picker',
   'react-native-inappbrowser-reborn',
   'react-native-keychain',

@@ -46,7 +46,9 @@ function buildBundle(platform) {
   const sourcePaths = sources.map(source => path.relative(rootDirectory, source));
   assertNoMatch(`The ${platform} bundle`, sourcePaths, DEVELOPMENT_SOURCE);
 
-  runCommand(hermescPath, ['-O', '-w', '-emit-binary', '-out', bytecodePath, bundlePath]);
+  // As in both release builds, the source map takes the debug information out of the bytecode.
+  const hermesFlags = ['-O', '-w', '-output-source-map', '-emit-binary'];
+  runCommand(hermescPath, [...hermesFlags, '-out', bytecodePath, bundlePath]);
   return statSync(bytecodePath).size;
 }
 
