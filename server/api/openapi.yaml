@@ -507,6 +507,7 @@ paths:
     get:
       operationId: listOwnerVenues
       tags: [venues]
+      x-owner-only: true
       summary: Lists the caller's venues.
       responses:
         '200':
@@ -865,6 +866,52 @@ paths:
         default: { $ref: '#/components/responses/Problem' }
 
   # Owner: dashboard and payouts
+  /venues/{id}/dashboard:
+    get:
+      operationId: getDashboard
+      tags: [bookings]
+      x-owner-only: true
+      summary: Returns a venue's revenue this month and what is due at its courts.
+      parameters: [{ $ref: '#/components/parameters/Id' }]
+      responses:
+        '200':
+          description: The figures.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Dashboard' }
+        default: { $ref: '#/components/responses/Problem' }
+  /venues/{id}/pending-balances:
+    get:
+      operationId: listPendingBalances
+      tags: [bookings]
+      x-owner-only: true
+      summary: Lists the past and upcoming bookings that have a balance due at the court.
+      parameters:
+        - { $ref: '#/components/parameters/Id' }
+        - { $ref: '#/components/parameters/Cursor' }
+      responses:
+        '200':
+          description: One page of balances, oldest game first.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/PendingBalancePage' }
+        default: { $ref: '#/components/responses/Problem' }
+  /venues/{id}/transactions:
+    get:
+      operationId: listTransactions
+      tags: [bookings]
+      x-owner-only: true
+      summary: Lists a venue's incoming payments and refunds.
+      parameters:
+        - { $ref: '#/components/parameters/Id' }
+        - { $ref: '#/components/parameters/Cursor' }
+      responses:
+        '200':
+          description: One page of transactions, newest first.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/TransactionPage' }
+        default: { $ref: '#/components/responses/Problem' }
   /owner/payout-account:
     get:
       operationId: getPayoutAccount
@@ -2568,6 +2615,63 @@ components:
         reason: { type: string }
 
     # Owner: dashboard and payouts
+    Dashboard:
+      type: object
+      description: Bookings and plans count on their play date, and enrolments on their payment date.
+      required: [date, revenueCents, onSiteCents, days, pendingBalanceCents, pendingBalanceCount]
+      properties:
+        date: { $ref: '#/components/schemas/CalendarDate' }
+        revenueCents: { type: integer, description: 'Paid in the app for the whole month of `date`, net of refunds.' }
+        onSiteCents: { type: integer, description: "Collected at the court for the month's bookings." }
+        days:
+          type: array
+          description: Every date of the month, in order.
+          items: { $ref: '#/components/schemas/DayRevenue' }
+        pendingBalanceCents: { type: integer }
+        pendingBalanceCount: { type: integer }
+    DayRevenue:
+      type: object
+      required: [date, revenueCents]
+      properties:
+        date: { $ref: '#/components/schemas/CalendarDate' }
+        revenueCents: { type: integer }
+    PendingBalance:
+      type: object
+      required: [bookingId, playerName, courtName, start, end, balanceCents]
+      properties:
+        bookingId: { type: string, format: uuid }
+        playerName: { type: string, description: Empty for a deleted account. }
+        courtName: { type: string }
+        start: { type: string, format: date-time }
+        end: { type: string, format: date-time }
+        balanceCents: { type: integer }
+    PendingBalancePage:
+      type: object
+      required: [items]
+      properties:
+        items: { type: array, items: { $ref: '#/components/schemas/PendingBalance' } }
+        nextCursor: { type: string }
+    Transaction:
+      type: object
+      required: [id, kind, occurredAt, amountCents, isPending, method, subjectKind, playerName]
+      properties:
+        id: { type: string, format: uuid }
+        kind: { type: string, enum: [payment, refund] }
+        occurredAt: { type: string, format: date-time }
+        amountCents: { type: integer, description: Positive for both kinds. }
+        isPending: { type: boolean, description: Marks a refund that the partner has not yet accepted. }
+        method: { $ref: '#/components/schemas/PaymentMethod' }
+        subjectKind: { type: string, enum: [booking, plan, enrollment] }
+        playerName: { type: string, description: Empty for a deleted account. }
+        bookingId: { type: string, format: uuid, description: Set for a booking and for one date of a plan. }
+        courtName: { type: string, description: Set with `bookingId`. }
+        bookingStart: { type: string, format: date-time, description: Set with `bookingId`. }
+    TransactionPage:
+      type: object
+      required: [items]
+      properties:
+        items: { type: array, items: { $ref: '#/components/schemas/Transaction' } }
+        nextCursor: { type: string }
     PayoutAccountStatus: { type: string, enum: [none, pending, identity_check, verified, rejected] }
     PayoutAccount:
       type: object

@@ -1,3 +1,4 @@
+import { dashboardTab } from '../features/owner/dashboard/routes';
 import { payoutsTab } from '../features/owner/payouts/routes';
 import { scheduleTab } from '../features/owner/schedule/routes';
 import { OwnerVenuesScreen } from '../features/owner/venues/screens/OwnerVenuesScreen';
@@ -5,6 +6,7 @@ import { profileTab } from '../features/profile/routes';
 import { Tabs } from './Tabs';
 
 const OWNER_TABS = [
+  dashboardTab,
   scheduleTab,
   {
     name: 'OwnerVenues',

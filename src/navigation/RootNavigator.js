@@ -8,6 +8,7 @@ import { bookingRoutes } from '../features/bookings/routes';
 import { checkoutRoutes } from '../features/checkout/routes';
 import { notificationRoutes } from '../features/notifications/routes';
 import { usePushMessages } from '../features/notifications/usePushMessages';
+import { dashboardRoutes } from '../features/owner/dashboard/routes';
 import { payoutRoutes } from '../features/owner/payouts/routes';
 import { ownerPlanRoutes } from '../features/owner/plans/routes';
 import { ownerScheduleRoutes } from '../features/owner/schedule/routes';
@@ -40,6 +41,7 @@ const signedInRoutes = {
   ...planRoutes,
   ...ownerPlanRoutes,
   ...notificationRoutes,
+  ...dashboardRoutes,
   ...payoutRoutes,
   ...ownerScheduleRoutes,
   ...profileRoutes,

@@ -11,6 +11,7 @@ import (
 	"temquadra/server/internal/class"
 	"temquadra/server/internal/clock"
 	"temquadra/server/internal/config"
+	"temquadra/server/internal/dashboard"
 	"temquadra/server/internal/httpapi"
 	"temquadra/server/internal/identity"
 	"temquadra/server/internal/mail"
@@ -89,6 +90,7 @@ func newServices(settings config.Config, db *gorm.DB, serverClock clock.Clock, l
 		Notifications: s.Notifications, Subscriptions: s.Subscriptions, Live: live,
 	}
 	s.Subscriptions.Products[subscription.KindEnrollment] = s.Classes
+	s.Dashboard = &dashboard.Service{DB: db, Clock: serverClock}
 	s.Settlement = &settlement.Service{
 		DB: db, Clock: serverClock, Gateway: gateway, Payments: s.Payments, Live: live,
 		Payouts: s.Payouts, Notifications: s.Notifications,

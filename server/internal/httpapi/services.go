@@ -5,6 +5,7 @@ import (
 	"temquadra/server/internal/booking"
 	"temquadra/server/internal/checkout"
 	"temquadra/server/internal/class"
+	"temquadra/server/internal/dashboard"
 	"temquadra/server/internal/identity"
 	"temquadra/server/internal/notification"
 	"temquadra/server/internal/payment"
@@ -28,6 +29,7 @@ type Services struct {
 	Checkout      *checkout.Service
 	Classes       *class.Service
 	Identities    *identity.Service
+	Dashboard     *dashboard.Service
 	Notifications *notification.Service
 	Payments      *payment.Service
 	Payouts       *payout.Service

@@ -26,6 +26,7 @@ const (
 type Refund struct {
 	ID        uuid.UUID
 	PaymentID uuid.UUID
+	VenueID   uuid.UUID
 	// SubjectID is what was refunded: the payment's subject, or a part of it such as one date of a plan.
 	SubjectID   uuid.UUID
 	ChargeRef   string
@@ -56,7 +57,7 @@ func (s *Service) RequestRefund(tx *database.Tx, paymentID, subjectID uuid.UUID,
 			amountCents, paymentID, refundedCents)
 	}
 	return s.createRefund(tx, Refund{
-		PaymentID: paymentID, SubjectID: subjectID, ChargeRef: payment.ChargeRef, AmountCents: amountCents,
+		PaymentID: paymentID, VenueID: payment.VenueID, SubjectID: subjectID, ChargeRef: payment.ChargeRef, AmountCents: amountCents,
 	})
 }
 
@@ -67,7 +68,7 @@ func (s *Service) refundSurplus(tx *database.Tx, payment Payment, chargeRef stri
 		return err
 	}
 	return s.createRefund(tx, Refund{
-		PaymentID: payment.ID, SubjectID: payment.SubjectID, ChargeRef: chargeRef,
+		PaymentID: payment.ID, VenueID: payment.VenueID, SubjectID: payment.SubjectID, ChargeRef: chargeRef,
 		AmountCents: surplusCents - refundedCents, IsSurplus: true,
 	})
 }

@@ -1,0 +1,49 @@
+// Package dashboard reports a venue's money to its owner. It only reads.
+package dashboard
+
+import (
+	"context"
+
+	"github.com/google/uuid"
+	"gorm.io/gorm"
+
+	"temquadra/server/internal/clock"
+	"temquadra/server/internal/timerange"
+	"temquadra/server/internal/venue"
+)
+
+// Service computes the dashboard's figures and lists.
+type Service struct {
+	DB    *gorm.DB
+	Clock clock.Clock
+}
+
+// Summary is a venue's figures on Date, which is today in venue time.
+type Summary struct {
+	Date            timerange.Date
+	Revenue         MonthRevenue
+	PendingBalances BalanceTotal
+}
+
+// GetSummary returns the current figures of a venue of ownerID.
+func (s *Service) GetSummary(ctx context.Context, ownerID, venueID uuid.UUID) (summary Summary, err error) {
+	db := s.DB.WithContext(ctx)
+	ownedVenue, err := findOwnedVenue(db, ownerID, venueID)
+	if err != nil {
+		return summary, err
+	}
+	summary.Date = ownedVenue.GetDateAt(s.Clock.Now())
+	if summary.Revenue, err = sumMonthRevenue(db, ownedVenue, summary.Date); err != nil {
+		return summary, err
+	}
+	summary.PendingBalances, err = sumPendingBalances(db, venueID)
+	return summary, err
+}
+
+func findOwnedVenue(db *gorm.DB, ownerID, venueID uuid.UUID) (venue.Venue, error) {
+	ownedVenue, err := venue.Find(db, venueID)
+	if err != nil {
+		return venue.Venue{}, err
+	}
+	return ownedVenue, ownedVenue.CheckOwnedBy(ownerID)
+}

@@ -1,0 +1,91 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { Badge } from '../../../../components/Badge';
+import { Button } from '../../../../components/Button';
+import { ListGroup } from '../../../../components/ListGroup';
+import { ListRow } from '../../../../components/ListRow';
+import { Section } from '../../../../components/Section';
+import { Text } from '../../../../components/Text';
+import { useServerTime } from '../../../../hooks/useServerTime';
+import { formatTime, parseVenueTime } from '../../../../utils/datetime';
+import { describeEntry } from '../../schedule/entryTexts';
+
+const COLLAPSED_ROW_COUNT = 3;
+
+function BookingRow({ booking }) {
+  const { t } = useTranslation('ownerDashboard');
+  const navigation = useNavigation();
+  const { title, status, icon, tone } = describeEntry(booking);
+  const { bookingId, court, start, end } = booking;
+  const hourCount = parseVenueTime(end).diff(start, 'hours', true);
+  const route = bookingId ? ['OwnerBookingDetail', { bookingId }] : ['Schedule'];
+  return (
+    <ListRow
+      leading={
+        <Text variant="subheading" style={styles.time}>
+          {formatTime(start)}
+        </Text>
+      }
+      title={title || t('deletedAccount')}
+      subtitle={`${court.name} · ${t('today.duration', { hourCount })}`}
+      trailing={<Badge label={status} icon={icon} tone={tone} style={styles.badge} />}
+      onPress={() => navigation.navigate(...route)}
+    />
+  );
+}
+
+/** The next few of today's `bookings`, and on request all of them. */
+export function TodayBookings({ bookings }) {
+  const { t } = useTranslation('ownerDashboard');
+  const navigation = useNavigation();
+  const nowMs = useServerTime();
+  const [isExpanded, setIsExpanded] = useState(false);
+  const nextBookings = bookings
+    .filter(({ end }) => Date.parse(end) > nowMs)
+    .slice(0, COLLAPSED_ROW_COUNT);
+  const shownBookings = isExpanded ? bookings : nextBookings;
+
+  return (
+    <Section
+      title={t('common:dates.today')}
+      action={
+        <Button
+          variant="link"
+          label={t('today.openSchedule')}
+          onPress={() => navigation.navigate('Schedule')}
+        />
+      }
+    >
+      <ListGroup>
+        {shownBookings.length === 0 && (
+          <ListRow
+            icon="calendar-blank-outline"
+            color="textMuted"
+            title={t(bookings.length === 0 ? 'today.empty' : 'today.ended')}
+          />
+        )}
+        {shownBookings.map(booking => (
+          <BookingRow key={`${booking.sourceId}:${booking.start}`} booking={booking} />
+        ))}
+        {nextBookings.length < bookings.length && (
+          <Button
+            variant="quiet"
+            label={
+              isExpanded ? t('today.showNext') : t('today.showAll', { total: bookings.length })
+            }
+            trailingIcon={isExpanded ? 'chevron-up' : 'chevron-down'}
+            onPress={() => setIsExpanded(!isExpanded)}
+          />
+        )}
+      </ListGroup>
+    </Section>
+  );
+}
+
+const styles = StyleSheet.create({
+  time: { minWidth: 46 },
+  badge: { maxWidth: '42%' },
+});

@@ -1,0 +1,95 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { useGetDashboardQuery, useGetScheduleQuery } from '../../../../api';
+import { useLiveVenue } from '../../../../api/live';
+import { ErrorNotice } from '../../../../components/Notice';
+import { QueryView } from '../../../../components/QueryView';
+import { CardSkeletons } from '../../../../components/Skeleton';
+import { useIsOffline } from '../../../../hooks/useIsOffline';
+import { usePollingOptions } from '../../../../hooks/usePollingOptions';
+import { spacing } from '../../../../theme';
+import { formatPrice } from '../../../../utils/money';
+import { calculateOccupancyPercent, listBookings } from '../daySummary';
+import { RevenueCard } from './RevenueCard';
+import { Shortcuts } from './Shortcuts';
+import { StatCard } from './StatCard';
+import { TodayBookings } from './TodayBookings';
+import { VenueStatusCard } from './VenueStatusCard';
+
+export function DashboardSkeleton() {
+  return <CardSkeletons heights={[200, 92, 200]} />;
+}
+
+/** Returns the venue's figures and its schedule for `today` as one query result. */
+function useDashboardQuery(venueId, today) {
+  const pollingOptions = usePollingOptions();
+  const queries = [
+    useGetDashboardQuery({ id: venueId }, pollingOptions),
+    useGetScheduleQuery({ id: venueId, date: today }, pollingOptions),
+  ];
+  const [dashboard, schedule] = queries.map(query => query.currentData);
+  return {
+    currentData: dashboard && schedule && { dashboard, schedule },
+    error: queries.find(query => query.error)?.error,
+    isFetching: queries.some(query => query.isFetching),
+    refetch: () => queries.forEach(query => query.refetch()),
+  };
+}
+
+function Figures({ venueId, dashboard, schedule }) {
+  const { t } = useTranslation('ownerDashboard');
+  const navigation = useNavigation();
+  const { pendingBalanceCents, pendingBalanceCount } = dashboard;
+  const bookings = listBookings(schedule);
+  const percent = calculateOccupancyPercent(schedule);
+
+  return (
+    <View style={styles.figures}>
+      <RevenueCard dashboard={dashboard} />
+      <View style={styles.stats}>
+        <StatCard
+          label={t('today.count')}
+          value={bookings.length}
+          caption={percent === undefined ? t('today.closed') : t('today.occupancy', { percent })}
+          onPress={() => navigation.navigate('Schedule')}
+        />
+        <StatCard
+          label={t('balances.title')}
+          value={formatPrice(pendingBalanceCents)}
+          valueColor={pendingBalanceCents > 0 ? 'warning' : 'text'}
+          caption={t('balances.count', { count: pendingBalanceCount })}
+          onPress={() => navigation.navigate('OwnerPendingBalances', { venueId })}
+        />
+      </View>
+      <TodayBookings bookings={bookings} />
+    </View>
+  );
+}
+
+export function VenueDashboard({ venue, today }) {
+  const isOffline = useIsOffline();
+  const query = useDashboardQuery(venue.id, today);
+  useLiveVenue(venue.id);
+
+  return (
+    <>
+      {venue.status !== 'live' && <VenueStatusCard venue={venue} />}
+      <QueryView query={query} skeleton={<DashboardSkeleton />}>
+        {data => (
+          <>
+            {!isOffline && <ErrorNotice error={query.error} />}
+            <Figures venueId={venue.id} {...data} />
+          </>
+        )}
+      </QueryView>
+      <Shortcuts venueId={venue.id} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  figures: { gap: spacing.md },
+  stats: { flexDirection: 'row', gap: spacing.sm },
+});

@@ -1,0 +1,74 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Button } from '../../../../components/Button';
+import { EmptyState } from '../../../../components/EmptyState';
+import { NotificationBell } from '../../../../components/NotificationBell';
+import { QueryView } from '../../../../components/QueryView';
+import { Screen } from '../../../../components/Screen';
+import { Text } from '../../../../components/Text';
+import { VenueSelector } from '../../../../components/VenueSelector';
+import { useSelectedVenue } from '../../../../hooks/useSelectedVenue';
+import { useVenueToday } from '../../../../hooks/useServerTime';
+import { spacing } from '../../../../theme';
+import { DEFAULT_TIME_ZONE, formatLongDate } from '../../../../utils/datetime';
+import { DashboardSkeleton, VenueDashboard } from '../components/VenueDashboard';
+
+export function DashboardScreen({ navigation }) {
+  const { t } = useTranslation('ownerDashboard');
+  const { query, venue } = useSelectedVenue();
+  const today = useVenueToday(venue?.timeZone ?? DEFAULT_TIME_ZONE);
+
+  return (
+    <Screen
+      header={
+        <View style={styles.header}>
+          <View style={styles.title}>
+            <Text variant="caption" color="textMuted" numberOfLines={1}>
+              {formatLongDate(today)}
+            </Text>
+            {venue ? (
+              <VenueSelector />
+            ) : (
+              <Text role="heading" variant="headline">
+                {t('title')}
+              </Text>
+            )}
+          </View>
+          <NotificationBell />
+        </View>
+      }
+    >
+      <QueryView
+        query={query}
+        skeleton={<DashboardSkeleton />}
+        isEmpty={() => !venue}
+        empty={
+          <EmptyState
+            icon="stadium-outline"
+            title={t('noVenues.title')}
+            message={t('noVenues.message')}
+          >
+            <Button
+              label={t('noVenues.action')}
+              onPress={() => navigation.navigate('VenueEditor')}
+            />
+          </EmptyState>
+        }
+      >
+        {() => <VenueDashboard key={venue.id} venue={venue} today={today} />}
+      </QueryView>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingHorizontal: spacing.gutter,
+    paddingVertical: spacing.sm,
+  },
+  title: { flex: 1 },
+});
