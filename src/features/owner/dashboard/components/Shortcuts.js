@@ -18,7 +18,7 @@ export function Shortcuts({ venueId }) {
     { name: 'payouts', icon: 'bank-outline', route: ['Payouts'] },
   ];
   return (
-    <ChipRow isWrapping label={t('shortcuts.label')}>
+    <ChipRow isInsideGutter label={t('shortcuts.label')}>
       {shortcuts.map(({ name, icon, route }) => (
         <Chip
           key={name}

@@ -86,6 +86,6 @@ export function TodayBookings({ bookings }) {
 }
 
 const styles = StyleSheet.create({
-  time: { minWidth: 46 },
+  time: { minWidth: 52 },
   badge: { maxWidth: '42%' },
 });
