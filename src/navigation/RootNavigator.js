@@ -14,7 +14,8 @@ import { ownerPlanRoutes } from '../features/owner/plans/routes';
 import { ownerScheduleRoutes } from '../features/owner/schedule/routes';
 import { ownerVenueRoutes } from '../features/owner/venues/routes';
 import { planRoutes } from '../features/plans/routes';
-import { profileRoutes } from '../features/profile/routes';
+import { deletionRoutes, legalRoutes, profileRoutes } from '../features/profile/routes';
+import { useLanguageSync } from '../features/profile/useLanguageSync';
 import { searchRoutes } from '../features/search/routes';
 import { venueRoutes } from '../features/venue/routes';
 import { selectIsOwnerMode } from '../state/ownerSlice';
@@ -45,20 +46,23 @@ const signedInRoutes = {
   ...payoutRoutes,
   ...ownerScheduleRoutes,
   ...profileRoutes,
+  ...deletionRoutes,
+  ...legalRoutes,
 };
 
 function selectRoutes(user) {
   if (!user) {
-    return signInRoutes;
+    return { ...signInRoutes, ...legalRoutes };
   }
-  return user.isProfileComplete ? signedInRoutes : firstProfileRoutes;
+  return user.isProfileComplete ? signedInRoutes : { ...firstProfileRoutes, ...deletionRoutes };
 }
 
 export function RootNavigator() {
   const user = useSelector(selectSessionUser);
   const token = useSelector(selectToken);
   // Refreshes the session's user, and ends a session whose token was revoked.
-  useGetCurrentUserQuery(undefined, { skip: !token });
+  const { currentData: account } = useGetCurrentUserQuery(undefined, { skip: !token });
+  useLanguageSync(account?.language);
 
   return (
     <Stack.Navigator
@@ -67,7 +71,13 @@ export function RootNavigator() {
       UNSTABLE_routeNamesChangeBehavior="lastUnhandled"
     >
       {Object.entries(selectRoutes(user)).map(([name, component]) => (
-        <Stack.Screen key={name} name={name} component={component} />
+        // The navigation key closes a screen that exists on both sides of a sign-in or sign-out.
+        <Stack.Screen
+          key={name}
+          navigationKey={user?.id ?? 'signedOut'}
+          name={name}
+          component={component}
+        />
       ))}
     </Stack.Navigator>
   );

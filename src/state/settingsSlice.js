@@ -1,9 +1,9 @@
 import { createSlice } from '@reduxjs/toolkit';
 
-/** Choices that belong to the device and survive sign-out. A null `language` follows the system. */
+/** What belongs to the device and survives sign-out. A null `language` follows the system. */
 export const settingsSlice = createSlice({
   name: 'settings',
-  initialState: { theme: 'system', language: null },
+  initialState: { theme: 'system', language: null, publicSettings: null },
   reducers: {
     setTheme(state, { payload: theme }) {
       state.theme = theme;
@@ -11,12 +11,16 @@ export const settingsSlice = createSlice({
     setLanguage(state, { payload: language }) {
       state.language = language;
     },
+    setPublicSettings(state, { payload: publicSettings }) {
+      state.publicSettings = publicSettings;
+    },
   },
   selectors: {
+    selectPublicSettings: state => state.publicSettings,
     selectTheme: state => state.theme,
     selectLanguage: state => state.language,
   },
 });
 
-export const { setTheme, setLanguage } = settingsSlice.actions;
-export const { selectTheme, selectLanguage } = settingsSlice.selectors;
+export const { setTheme, setLanguage, setPublicSettings } = settingsSlice.actions;
+export const { selectTheme, selectLanguage, selectPublicSettings } = settingsSlice.selectors;

@@ -23,6 +23,9 @@ var commitmentQueries = []string{
 	`SELECT kind, kind, id, NULL, venue_id, NULL
 	FROM subscriptions WHERE kind = 'enrollment' AND status = 'cancelling' AND paid_until > @now`,
 
+	`SELECT 'trial', 'enrollment', enrollments.id, player_id, venue_id, starts_at
+	FROM enrollments JOIN classes ON classes.id = class_id WHERE kind = 'trial' AND trial_end_cause IS NULL AND starts_at > @now`,
+
 	`SELECT 'refund', subject_kind, payments.subject_id, player_id, venue_id, NULL
 	FROM refunds JOIN payments ON payments.id = payment_id WHERE next_attempt_at IS NOT NULL`,
 
@@ -36,10 +39,10 @@ var commitmentQueries = []string{
 
 // The array, unlike IN, lets PostgreSQL push the filter into each query of the union.
 var listCommitmentsQuery = `
-	SELECT commitments.kind, subject_kind, subject_id, commitments.starts_at, venue_id, venues.name AS venue_name, time_zone,
+	SELECT commitments.kind, subject_kind, subject_id, class_id, commitments.starts_at, venue_id, venues.name AS venue_name, time_zone,
 		owner_id = @user AS is_owner_side, count(*) OVER () AS total_count
 	FROM (` + strings.Join(commitmentQueries, " UNION ") + `) AS commitments (kind, subject_kind, subject_id, player_id, venue_id, starts_at)
-	JOIN venues ON venues.id = venue_id
+	JOIN venues ON venues.id = venue_id LEFT JOIN enrollments ON enrollments.id = subject_id
 	WHERE commitments.player_id = @user OR venue_id = ANY (ARRAY` + ownedVenueIDs + `)
 	ORDER BY commitments.starts_at NULLS FIRST, subject_id LIMIT ` + maxListedCommitmentCount
 

@@ -4,6 +4,7 @@ import (
 	"net/http"
 	"strings"
 	"testing"
+	"time"
 
 	"github.com/stretchr/testify/assert"
 
@@ -70,4 +71,33 @@ func TestActivePlanRefusesBothSides(t *testing.T) {
 
 	assert.Contains(t, requireRefusal(player), "plan "+link)
 	assert.Contains(t, requireRefusal(owner), "plan owner/"+link)
+}
+
+func TestEnrollmentAndUpcomingTrialRefuseBothSides(t *testing.T) {
+	env := apitest.Start(t)
+	owner, court := env.CreateCourt()
+	class, student, visitor := owner.CreateClass(court), env.CreatePlayer(), env.CreatePlayer()
+	enrollment := student.Enroll(class)
+	trial := apitest.Decode[openapi.Enrollment](visitor.RequestTrial(class, apitest.MarchDate(3)))
+
+	assert.Equal(t, []string{"enrollment enrollments/" + enrollment.ID.String()}, requireRefusal(student))
+	assert.Equal(t, []string{"trial enrollments/" + trial.ID.String()}, requireRefusal(visitor))
+	rosterLink := "owner/classes/" + class.ID.String()
+	assert.Equal(t, []string{"enrollment " + rosterLink, "trial " + rosterLink}, requireRefusal(owner))
+}
+
+func TestCancelledEnrollmentRefusesOnlyTheOwnerUntilItEnds(t *testing.T) {
+	env := apitest.Start(t)
+	owner, court := env.CreateCourt()
+	class, student := owner.CreateClass(court), env.CreatePlayer()
+	enrollment := student.Enroll(class)
+	env.Clock.Set(apitest.March(11, "10:00"))
+	student.RequestEnrollmentCancellation(enrollment.ID, 0).RequireSuccess()
+
+	student.Delete("/me").RequireSuccess()
+	assert.Equal(t, []string{"enrollment owner/classes/" + class.ID.String()}, requireRefusal(owner))
+
+	env.AdvanceAndRunJobs(31 * 24 * time.Hour)
+	owner.Delete("/me").RequireSuccess()
+	assert.Empty(t, findTablesContaining(t, env, "Marina Alves"))
 }

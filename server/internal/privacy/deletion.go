@@ -39,6 +39,8 @@ var erasureStatements = []string{
 	`INSERT INTO photo_deletions (id, due_at, created_at)
 	SELECT uuid(jsonb_array_elements_text(photo_ids)), @now, @now FROM venues WHERE owner_id = @user ON CONFLICT DO NOTHING`,
 	"UPDATE venues SET photo_ids = '[]' WHERE owner_id = @user",
+	"UPDATE classes SET ended_at = @now WHERE ended_at IS NULL AND venue_id IN " + ownedVenueIDs,
+	"UPDATE teachers SET name = '', bio = '' WHERE venue_id IN " + ownedVenueIDs,
 	"UPDATE customer_bookings SET name = '', phone = '' WHERE court_id IN " + ownedCourtIDs,
 	"UPDATE bookings SET cancellation_reason = NULL WHERE cancellation_reason IS NOT NULL AND venue_id IN " + ownedVenueIDs,
 	"UPDATE blocks SET reason = '' WHERE court_id IN " + ownedCourtIDs,

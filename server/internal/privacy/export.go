@@ -31,6 +31,8 @@ var exportSections = map[string]string{
 		FROM subscriptions JOIN venues ON venues.id = venue_id WHERE player_id = @user ORDER BY id`,
 	"monthly_plans": `SELECT id, start_date, start_minute, hour_count
 		FROM monthly_plans JOIN subscriptions USING (id) WHERE player_id = @user ORDER BY id`,
+	"enrollments": `SELECT enrollments.id, kind, venues.name AS venue, sport, level, starts_at, trial_end_cause, enrollments.created_at
+		FROM enrollments JOIN classes ON classes.id = class_id JOIN venues ON venues.id = venue_id WHERE player_id = @user ORDER BY id`,
 	"payments": `SELECT id, description, amount_cents, method, installments, status, saved_card->>'brand' AS card_brand,
 			saved_card->>'lastFourDigits' AS card_last_four_digits, paid_at, created_at
 		FROM payments WHERE player_id = @user ORDER BY id`,
@@ -43,7 +45,11 @@ var exportSections = map[string]string{
 		FROM venues WHERE owner_id = @user ORDER BY id`,
 	"courts": `SELECT id, venue_id, name, sports, surface, opening_hours, base_price_cents, price_rules, created_at, deleted_at
 		FROM courts WHERE venue_id IN ` + ownedVenueIDs + " ORDER BY id",
-	"blocks": "SELECT court_id, starts_at, ends_at, reason FROM blocks WHERE court_id IN " + ownedCourtIDs + " ORDER BY starts_at",
+	"blocks":   "SELECT court_id, starts_at, ends_at, reason FROM blocks WHERE court_id IN " + ownedCourtIDs + " ORDER BY starts_at",
+	"teachers": "SELECT id, venue_id, name, sports, bio FROM teachers WHERE venue_id IN " + ownedVenueIDs + " ORDER BY id",
+	"classes": `SELECT court_id, teacher_id, sport, level, weekday, start_time AS start_minute, duration_minutes, capacity,
+			monthly_price_cents, is_trial_offered, ended_at
+		FROM classes WHERE venue_id IN ` + ownedVenueIDs + " ORDER BY id",
 	"customer_bookings": "SELECT court_id, name, phone, is_weekly, created_at FROM customer_bookings WHERE court_id IN " +
 		ownedCourtIDs + " ORDER BY id",
 	"venue_bookings": `SELECT code, court_id, starts_at, ends_at, total_cents, paid_cents, paid_on_site_cents, balance_cents, status

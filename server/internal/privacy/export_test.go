@@ -1,9 +1,12 @@
 package privacy_test
 
 import (
+	"maps"
+	"slices"
 	"testing"
 
 	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
 
 	"temquadra/server/dev/apitest"
 	"temquadra/server/internal/httpapi/openapi"
@@ -26,6 +29,18 @@ func TestExportHoldsTheUsersOwnDataOnly(t *testing.T) {
 	assert.Contains(t, string(sections["identities"]), "apple")
 	assert.NotContains(t, string(response.Body), otherBooking.Code)
 	assert.NotContains(t, string(response.Body), "refresh")
+}
+
+// A table that refers to users and is neither exported nor listed here needs a decision in this package.
+func TestEveryTableThatRefersToAUserIsExported(t *testing.T) {
+	env := apitest.Start(t)
+	var tables []string
+	require.NoError(t, env.App.DB.Raw("SELECT conrelid::regclass::text FROM pg_constraint WHERE confrelid = 'users'::regclass").Scan(&tables).Error)
+	require.NotEmpty(t, tables)
+
+	sections := apitest.Decode[openapi.DataExport](env.CreatePlayer().Get("/me/export")).Sections
+
+	assert.Subset(t, append(slices.Collect(maps.Keys(sections)), "idempotency_keys"), tables)
 }
 
 func TestOwnersExportHoldsBookingsWithoutThePlayersDetails(t *testing.T) {

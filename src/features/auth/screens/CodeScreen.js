@@ -16,7 +16,7 @@ import { StepHeading } from '../components/StepHeading';
 import { getCodeErrorMessage, isCodeRefused, isNewCodeRequired } from '../codeErrors';
 
 export function CodeScreen({ route }) {
-  const { email } = route.params;
+  const { email, linkToken } = route.params;
   const { t } = useTranslation('auth');
   const dispatch = useDispatch();
   const showToast = useShowToast();
@@ -26,7 +26,7 @@ export function CodeScreen({ route }) {
   const [createSession, { isLoading, error, reset: clearError }] = useCreateSessionMutation();
 
   async function submitCode(completeCode) {
-    const result = await createSession({ sessionInput: { email, code: completeCode } });
+    const result = await createSession({ sessionInput: { email, code: completeCode, linkToken } });
     if (result.data) {
       dispatch(startSession(result.data));
     } else if (isCodeRefused(result.error)) {
@@ -70,7 +70,8 @@ export function CodeScreen({ route }) {
       }
     >
       <StepHeading title={t('code.title')}>
-        {t('code.message')} <Text variant="bodyStrong">{email}</Text>
+        {t(linkToken ? 'code.linkMessage' : 'code.message')}{' '}
+        <Text variant="bodyStrong">{email}</Text>
       </StepHeading>
       <CodeInput
         ref={inputRef}

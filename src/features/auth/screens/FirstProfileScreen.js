@@ -16,7 +16,7 @@ import { profileSchema } from '../../../utils/profileSchema';
 import { StepHeading } from '../components/StepHeading';
 
 /** Saving completes the session's user, which makes the root navigator replace this screen. */
-export function FirstProfileScreen() {
+export function FirstProfileScreen({ navigation }) {
   const { t } = useTranslation('auth');
   const sessionUser = useSelector(selectSessionUser);
   const { signOut, isSigningOut } = useSignOut();
@@ -51,6 +51,11 @@ export function FirstProfileScreen() {
     >
       <StepHeading title={t('firstProfile.title')}>{t('firstProfile.message')}</StepHeading>
       <ProfileFields form={form} onSubmit={submit} />
+      <Button
+        variant="quiet"
+        label={t('profile:deletion.title')}
+        onPress={() => navigation.navigate('DeleteAccount')}
+      />
     </Screen>
   );
 }

@@ -6,11 +6,14 @@ import { useSelector } from 'react-redux';
 import { Button } from '../../../components/Button';
 import { FocusedStatusBar } from '../../../components/FocusedStatusBar';
 import { Logo } from '../../../components/Logo';
-import { Notice } from '../../../components/Notice';
+import { ErrorNotice, Notice } from '../../../components/Notice';
 import { Text } from '../../../components/Text';
 import { selectHasSessionExpired } from '../../../state/sessionSlice';
 import { spacing, ThemeProvider } from '../../../theme';
+import { LegalLinks } from '../components/LegalLinks';
+import { ProviderButtons } from '../components/ProviderButtons';
 import { WelcomeBackdrop } from '../components/WelcomeBackdrop';
+import { useSocialSignIn } from '../useSocialSignIn';
 
 const MAX_HEADLINE_FONT_SCALE = 1.3;
 // In a narrower window, a line of the headline wraps at the `display` size.
@@ -20,6 +23,7 @@ export function WelcomeScreen({ navigation }) {
   const { t } = useTranslation('auth');
   const insets = useSafeAreaInsets();
   const hasSessionExpired = useSelector(selectHasSessionExpired);
+  const { signIn, pendingProviderId, error } = useSocialSignIn();
   const headlineProps = {
     variant: useWindowDimensions().width < MIN_DISPLAY_WIDTH ? 'title' : 'display',
     maxFontSizeMultiplier: MAX_HEADLINE_FONT_SCALE,
@@ -29,7 +33,7 @@ export function WelcomeScreen({ navigation }) {
     <ThemeProvider preference="dark">
       <FocusedStatusBar barStyle="light-content" />
       <WelcomeBackdrop>
-        <View style={[styles.content, { paddingBottom: insets.bottom + spacing.xl }]}>
+        <View style={[styles.content, { paddingBottom: insets.bottom + spacing.md }]}>
           <View style={styles.brand}>
             <Logo />
             <Text variant="headline">temquadra</Text>
@@ -43,7 +47,8 @@ export function WelcomeScreen({ navigation }) {
           </Text>
           <Text color="onStrongMuted">{t('welcome.tagline')}</Text>
           <View style={styles.actions}>
-            {hasSessionExpired && (
+            <ErrorNotice error={error} />
+            {hasSessionExpired && !error && (
               <Notice
                 isAlert
                 tone="warning"
@@ -56,9 +61,8 @@ export function WelcomeScreen({ navigation }) {
               label={t('welcome.continueWithEmail')}
               onPress={() => navigation.navigate('Email')}
             />
-            <Text variant="caption" color="textMuted" align="center">
-              {t('welcome.freeAccount')}
-            </Text>
+            <ProviderButtons pendingProviderId={pendingProviderId} onSelect={signIn} />
+            <LegalLinks />
           </View>
         </View>
       </WelcomeBackdrop>

@@ -8,6 +8,10 @@ import { ProfileScreen } from './ProfileScreen';
 
 const owner = createUser({ roles: ['player', 'owner'] });
 
+beforeEach(() => {
+  mockRoute('GET /me/notification-preferences', { player: true, owner: false, reminder: true });
+});
+
 async function renderProfile({ sessionUser = createUser(), ...options } = {}) {
   mockRoute('GET /me', sessionUser);
   const result = await renderScreen(ProfileScreen, { sessionUser, ...options });
@@ -23,6 +27,7 @@ test('masks the CPF', async () => {
 
 test('shows the stored name when the server is unreachable', async () => {
   mockRoute('GET /me', createNetworkError);
+  mockRoute('GET /me/notification-preferences', createNetworkError);
   await renderScreen(ProfileScreen);
 
   expect(await screen.findByText(/Offline/)).toBeOnTheScreen();
@@ -50,6 +55,18 @@ test.each([
 
   expect(selectIsOwnerMode(store.getState())).toBe(!isOwnerMode);
 });
+
+test.each([
+  [createUser(), 'Ativadas'],
+  [owner, 'Algumas'],
+])(
+  'the notification summary counts only the categories of the roles',
+  async (sessionUser, expectedText) => {
+    await renderProfile({ sessionUser });
+
+    expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+  },
+);
 
 test('the selected theme also applies to the system views', async () => {
   const { user, services } = await renderProfile();
