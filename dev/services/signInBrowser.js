@@ -1,4 +1,5 @@
 import { showSystemSheet } from '../device/systemSheet';
+import { serverUrls } from '../serverUrls';
 
 export const signInBrowser = {
   /**
@@ -10,7 +11,7 @@ export const signInBrowser = {
     let deepLink = null;
 
     function handleMessage({ origin, data }) {
-      if (origin === new URL(url).origin && data?.deepLink?.startsWith(redirectUrl)) {
+      if (origin === new URL(serverUrls.apiUrl).origin && data?.deepLink?.startsWith(redirectUrl)) {
         deepLink = data.deepLink;
         controller.abort();
       }

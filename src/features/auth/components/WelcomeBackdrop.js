@@ -5,11 +5,11 @@ import { Fade } from '../../../components/Fade';
 import { createStyles } from '../../../theme';
 
 const PHOTO_ASPECT_RATIO = 1.5;
-const PHOTO_HEIGHT_RATIO = 0.72;
+const PHOTO_HEIGHT_RATIO = 0.62;
 // The ball's horizontal position, as a fraction of the photo's width and of the screen's.
 const BALL_PHOTO_X = 0.275;
 const BALL_SCREEN_X = 0.4;
-const FADE_HEIGHT = 150;
+const FADE_HEIGHT = 96;
 
 /** A photo that fades into the background behind `children`, whatever their height. */
 export function WelcomeBackdrop({ children }) {

@@ -28,6 +28,11 @@ export function CommitmentList({ items, totalCount }) {
   const navigation = useNavigation();
   const linkTo = useLinkTo();
 
+  function describeKind({ kind, isOwnerSide }) {
+    const kindName = t(`deletion.kinds.${kind}`);
+    return isOwnerSide ? t('deletion.atOwnVenue', { kindName }) : kindName;
+  }
+
   function openCommitment({ link, venueId }) {
     if (link) {
       linkTo(`/${link}`);
@@ -45,9 +50,8 @@ export function CommitmentList({ items, totalCount }) {
           <ListRow
             key={index}
             icon={KIND_ICONS[commitment.kind]}
-            title={t(`deletion.kinds.${commitment.kind}`)}
+            title={describeKind(commitment)}
             subtitle={describeCommitment(commitment)}
-            value={commitment.isOwnerSide && t('deletion.ownVenue')}
             onPress={() => openCommitment(commitment)}
           />
         ))}
