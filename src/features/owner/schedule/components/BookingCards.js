@@ -22,10 +22,11 @@ const STATUS_BADGES = {
 };
 
 export function PlayerCard({ player }) {
+  const { t } = useTranslation('profile');
   return (
     <Card style={styles.card}>
       <View accessible>
-        <Text variant="headline">{player.name}</Text>
+        <Text variant="headline">{player.name || t('deletedAccount')}</Text>
         {player.phone ? <Text color="textMuted">{formatPhone(player.phone)}</Text> : null}
       </View>
       {player.phone ? <ContactButtons phone={player.phone} /> : null}
