@@ -1386,6 +1386,18 @@ paths:
             application/json:
               schema: { $ref: '#/components/schemas/Enrollment' }
         default: { $ref: '#/components/responses/Problem' }
+  /enrollment-holds:
+    get:
+      operationId: listEnrollmentHolds
+      tags: [classes, bookings]
+      summary: Lists the caller's enrolments that await their first payment.
+      responses:
+        '200':
+          description: The live holds, oldest first.
+          content:
+            application/json:
+              schema: { type: array, items: { $ref: '#/components/schemas/Enrollment' } }
+        default: { $ref: '#/components/responses/Problem' }
   /enrollments/{id}:
     get:
       operationId: getEnrollment

@@ -1,6 +1,7 @@
 import { useMemo } from 'react';
 
-import { useListHoldsQuery, useListPlanHoldsQuery } from '../api';
+import { useListEnrollmentHoldsQuery, useListHoldsQuery, useListPlanHoldsQuery } from '../api';
+import { formatClassTime } from '../utils/classes';
 import { formatDateAndTimeRange } from '../utils/datetime';
 import { formatWeeklyTime } from '../utils/plans';
 
@@ -18,6 +19,15 @@ const describePlan = hold => ({
   formatSchedule: () => formatWeeklyTime(hold),
 });
 
+const describeEnrollment = ({ id, classGroup, subscription: { payment } }) => ({
+  id,
+  purchaseKind: 'enrollment',
+  venue: classGroup.venue,
+  createdAt: payment.createdAt,
+  holdExpiresAt: payment.expiresAt,
+  formatSchedule: () => formatClassTime(classGroup),
+});
+
 /**
  * Lists the player's unpaid holds of every kind.
  *
@@ -27,14 +37,20 @@ const describePlan = hold => ({
 export function usePendingPayments() {
   const { data: bookings, refetch: refetchBookings } = useListHoldsQuery();
   const { data: plans, refetch: refetchPlans } = useListPlanHoldsQuery();
+  const { data: enrollments, refetch: refetchEnrollments } = useListEnrollmentHoldsQuery();
   const holds = useMemo(
-    () => [...(bookings ?? []).map(describeBooking), ...(plans ?? []).map(describePlan)],
-    [bookings, plans],
+    () => [
+      ...(bookings ?? []).map(describeBooking),
+      ...(plans ?? []).map(describePlan),
+      ...(enrollments ?? []).map(describeEnrollment),
+    ],
+    [bookings, plans, enrollments],
   );
 
   function refetch() {
     refetchBookings();
     refetchPlans();
+    refetchEnrollments();
   }
 
   return { holds, refetch };

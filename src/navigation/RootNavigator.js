@@ -6,10 +6,12 @@ import { firstProfileRoutes, signInRoutes } from '../features/auth/routes';
 import { usePrefetchUpcomingBookings } from '../features/bookings/bookingsApi';
 import { bookingRoutes } from '../features/bookings/routes';
 import { checkoutRoutes } from '../features/checkout/routes';
+import { classRoutes } from '../features/classes/routes';
 import { notificationRoutes } from '../features/notifications/routes';
 import { usePushMessages } from '../features/notifications/usePushMessages';
 import { dashboardRoutes } from '../features/owner/dashboard/routes';
 import { payoutRoutes } from '../features/owner/payouts/routes';
+import { ownerClassRoutes } from '../features/owner/classes/routes';
 import { ownerPlanRoutes } from '../features/owner/plans/routes';
 import { ownerScheduleRoutes } from '../features/owner/schedule/routes';
 import { ownerVenueRoutes } from '../features/owner/venues/routes';
@@ -37,6 +39,8 @@ const signedInRoutes = {
   ...searchRoutes,
   ...venueRoutes,
   ...ownerVenueRoutes,
+  ...classRoutes,
+  ...ownerClassRoutes,
   ...checkoutRoutes,
   ...bookingRoutes,
   ...planRoutes,

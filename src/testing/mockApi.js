@@ -10,6 +10,7 @@ export const mockServer = setupServer(
   http.get(`${API_URL}/health`, createNetworkError),
   // Every screen with a pending payment banner asks for these.
   http.get(`${API_URL}/plan-holds`, () => createJsonResponse([])),
+  http.get(`${API_URL}/enrollment-holds`, () => createJsonResponse([])),
 );
 
 export function createJsonResponse(body, { status = 200, serverTime = SERVER_TIME } = {}) {

@@ -57,6 +57,17 @@ func TestOwnHoldIsResumedOrReplacedInAFullClass(t *testing.T) {
 	assert.Equal(t, 1, f.getEnrolledCount())
 }
 
+func TestHoldIsListedUntilItExpires(t *testing.T) {
+	f := startWithClass(t)
+	player := f.CreatePlayer()
+	hold := player.HoldSeat(f.class)
+	assert.Equal(t, []openapi.Enrollment{hold}, apitest.Decode[[]openapi.Enrollment](player.Get("/enrollment-holds")))
+
+	f.Clock.Advance(15 * time.Minute)
+
+	assert.Empty(t, apitest.Decode[[]openapi.Enrollment](player.Get("/enrollment-holds")))
+}
+
 func TestSeatRequestsAreValidated(t *testing.T) {
 	f := startWithClass(t)
 	player, otherPlayer := f.CreatePlayer(), f.CreatePlayer()

@@ -86,9 +86,25 @@ func (s *Service) ListEnrollments(ctx context.Context, playerID uuid.UUID, curso
 	if err != nil {
 		return page, err
 	}
-	classes := make([]*Class, len(page.Rows))
-	for index := range page.Rows {
-		classes[index] = &page.Rows[index].Class
+	return page, s.fillClassCounts(db, page.Rows)
+}
+
+// ListHolds returns a player's enrolments that await their first payment, with their classes and billing.
+func (s *Service) ListHolds(ctx context.Context, playerID uuid.UUID) ([]Enrollment, error) {
+	db := s.DB.WithContext(ctx)
+	var holds []Enrollment
+	err := db.Scopes(s.filterSeated, s.preloadBilling).Preload("Class", joinDetails).Order("enrollments.id").
+		Find(&holds, "enrollments.player_id = ? AND subscriptions.status = 'held'", playerID).Error
+	if err != nil || len(holds) == 0 {
+		return nil, err
 	}
-	return page, s.fillEnrolledCounts(db, classes)
+	return holds, s.fillClassCounts(db, holds)
+}
+
+func (s *Service) fillClassCounts(db *gorm.DB, enrollments []Enrollment) error {
+	classes := make([]*Class, len(enrollments))
+	for index := range enrollments {
+		classes[index] = &enrollments[index].Class
+	}
+	return s.fillEnrolledCounts(db, classes)
 }

@@ -58,6 +58,14 @@ func (s *Server) ListEnrollments(ctx context.Context, request openapi.ListEnroll
 	return openapi.ListEnrollments200JSONResponse{Items: convertAll(page.Rows, s.toEnrollment), NextCursor: omitZero(page.NextCursor)}, nil
 }
 
+func (s *Server) ListEnrollmentHolds(ctx context.Context, _ openapi.ListEnrollmentHoldsRequestObject) (openapi.ListEnrollmentHoldsResponseObject, error) {
+	holds, err := s.Classes.ListHolds(ctx, getUserID(ctx))
+	if err != nil {
+		return nil, err
+	}
+	return openapi.ListEnrollmentHolds200JSONResponse(convertAll(holds, s.toEnrollment)), nil
+}
+
 func (s *Server) GetEnrollment(ctx context.Context, request openapi.GetEnrollmentRequestObject) (openapi.GetEnrollmentResponseObject, error) {
 	enrollment, err := s.Classes.GetEnrollment(ctx, getUserID(ctx), request.ID)
 	if err != nil {

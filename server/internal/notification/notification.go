@@ -101,9 +101,9 @@ func FormatTime(venueTime time.Time) string {
 	return venueTime.Format("02/01 15:04")
 }
 
-var portugueseWeekdays = [...]string{"domingo", "segunda", "terça", "quarta", "quinta", "sexta", "sábado"}
+var portugueseWeekdays = [...]string{"domingos", "segundas", "terças", "quartas", "quintas", "sextas", "sábados"}
 
-// FormatWeeklyTime writes a time that repeats every week: "quarta 19:00" and "Wednesday 19:00".
+// FormatWeeklyTime writes a time that repeats every week: "quartas 19:00" and "Wednesdays 19:00".
 func FormatWeeklyTime(weekday time.Weekday, timeOfDay timerange.TimeOfDay) (portuguese, english string) {
-	return portugueseWeekdays[weekday] + " " + timeOfDay.String(), weekday.String() + " " + timeOfDay.String()
+	return portugueseWeekdays[weekday] + " " + timeOfDay.String(), weekday.String() + "s " + timeOfDay.String()
 }

@@ -15,8 +15,6 @@ import (
 	"temquadra/server/internal/timerange"
 )
 
-var portugueseWeekdays = [...]string{"domingos", "segundas", "terças", "quartas", "quintas", "sextas", "sábados"}
-
 // GetNextCycle implements subscription.Product.
 func (s *Service) GetNextCycle(db *gorm.DB, planSubscription subscription.Subscription) (subscription.Cycle, error) {
 	plan, err := s.find(db, planSubscription.ID)
@@ -104,15 +102,16 @@ func (s *Service) Release(tx *database.Tx, planSubscription subscription.Subscri
 func (s *Service) Describe(db *gorm.DB, planSubscription subscription.Subscription) (subscription.Description, error) {
 	var plan Plan
 	err := db.Take(&plan, "id = ?", planSubscription.ID).Error
-	court, weekday := planSubscription.Court, plan.StartDate.Weekday()
+	court := planSubscription.Court
+	portugueseTime, englishTime := notification.FormatWeeklyTime(plan.StartDate.Weekday(), plan.StartTime())
 	return subscription.Description{
 		Portuguese: notification.Text{
 			Title: "Plano mensal",
-			Body:  fmt.Sprintf("%s, %s, %s %s", court.Venue.Name, court.Name, portugueseWeekdays[weekday], plan.StartTime()),
+			Body:  fmt.Sprintf("%s, %s, %s", court.Venue.Name, court.Name, portugueseTime),
 		},
 		English: notification.Text{
 			Title: "Monthly plan",
-			Body:  fmt.Sprintf("%s, %s, %ss %s", court.Venue.Name, court.Name, weekday, plan.StartTime()),
+			Body:  fmt.Sprintf("%s, %s, %s", court.Venue.Name, court.Name, englishTime),
 		},
 		PlayerLink: "plans/" + plan.ID.String(),
 		OwnerLink:  "owner/plans/" + plan.ID.String(),

@@ -1,3 +1,4 @@
+import { EnrollmentList } from './components/EnrollmentList';
 import { PastBookings } from './components/PastBookings';
 import { UpcomingBookings } from './components/UpcomingBookings';
 import { BookingDetailScreen } from './screens/BookingDetailScreen';
@@ -9,6 +10,12 @@ export const bookingSegments = [
   { name: 'upcoming', titleKey: 'bookings:upcoming.title', component: UpcomingBookings },
   { name: 'past', titleKey: 'bookings:past.title', component: PastBookings },
 ];
+
+export const enrollmentSegment = {
+  name: 'classes',
+  titleKey: 'classes:title',
+  component: EnrollmentList,
+};
 
 /** Other features contribute `segments`, so the navigator passes them in. */
 export function createBookingsTab(segments) {

@@ -1,5 +1,6 @@
 import { BookingConfirmedScreen } from './screens/BookingConfirmedScreen';
 import { CheckoutScreen } from './screens/CheckoutScreen';
+import { EnrollmentConfirmedScreen } from './screens/EnrollmentConfirmedScreen';
 import { PaymentScreen } from './screens/PaymentScreen';
 import { PlanConfirmedScreen } from './screens/PlanConfirmedScreen';
 
@@ -8,4 +9,5 @@ export const checkoutRoutes = {
   Payment: PaymentScreen,
   BookingConfirmed: BookingConfirmedScreen,
   PlanConfirmed: PlanConfirmedScreen,
+  EnrollmentConfirmed: EnrollmentConfirmedScreen,
 };

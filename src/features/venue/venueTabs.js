@@ -1,4 +1,5 @@
 import { AboutPanel } from './components/AboutPanel';
+import { ClassesPanel } from './components/ClassesPanel';
 
 export const TIMES_TAB = 'times';
 
@@ -8,5 +9,6 @@ export const TIMES_TAB = 'times';
  */
 export const VENUE_TABS = [
   { name: TIMES_TAB, titleKey: 'venue:tabs.times' },
+  { name: 'classes', titleKey: 'classes:title', Panel: ClassesPanel },
   { name: 'about', titleKey: 'venue:tabs.about', Panel: AboutPanel },
 ];

@@ -1,9 +1,9 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useCancelBookingMutation } from '../../../api';
 import { ConfirmSheet } from '../../../components/ConfirmSheet';
 import { Notice } from '../../../components/Notice';
+import { useExpectedRefund } from '../../../hooks/useExpectedRefund';
 import { useIsOffline } from '../../../hooks/useIsOffline';
 import { formatDateAndTimeRange } from '../../../utils/datetime';
 import { AmountSummary } from './AmountSummary';
@@ -13,20 +13,11 @@ export function CancellationSheet({ booking, onClose }) {
   const { t } = useTranslation('bookings');
   const isOffline = useIsOffline();
   const [cancelBooking, { isLoading, error }] = useCancelBookingMutation();
-  // A refetch must not change the amount just before the press; only an explained refusal does.
-  const [refundCents, setRefundCents] = useState(booking.refundCents);
-
-  async function confirmCancellation() {
-    const result = await cancelBooking({
-      id: booking.id,
-      cancellationInput: { expectedRefundCents: refundCents },
-    });
-    if (result.error?.code === 'refund_changed') {
-      setRefundCents(result.error.refundCents);
-    } else if (!result.error) {
-      onClose();
-    }
-  }
+  const { refundCents, confirm } = useExpectedRefund(
+    booking.refundCents,
+    cancellationInput => cancelBooking({ id: booking.id, cancellationInput }),
+    onClose,
+  );
 
   return (
     <ConfirmSheet
@@ -37,7 +28,7 @@ export function CancellationSheet({ booking, onClose }) {
       isBusy={isLoading}
       isDisabled={isOffline}
       error={error}
-      onConfirm={confirmCancellation}
+      onConfirm={confirm}
       onClose={onClose}
     >
       <AmountSummary

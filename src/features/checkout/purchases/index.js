@@ -54,10 +54,11 @@
  * @property {number} refundCents
  */
 import { bookingPurchase } from './bookingPurchase';
+import { enrollmentPurchase } from './enrollmentPurchase';
 import { planPurchase } from './planPurchase';
 import { renewalPurchase } from './renewalPurchase';
 
-const PURCHASE_FLOWS = [bookingPurchase, planPurchase, renewalPurchase];
+const PURCHASE_FLOWS = [bookingPurchase, planPurchase, enrollmentPurchase, renewalPurchase];
 
 /** @returns {PurchaseFlow} */
 export function getPurchaseFlow(purchaseKind) {

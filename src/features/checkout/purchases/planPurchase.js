@@ -8,24 +8,10 @@ import { i18n } from '../../../i18n';
 import { formatPrice } from '../../../utils/money';
 import { getPlanSetupRoute, getPlanSummary } from '../../../utils/plans';
 import { PlanTerms } from '../components/PlanTerms';
-
-const UNPAID_STATUSES = { expired: 'expired', payment_failed: 'failed' };
+import { toFirstCyclePurchase } from './firstCycle';
 
 function useQuoteQuery({ courtId, startDate, startTime, hourCount }) {
   return useGetPlanQuoteQuery({ id: courtId, startDate, startTime, hourCount });
-}
-
-function getPurchaseStatus({ status, paidCycleCount, endCause, payment }) {
-  if (status === 'held') {
-    return 'pending';
-  }
-  if (paidCycleCount > 0) {
-    return 'confirmed';
-  }
-  if (payment.status === 'paid' || payment.status === 'refunded') {
-    return 'refunded';
-  }
-  return UNPAID_STATUSES[endCause] ?? 'cancelled';
 }
 
 /**
@@ -62,13 +48,8 @@ export const planPurchase = {
   }),
   useRecordQuery: useGetMonthlyPlanQuery,
   toPurchase: plan => ({
-    id: plan.id,
-    status: getPurchaseStatus(plan.subscription),
+    ...toFirstCyclePurchase(plan.subscription),
     summary: getPlanSummary(plan),
-    payMode: 'full',
-    payment: plan.subscription.payment,
-    createdAt: plan.subscription.payment.createdAt,
-    holdExpiresAt: plan.subscription.payment.expiresAt,
     refundCents: plan.refundCents,
   }),
   cacheTags: ['bookings', 'slots'],

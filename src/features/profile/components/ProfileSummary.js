@@ -1,34 +1,28 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 
 import { useGetCurrentUserQuery } from '../../../api';
+import { Avatar } from '../../../components/Avatar';
 import { IconButton } from '../../../components/IconButton';
 import { Skeleton, SkeletonGroup } from '../../../components/Skeleton';
 import { Text } from '../../../components/Text';
 import { selectSessionUser } from '../../../state/sessionSlice';
-import { createStyles, radii, spacing } from '../../../theme';
+import { spacing } from '../../../theme';
 import { formatPhone } from '../../../utils/identifiers';
-import { getInitials, maskCpf } from '../formatProfile';
-
-const AVATAR_SIZE = 64;
+import { maskCpf } from '../formatProfile';
 
 /** The name comes from the stored session, so it shows offline. The phone and CPF are never stored. */
 export function ProfileSummary() {
   const { t } = useTranslation('profile');
-  const styles = useStyles();
   const navigation = useNavigation();
   const name = useSelector(selectSessionUser)?.name ?? '';
   const { data: user, isLoading } = useGetCurrentUserQuery();
 
   return (
     <View style={styles.summary}>
-      <View aria-hidden style={styles.avatar}>
-        <Text variant="headline" color="onAccent" maxFontSizeMultiplier={1}>
-          {getInitials(name)}
-        </Text>
-      </View>
+      <Avatar name={name} size="large" tone="accent" />
       <View style={styles.texts}>
         <Text variant="headline" numberOfLines={2}>
           {name}
@@ -58,16 +52,8 @@ export function ProfileSummary() {
   );
 }
 
-const useStyles = createStyles(({ colors }) => ({
+const styles = StyleSheet.create({
   summary: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  avatar: {
-    width: AVATAR_SIZE,
-    height: AVATAR_SIZE,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: radii.pill,
-    backgroundColor: colors.accent,
-  },
   texts: { flex: 1 },
   identifiers: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
-}));
+});

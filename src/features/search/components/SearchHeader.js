@@ -7,11 +7,11 @@ import { Icon } from '../../../components/Icon';
 import { IconButton } from '../../../components/IconButton';
 import { OfflineBanner } from '../../../components/OfflineBanner';
 import { PendingPaymentBanner } from '../../../components/PendingPaymentBanner';
+import { SportChips } from '../../../components/SportChips';
 import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
 import { createStyles, radii, shadows, sizes, spacing } from '../../../theme';
 import { countFilters, formatFilterSummary } from '../filters';
-import { SportChips } from './SportChips';
 
 const MAX_FONT_SCALE = 1.4;
 // The fade keeps pins from competing with the status bar and the chips.

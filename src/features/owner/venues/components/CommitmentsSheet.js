@@ -11,7 +11,7 @@ import { ENTRY_ROUTES } from '../../entryRoutes';
 const MAX_LISTED_COUNT = 6;
 
 /** Lists the holds, bookings, plans and classes that made the server refuse a change to a court. */
-export function CommitmentsSheet({ title, conflicts, onClose }) {
+export function CommitmentsSheet({ title, message, conflicts, onClose }) {
   const { t } = useTranslation('ownerVenues');
   const navigation = useNavigation();
   const unlistedCount = conflicts.length - MAX_LISTED_COUNT;
@@ -22,7 +22,7 @@ export function CommitmentsSheet({ title, conflicts, onClose }) {
   }
 
   return (
-    <Sheet title={title} message={t('commitments.message')} onClose={onClose}>
+    <Sheet title={title} message={message ?? t('commitments.message')} onClose={onClose}>
       <ListGroup>
         {conflicts.slice(0, MAX_LISTED_COUNT).map(({ kind, sourceId, start, end, expiresAt }) => (
           <ListRow

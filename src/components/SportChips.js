@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
-import { Chip } from '../../../components/Chip';
-import { ChipRow } from '../../../components/ChipRow';
-import { SPORT_ICONS, SPORTS } from '../../../utils/sports';
+import { SPORT_ICONS, SPORTS } from '../utils/sports';
+import { Chip } from './Chip';
+import { ChipRow } from './ChipRow';
 
 /** `selectedSport` is null for all sports. Other props go to the `ChipRow`. */
 export function SportChips({ selectedSport, onSelect, ...rowProps }) {

@@ -1,0 +1,101 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { spacing } from '../theme';
+import { countFreeSeats, formatClassName, formatClassTime, getSeatsBadge } from '../utils/classes';
+import { formatDistance } from '../utils/geo';
+import { formatPrice } from '../utils/money';
+import { Avatar } from './Avatar';
+import { Badge } from './Badge';
+import { Card } from './Card';
+import { Photo } from './Photo';
+import { Text } from './Text';
+
+/**
+ * Opens the class. With `isInVenue` it names the court, and leaves out the venue and its photo.
+ *
+ * @param {{classGroup: import('../utils/classes').ClassGroup, isInVenue?: boolean}} props
+ */
+export function ClassCard({ classGroup, isInVenue = false }) {
+  const { t } = useTranslation('classes');
+  const navigation = useNavigation();
+  const { venue, court, teacher, distanceKm, trialOffered } = classGroup;
+  const seatsBadge = getSeatsBadge(classGroup);
+  const teacherName = t('teacherName', { name: teacher.name });
+  const trialLabel = trialOffered && countFreeSeats(classGroup) > 0 ? t('trial.badge') : null;
+  const location = isInVenue ? [court.name] : [venue.name, formatDistance(distanceKm)];
+  const details = [formatClassTime(classGroup), ...location].join(' · ');
+  const price = formatPrice(classGroup.monthlyPriceCents) + t('perMonth');
+  const labelParts = [
+    formatClassName(classGroup),
+    details,
+    teacherName,
+    price,
+    seatsBadge.label,
+    trialLabel,
+  ];
+  const trialBadge = trialLabel && (
+    <Badge tone="accent" label={trialLabel} style={styles.trialBadge} />
+  );
+
+  return (
+    <Card
+      isFlush
+      aria-label={labelParts.filter(Boolean).join(', ')}
+      onPress={() => navigation.navigate('ClassDetail', { classId: classGroup.id })}
+    >
+      {!isInVenue && (
+        <Photo url={venue.photoUrl} style={styles.photo}>
+          <View style={styles.photoOverlay}>{trialBadge}</View>
+        </Photo>
+      )}
+      <View style={styles.body}>
+        {isInVenue && trialBadge}
+        <View>
+          <View style={styles.row}>
+            <Text variant="subheading" style={styles.flexibleText}>
+              {t(`common:sports.${classGroup.sport}`)}
+              <Text variant="captionStrong" color="textMuted">
+                {' · '}
+                {t(`levels.${classGroup.level}`)}
+              </Text>
+            </Text>
+            <MonthlyPrice priceCents={classGroup.monthlyPriceCents} />
+          </View>
+          <Text variant="caption" color="textMuted">
+            {details}
+          </Text>
+        </View>
+        <View style={styles.row}>
+          <Avatar name={teacher.name} size="small" />
+          <Text numberOfLines={2} style={styles.flexibleText}>
+            {teacherName}
+          </Text>
+          <Badge {...seatsBadge} />
+        </View>
+      </View>
+    </Card>
+  );
+}
+
+export function MonthlyPrice({ priceCents, variant = 'subheading' }) {
+  const { t } = useTranslation('classes');
+  return (
+    <Text variant={variant}>
+      {formatPrice(priceCents)}
+      <Text variant="caption" color="textMuted">
+        {t('perMonth')}
+      </Text>
+    </Text>
+  );
+}
+
+const styles = StyleSheet.create({
+  photo: { height: 104 },
+  photoOverlay: { position: 'absolute', top: spacing.md, left: spacing.md, right: spacing.md },
+  trialBadge: { alignSelf: 'flex-start' },
+  body: { gap: spacing.sm, padding: 14 },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  flexibleText: { flex: 1 },
+});

@@ -1,0 +1,71 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { spacing } from '../theme';
+import { getClassSummary } from '../utils/classes';
+import { formatDateAndTimeRange, formatShortDate } from '../utils/datetime';
+import { getEnrollmentBadge } from '../utils/enrollments';
+import { formatPrice } from '../utils/money';
+import { Badge } from './Badge';
+import { Card } from './Card';
+import { DetailRow } from './DetailRow';
+import { Divider } from './Divider';
+import { Text } from './Text';
+import { VenueSummary } from './VenueSummaryCard';
+
+/** @param {{enrollment: import('../utils/enrollments').Enrollment}} props */
+export function EnrollmentCard({ enrollment, style }) {
+  const { t } = useTranslation('classes');
+  const { classGroup, kind, status, subscription, nextSessions } = enrollment;
+  const [nextSession] = nextSessions;
+
+  return (
+    <Card style={[styles.card, style]}>
+      <VenueSummary {...getClassSummary(classGroup)} />
+      <Badge {...getEnrollmentBadge(enrollment)} style={styles.badge} />
+      <Divider />
+      <DetailRow label={t('enrollment.teacher')} value={classGroup.teacher.name} />
+      {nextSession && (
+        <DetailRow
+          label={t('enrollment.nextSession')}
+          value={formatDateAndTimeRange(nextSession.start, nextSession.end)}
+        />
+      )}
+      {!nextSession && kind === 'trial' && (
+        <DetailRow label={t('enrollment.date')} value={formatShortDate(enrollment.date)} />
+      )}
+      {kind === 'trial' ? (
+        <DetailRow
+          label={t('enrollment.price')}
+          value={t('enrollment.free')}
+          valueColor="success"
+        />
+      ) : (
+        status === 'active' && <NextCharge subscription={subscription} />
+      )}
+    </Card>
+  );
+}
+
+function NextCharge({ subscription: { nextChargeAt, priceCents, laterPriceCents, savedCard } }) {
+  const { t } = useTranslation('classes');
+  return (
+    <>
+      <DetailRow
+        label={t('enrollment.nextCharge')}
+        value={`${formatShortDate(nextChargeAt)} · ${formatPrice(priceCents)}`}
+      />
+      {laterPriceCents && (
+        <DetailRow label={t('enrollment.laterPrice')} value={formatPrice(laterPriceCents)} />
+      )}
+      <Text variant="caption" color="textMuted">
+        {savedCard ? t('enrollment.byCard', savedCard) : t('enrollment.byReminder')}
+      </Text>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: spacing.md },
+  badge: { alignSelf: 'flex-start' },
+});

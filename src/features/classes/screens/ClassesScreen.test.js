@@ -1,0 +1,70 @@
+import { screen, waitFor } from '@testing-library/react-native';
+
+import { setSearchCenter } from '../../../state/searchAreaSlice';
+import { createClassGroup } from '../../../testing/classFixtures';
+import { createProblemResponse, mockRoute } from '../../../testing/mockApi';
+import { renderScreen } from '../../../testing/renderScreen';
+import { ClassesScreen } from './ClassesScreen';
+
+const PAGE = { items: [createClassGroup({ distanceKm: 1.4, enrolledCount: 6 })] };
+
+async function renderClasses(response, options) {
+  const requests = mockRoute('GET /classes', response);
+  return {
+    requests,
+    ...(await renderScreen(ClassesScreen, { routeNames: ['ClassDetail'], ...options })),
+  };
+}
+
+test('a card gives the level, time, distance, teacher, price, seats and trial', async () => {
+  await renderClasses(PAGE);
+
+  expect(await screen.findByRole('button', { name: /^Society · Iniciante/ })).toHaveAccessibleName(
+    /Quartas, 19:00 · Arena Vila Madalena · 1,4 km, Prof. Marina Alves, R\$\s240\/mês, Últimas 2 vagas, Aula experimental grátis$/,
+  );
+});
+
+test('a full class does not advertise its trial', async () => {
+  await renderClasses({ items: [{ ...PAGE.items[0], enrolledCount: 8 }] });
+
+  expect(await screen.findByText('Lotada')).toBeOnTheScreen();
+  expect(screen.queryByText('Aula experimental grátis')).toBeNull();
+});
+
+test("searches the map's area for the chosen sport and radius", async () => {
+  const actions = [setSearchCenter({ center: { lat: -3.119, lng: -60.022 }, source: 'map' })];
+  const { user, requests } = await renderClasses(PAGE, { actions });
+
+  await user.press(screen.getByRole('radio', { name: 'Padel' }));
+  await user.press(screen.getByRole('button', { name: 'Até 10 km' }));
+  await user.press(await screen.findByRole('radio', { name: 'Até 25 km' }));
+
+  await waitFor(() =>
+    expect(requests.at(-1).query).toEqual({
+      lat: '-3.119',
+      lng: '-60.022',
+      radiusKm: '25',
+      sport: 'padel',
+    }),
+  );
+});
+
+test('an empty search offers the widest radius', async () => {
+  const { user } = await renderClasses(({ query }) =>
+    query.radiusKm === '50' ? PAGE : { items: [] },
+  );
+
+  await user.press(await screen.findByRole('button', { name: 'Buscar em 50 km' }));
+
+  expect(await screen.findByText('Prof. Marina Alves')).toBeOnTheScreen();
+});
+
+test('a failed search can be retried', async () => {
+  const { user } = await renderClasses(() => createProblemResponse(500, 'internal_error'));
+  const retryButton = await screen.findByRole('button', { name: 'Tentar de novo' });
+  mockRoute('GET /classes', PAGE);
+
+  await user.press(retryButton);
+
+  expect(await screen.findByText('Prof. Marina Alves')).toBeOnTheScreen();
+});

@@ -1,0 +1,75 @@
+import { screen, waitFor } from '@testing-library/react-native';
+
+import { createEnrollment, createTrial } from '../../../testing/classFixtures';
+import { createProblemResponse, mockRoute } from '../../../testing/mockApi';
+import { renderScreen } from '../../../testing/renderScreen';
+import { EnrollmentDetailScreen } from './EnrollmentDetailScreen';
+
+async function renderDetail(enrollment) {
+  mockRoute('GET /enrollments/:id', enrollment);
+  const view = await renderScreen(EnrollmentDetailScreen, {
+    params: { enrollmentId: enrollment.id },
+    routeNames: ['Checkout'],
+  });
+  await screen.findByText('Marina Alves');
+  return view;
+}
+
+const pressCancel = user =>
+  user.press(screen.getAllByRole('button', { name: 'Cancelar matrícula' }).at(-1));
+
+test('a due renewal states its deadline and opens Checkout', async () => {
+  const { user, getCurrentRoute } = await renderDetail(
+    createEnrollment({ subscription: { graceEndsAt: '2027-04-04T09:00:00-03:00' } }),
+  );
+  expect(screen.getByText(/^Pague a renovação até Dom, 4 abr, 09:00/)).toBeOnTheScreen();
+
+  await user.press(screen.getByRole('button', { name: /^Pagar renovação/ }));
+
+  expect(getCurrentRoute().params).toEqual({
+    purchaseKind: 'renewal',
+    subscriptionId: 'enrollment-1',
+    expectedTotalCents: 24000,
+  });
+});
+
+test('cancelling shows a changed refund before it is confirmed again', async () => {
+  const requests = mockRoute('POST /enrollments/:id/cancel', ({ body }) =>
+    body.expectedRefundCents === 0
+      ? createEnrollment()
+      : createProblemResponse(409, 'refund_changed', { refundCents: 0 }),
+  );
+  const { user } = await renderDetail(createEnrollment({ cancellationRefundCents: 24000 }));
+  await pressCancel(user);
+  await screen.findByText(/você recebe R\$\s240,00 de volta/);
+
+  await pressCancel(user);
+  await screen.findByText(/nem reembolso. A vaga continua sua até Qua, 31 mar/);
+  await pressCancel(user);
+
+  await waitFor(() =>
+    expect(requests.map(({ body }) => body.expectedRefundCents)).toEqual([24000, 0]),
+  );
+});
+
+test('an enrolment that the venue ended shows its refund and cannot be cancelled', async () => {
+  await renderDetail(
+    createEnrollment({
+      status: 'cancelled',
+      nextSessions: [],
+      refundedCents: 14400,
+      subscription: { status: 'ended', endCause: 'owner' },
+    }),
+  );
+
+  expect(screen.getByText(/^A arena encerrou esta turma/)).toBeOnTheScreen();
+  expect(screen.getByText(/^Reembolso de R\$\s144,00 enviado/)).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: /^Cancelar/ })).toBeNull();
+});
+
+test('a used trial shows its date and cannot be cancelled', async () => {
+  await renderDetail(createTrial({ status: 'used', nextSessions: [] }));
+
+  expect(screen.getByText('Qua, 10 mar')).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: /^Cancelar/ })).toBeNull();
+});

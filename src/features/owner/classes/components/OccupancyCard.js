@@ -1,0 +1,59 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Avatar } from '../../../../components/Avatar';
+import { Card } from '../../../../components/Card';
+import { MonthlyPrice } from '../../../../components/ClassCard';
+import { Icon } from '../../../../components/Icon';
+import { Text } from '../../../../components/Text';
+import { createStyles, radii, spacing } from '../../../../theme';
+import { formatClassDuration, formatClassName, formatClassTime } from '../../../../utils/classes';
+
+/** A class as its owner sees it, with a bar of its taken seats. It is a button when it has `onPress`. */
+export function OccupancyCard({ classGroup, onPress }) {
+  const { t } = useTranslation('ownerClasses');
+  const styles = useStyles();
+  const { capacity, enrolledCount, court, teacher, isEnded } = classGroup;
+  const schedule = [
+    formatClassTime(classGroup),
+    formatClassDuration(classGroup.durationMin),
+    court.name,
+  ];
+
+  return (
+    <Card onPress={onPress} style={styles.card}>
+      <View>
+        <View style={styles.row}>
+          <Text variant="subheading" style={styles.flexible}>
+            {formatClassName(classGroup)}
+          </Text>
+          {onPress && <Icon name="chevron-right" color="textMuted" />}
+        </View>
+        <Text variant="caption" color="textMuted">
+          {schedule.join(' · ')}
+        </Text>
+      </View>
+      <View style={styles.row}>
+        <Avatar name={teacher.name} size="small" />
+        <Text style={styles.flexible}>{teacher.name}</Text>
+        <MonthlyPrice priceCents={classGroup.monthlyPriceCents} />
+      </View>
+      {!isEnded && (
+        <View style={styles.row}>
+          <View style={styles.track}>
+            <View style={[styles.fill, { width: `${(100 * enrolledCount) / capacity}%` }]} />
+          </View>
+          <Text variant="captionStrong">{t('seatsTaken', { enrolledCount, count: capacity })}</Text>
+        </View>
+      )}
+    </Card>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  card: { gap: spacing.md },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  flexible: { flex: 1 },
+  track: { flex: 1, borderRadius: radii.pill, backgroundColor: colors.border },
+  fill: { height: 6, borderRadius: radii.pill, backgroundColor: colors.accent },
+}));

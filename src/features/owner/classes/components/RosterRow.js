@@ -1,0 +1,55 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { Avatar } from '../../../../components/Avatar';
+import { Badge } from '../../../../components/Badge';
+import { Button } from '../../../../components/Button';
+import { ListRow } from '../../../../components/ListRow';
+import { Sheet } from '../../../../components/Sheet';
+import { formatShortDate } from '../../../../utils/datetime';
+import { getEnrollmentState } from '../../../../utils/enrollments';
+import { formatPhone } from '../../../../utils/identifiers';
+import { ContactButtons } from '../../schedule/components/ContactButtons';
+
+const BADGE_TONES = { trial: 'info', held: 'warning', cancelling: 'neutral' };
+
+/** One player of a class. It opens a sheet with the ways to contact them. */
+export function RosterRow({ entry }) {
+  const { t } = useTranslation('ownerClasses');
+  const [isOpen, setIsOpen] = useState(false);
+  const { playerName, playerPhone } = entry;
+  const state = getEnrollmentState(entry);
+  const date = formatShortDate(entry.date);
+  const close = () => setIsOpen(false);
+
+  return (
+    <>
+      <ListRow
+        leading={<Avatar name={playerName} tone={state === 'trial' ? 'info' : 'accentSoft'} />}
+        title={playerName}
+        subtitle={state === 'trial' ? date : t('roster.since', { date })}
+        trailing={
+          BADGE_TONES[state] && (
+            <Badge
+              tone={BADGE_TONES[state]}
+              label={t(`roster.states.${state}`)}
+              style={styles.badge}
+            />
+          )
+        }
+        onPress={() => setIsOpen(true)}
+      />
+      {isOpen && (
+        <Sheet title={playerName} message={formatPhone(playerPhone)} onClose={close}>
+          <ContactButtons phone={playerPhone} />
+          <Button variant="quiet" label={t('common:actions.close')} onPress={close} />
+        </Sheet>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  badge: { maxWidth: '45%' },
+});

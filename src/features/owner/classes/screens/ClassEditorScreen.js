@@ -1,0 +1,116 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import {
+  useCreateClassMutation,
+  useGetVenueQuery,
+  useListTeachersQuery,
+  useUpdateClassMutation,
+} from '../../../../api';
+import { Button } from '../../../../components/Button';
+import { EmptyState } from '../../../../components/EmptyState';
+import { ErrorNotice, Notice } from '../../../../components/Notice';
+import { QueryView } from '../../../../components/QueryView';
+import { Screen } from '../../../../components/Screen';
+import { ScreenHeader } from '../../../../components/ScreenHeader';
+import { CardSkeletons } from '../../../../components/Skeleton';
+import { UnsavedChangesGuard } from '../../../../components/UnsavedChangesGuard';
+import { useApiForm } from '../../../../hooks/useApiForm';
+import { useIsOffline } from '../../../../hooks/useIsOffline';
+import { useLeaveAfterSave } from '../../schedule/useLeaveAfterSave';
+import { CommitmentsSheet } from '../../venues/components/CommitmentsSheet';
+import { ScheduleAndPriceFields } from '../components/ScheduleAndPriceFields';
+import { SportFields } from '../components/SportFields';
+import { classSchema, createClassValues } from '../forms';
+
+/** Route parameters: `venueId`, and the `classGroup` to edit, if any. */
+export function ClassEditorScreen({ navigation, route }) {
+  const { venueId, classGroup } = route.params;
+  const { t } = useTranslation('ownerClasses');
+  const venueQuery = useGetVenueQuery({ id: venueId });
+  const teachersQuery = useListTeachersQuery({ id: venueId });
+  const [venue, teachers] = [venueQuery.currentData, teachersQuery.currentData];
+  const header = <ScreenHeader title={t(classGroup ? 'editor.editTitle' : 'list.addClass')} />;
+
+  if (!venue || !teachers) {
+    return (
+      <Screen header={header}>
+        <QueryView
+          query={venue ? teachersQuery : venueQuery}
+          skeleton={<CardSkeletons heights={[70, 70, 70, 70, 140]} />}
+        />
+      </Screen>
+    );
+  }
+  if (venue.courts.length === 0) {
+    return (
+      <Screen header={header}>
+        <EmptyState
+          icon="plus"
+          title={t('editor.noCourtsTitle')}
+          message={t('editor.noCourtsMessage')}
+        >
+          <Button
+            label={t('editor.addCourt')}
+            onPress={() => navigation.navigate('CourtEditor', { venueId })}
+          />
+        </EmptyState>
+      </Screen>
+    );
+  }
+  return <ClassForm header={header} venue={venue} teachers={teachers} classGroup={classGroup} />;
+}
+
+function ClassForm({ header, venue, teachers, classGroup }) {
+  const { t } = useTranslation('ownerClasses');
+  const isOffline = useIsOffline();
+  const [createClass] = useCreateClassMutation();
+  const [updateClass] = useUpdateClassMutation();
+  const [conflicts, setConflicts] = useState();
+  const { isSaved, leave } = useLeaveAfterSave();
+  const { form, submit, isSubmitting, requestError } = useApiForm({
+    schema: classSchema,
+    defaultValues: createClassValues(classGroup, venue),
+    sendRequest: saveClass,
+    onSuccess: () => leave(t('editor.saved')),
+  });
+
+  async function saveClass(classInput) {
+    const result = await (classGroup
+      ? updateClass({ id: classGroup.id, classInput })
+      : createClass({ id: venue.id, classInput }));
+    setConflicts(result.error?.conflicts);
+    return result;
+  }
+
+  return (
+    <Screen
+      header={header}
+      offlineMessage={t('offline')}
+      footer={
+        <>
+          <ErrorNotice error={requestError} />
+          <Button
+            label={t('editor.save')}
+            isBusy={isSubmitting}
+            isDisabled={isOffline}
+            onPress={submit}
+          />
+        </>
+      }
+    >
+      {classGroup?.enrolledCount > 0 && <Notice tone="info" message={t('editor.playersNotice')} />}
+      <SportFields form={form} venue={venue} teachers={teachers} />
+      <ScheduleAndPriceFields control={form.control} />
+      {conflicts && (
+        <CommitmentsSheet
+          title={t('editor.conflictTitle')}
+          message={t('editor.conflictMessage')}
+          conflicts={conflicts}
+          onClose={() => setConflicts(undefined)}
+        />
+      )}
+      <UnsavedChangesGuard hasChanges={form.formState.isDirty && !isSaved} />
+    </Screen>
+  );
+}
