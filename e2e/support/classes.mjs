@@ -72,5 +72,6 @@ export async function openEnrollments(page) {
 /** From the map, switches to the owner's mode and opens the classes of the first venue. */
 export async function openOwnerClasses(page) {
   await switchToOwnerMode(page);
+  await getTab(page, /^(Painel|Dashboard)$/).click();
   await getButton(page, /^(Aulas|Classes)$/).click();
 }

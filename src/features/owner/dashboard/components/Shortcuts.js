@@ -13,6 +13,7 @@ export function Shortcuts({ venueId }) {
       icon: 'receipt-text-outline',
       route: ['OwnerTransactions', { venueId }],
     },
+    { name: 'classes', icon: 'whistle-outline', route: ['OwnerClasses', { venueId }] },
     { name: 'venues', icon: 'stadium-outline', route: ['OwnerVenues'] },
     { name: 'payouts', icon: 'bank-outline', route: ['Payouts'] },
   ];

@@ -69,6 +69,7 @@ test.each([
   ['OwnerBookingDetail', /Bruno Lima/, { bookingId: 'booking-1' }],
   ['OwnerPendingBalances', /A receber na quadra/, { venueId: 'venue-1' }],
   ['OwnerTransactions', 'Pagamentos', { venueId: 'venue-1' }],
+  ['OwnerClasses', 'Aulas', { venueId: 'venue-1' }],
 ])('opens %s', async (expectedName, buttonName, expectedParams) => {
   const { user, getCurrentRoute } = await renderDashboard();
   await screen.findByText('Bruno Lima');
