@@ -1,5 +1,5 @@
-import { useIsFocused } from '@react-navigation/native';
-import { useMemo, useState } from 'react';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { useEffect, useMemo, useState } from 'react';
 import { useSelector } from 'react-redux';
 
 import { useListVenuePinsQuery, useSearchVenuesQuery } from '../../api';
@@ -41,6 +41,14 @@ export function useVenueSearch({ args, area }, { isPostponed }) {
     pollingInterval: useIsFocused() ? POLL_INTERVAL_MS : 0,
     skipPollingIfUnfocused: true,
   });
+
+  // Polling pauses while another screen is open.
+  const navigation = useNavigation();
+  const { refetch, isUninitialized } = list.query;
+  useEffect(
+    () => (isUninitialized ? undefined : navigation.addListener('focus', refetch)),
+    [navigation, refetch, isUninitialized],
+  );
 
   // After a cold start the device is rarely where it last searched. The last result still applies
   // until the player asks for something else.

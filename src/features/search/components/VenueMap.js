@@ -18,6 +18,8 @@ const MIN_FRAME_RADIUS_KM = 1.5;
 const CLUSTER_MARGIN_RATIO = 2;
 // Zooming further does not separate venues that share an address.
 const MIN_CLUSTER_RADIUS_KM = 0.02;
+// A pin further from the centre than this part of the region is hidden or cut by an edge.
+const VISIBLE_SPAN_RATIO = 0.4;
 const Z_INDEXES = { userPosition: 0, venue: 1, selectedVenue: 2 };
 
 function getFrameRadiusKm(venues) {
@@ -63,8 +65,8 @@ export function VenueMap({
   const revealSelectedPin = useEffectEvent(() => {
     const { lat, lng } = selectedPin ?? region;
     const isOutside =
-      Math.abs(lat - region.lat) > region.latDelta / 2 ||
-      Math.abs(lng - region.lng) > region.lngDelta / 2;
+      Math.abs(lat - region.lat) > region.latDelta * VISIBLE_SPAN_RATIO ||
+      Math.abs(lng - region.lng) > region.lngDelta * VISIBLE_SPAN_RATIO;
     if (isOutside) {
       mapRef.current.animateToRegion(createRegion({ lat, lng }, getRegionRadiusKm(region)));
     }

@@ -157,9 +157,7 @@ describe('pins', () => {
 
 describe('cold start offline', () => {
   async function renderWithSavedSearch() {
-    ['GET /venues', 'GET /holds', 'GET /places/nearest'].forEach(route =>
-      mockRoute(route, createNetworkError),
-    );
+    mockRoute('GET /*', createNetworkError);
     const savedSearch = {
       endpointName: 'searchVenuePages',
       args: { lat: -23.5, lng: -46.6 },

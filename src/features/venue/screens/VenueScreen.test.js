@@ -9,7 +9,9 @@ describe('venue', () => {
     await renderVenue({ params: { distanceKm: 1.4 } });
 
     expect(await screen.findByRole('heading', { name: 'Arena Vila Madalena' })).toBeOnTheScreen();
-    expect(screen.getByText('Rua Harmonia, 820 · Vila Madalena · 1,4 km · Como chegar')).toBeOnTheScreen();
+    expect(
+      screen.getByText('Rua Harmonia, 820 · Vila Madalena · 1,4 km · Como chegar'),
+    ).toBeOnTheScreen();
     expect(screen.getByText('Estacionamento')).toBeOnTheScreen();
   });
 
