@@ -68,6 +68,19 @@ func TestOwnerKeepsTheBookingOfADeletedPlayer(t *testing.T) {
 	assert.Equal(t, &openapi.PlayerContact{}, keptBooking.Player)
 }
 
+func TestOwnersTotalsAreUnchangedByAPlayersDeletion(t *testing.T) {
+	env := apitest.Start(t)
+	owner, court := env.CreateCourt()
+	user, _ := createUserWithHistory(env, court)
+	dashboardPath := "/venues/" + court.VenueID.String() + "/dashboard"
+	expectedDashboard := apitest.Decode[openapi.Dashboard](owner.Get(dashboardPath))
+	require.Equal(t, 15000, expectedDashboard.RevenueCents)
+
+	user.Delete("/me").RequireSuccess()
+
+	assert.Equal(t, expectedDashboard, apitest.Decode[openapi.Dashboard](owner.Get(dashboardPath)))
+}
+
 func TestAppleTokenIsRevokedAfterAnOutage(t *testing.T) {
 	env := apitest.Start(t)
 	user := env.NewClient(env.SignInWithProvider(env.Apple, fakeoidc.Login{Email: userEmail}).Session.Token)

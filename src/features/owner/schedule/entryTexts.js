@@ -53,7 +53,8 @@ export function getDisplayKind(entry) {
  * @returns {{title: string, status: string, icon: string, tone: string}}
  */
 export function describeEntry(entry) {
-  return DESCRIBERS[getDisplayKind(entry)](entry);
+  const name = entry.name || i18n.t('profile:deletedAccount');
+  return DESCRIBERS[getDisplayKind(entry)]({ ...entry, name });
 }
 
 /** `Ter, 12 jan · 18:00 – 20:00`, or both dates for a range of a day or more. */
