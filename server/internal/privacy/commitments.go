@@ -26,7 +26,7 @@ var commitmentQueries = []string{
 	`SELECT 'trial', 'enrollment', enrollments.id, player_id, venue_id, starts_at
 	FROM enrollments JOIN classes ON classes.id = class_id WHERE kind = 'trial' AND trial_end_cause IS NULL AND starts_at > @now`,
 
-	`SELECT 'refund', subject_kind, payments.subject_id, player_id, venue_id, NULL
+	`SELECT 'refund', subject_kind, payments.subject_id, player_id, payments.venue_id, NULL
 	FROM refunds JOIN payments ON payments.id = payment_id WHERE next_attempt_at IS NOT NULL`,
 
 	`SELECT kind, kind, source_id, NULL, venue_id, starts_at
