@@ -3,6 +3,8 @@ package search
 import (
 	"cmp"
 	"slices"
+	"strconv"
+	"strings"
 	"time"
 
 	"github.com/google/uuid"
@@ -75,7 +77,7 @@ func (s *Service) listMatchesWithFreeHours(db *gorm.DB, query Query, afterKey so
 	if err := joinCheapestCourt(db, selectVenuesInRadius(db, query), query.Sport).Find(&candidates).Error; err != nil {
 		return nil, err
 	}
-	courts, err := listCourts(db, candidates, query.Sport)
+	courts, err := listCourts(db, candidates, query.Sport, query.listWeekdays(now))
 	if err != nil {
 		return nil, err
 	}
@@ -101,14 +103,22 @@ func (s *Service) listMatchesWithFreeHours(db *gorm.DB, query Query, afterKey so
 }
 
 // listCourts returns the courts of matches, oldest first and each with its Venue. An empty sport keeps them all.
-func listCourts(db *gorm.DB, matches []Match, sport string) (courts []venue.Court, err error) {
+// They have the opening hours of weekdays only, because decoding the hours is most of a search's work.
+func listCourts(db *gorm.DB, matches []Match, sport string, weekdays []time.Weekday) (courts []venue.Court, err error) {
 	venueIDs := make(database.UUIDArray, len(matches))
 	venuesByID := make(map[uuid.UUID]*venue.Venue, len(matches))
 	for index := range matches {
 		venueIDs[index] = matches[index].ID
 		venuesByID[matches[index].ID] = &matches[index].Venue
 	}
-	err = db.Select("id, venue_id, sports, opening_hours, base_price_cents, price_rules").
+	var otherWeekdayKeys []string
+	for weekday := time.Sunday; weekday <= time.Saturday; weekday++ {
+		if !slices.Contains(weekdays, weekday) {
+			otherWeekdayKeys = append(otherWeekdayKeys, strconv.Itoa(int(weekday)))
+		}
+	}
+	err = db.Select("id, venue_id, sports, opening_hours - string_to_array(?, ',') AS opening_hours, base_price_cents, price_rules",
+		strings.Join(otherWeekdayKeys, ",")).
 		Scopes(filterBySport(sport)).Order("id").Find(&courts, "venue_id = ANY(?)", venueIDs).Error
 	for index := range courts {
 		courts[index].Venue = venuesByID[courts[index].VenueID]

@@ -104,7 +104,7 @@ func (s *Service) findCheapestOfferByVenue(db *gorm.DB, query Query, courts []ve
 
 // listNextOffersByVenue returns the first offers of each venue of courts: on query.Date, or else from now.
 func (s *Service) listNextOffersByVenue(db *gorm.DB, query Query, courts []venue.Court, now time.Time) (map[uuid.UUID][]Offer, error) {
-	window := timerange.Range{Start: now, End: now.Add(offerHorizon + time.Duration(query.HourCount)*time.Hour)}
+	window := query.getUpcomingWindow(now)
 	if query.Date != nil {
 		window = timerange.Range{}
 		for _, court := range courts {

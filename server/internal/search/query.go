@@ -57,12 +57,37 @@ func (q Query) validate(now time.Time) error {
 	}
 
 	// The range holds every date that is on sale in some Brazilian time zone.
-	firstDate := timerange.DateOf(now.In(brazil.GetLocation(brazil.GetTimeZone(westernmostState))))
-	lastDate := timerange.DateOf(now.In(brazil.GetLocation(brazil.DefaultTimeZone))).AddDays(schedule.BookableDayCount - 1)
+	firstDate, lastDate := getEarliestDateAt(now), getLatestDateAt(now).AddDays(schedule.BookableDayCount - 1)
 	if q.Date.Before(firstDate) || q.Date.After(lastDate) {
 		return apperror.NewInvalidField("date", "date_out_of_range", "date %s is not from %s to %s", q.Date, firstDate, lastDate)
 	}
 	return nil
+}
+
+func getEarliestDateAt(instant time.Time) timerange.Date {
+	return timerange.DateOf(instant.In(brazil.GetLocation(brazil.GetTimeZone(westernmostState))))
+}
+
+func getLatestDateAt(instant time.Time) timerange.Date {
+	return timerange.DateOf(instant.In(brazil.GetLocation(brazil.DefaultTimeZone)))
+}
+
+// getUpcomingWindow returns the range in which a search without a date looks for free hours.
+func (q Query) getUpcomingWindow(now time.Time) timerange.Range {
+	return timerange.Range{Start: now, End: now.Add(offerHorizon + time.Duration(q.HourCount)*time.Hour)}
+}
+
+// listWeekdays returns the weekdays whose slots q can offer, in any Brazilian time zone.
+func (q Query) listWeekdays(now time.Time) []time.Weekday {
+	if q.Date != nil {
+		return []time.Weekday{q.Date.Weekday()}
+	}
+	var weekdays []time.Weekday
+	lastDate := getLatestDateAt(q.getUpcomingWindow(now).End)
+	for date := getEarliestDateAt(now); !date.After(lastDate); date = date.AddDays(1) {
+		weekdays = append(weekdays, date.Weekday())
+	}
+	return weekdays
 }
 
 func (q Query) acceptsPrice(priceCents int) bool {

@@ -91,7 +91,7 @@ func (s *Service) listMatches(db *gorm.DB, query Query, afterKey sortKey, limit 
 }
 
 func (s *Service) buildResults(db *gorm.DB, query Query, matches []Match, now time.Time) ([]Result, error) {
-	courts, err := listCourts(db, matches, "")
+	courts, err := listCourts(db, matches, "", query.listWeekdays(now))
 	if err != nil {
 		return nil, err
 	}

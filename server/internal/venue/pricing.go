@@ -35,7 +35,7 @@ type OpenHour struct {
 // ListOpenHours returns the hours that open on weekday, in order. They step from each interval's
 // opening time, and a trailing partial hour is dropped.
 func (d CourtDetails) ListOpenHours(weekday time.Weekday) []OpenHour {
-	var hours []OpenHour
+	hours := make([]OpenHour, 0, timerange.MinutesPerDay/timerange.MinutesPerHour)
 	for _, dayRange := range d.OpeningHours.listDayRanges(weekday) {
 		for start := dayRange.start; start+timerange.MinutesPerHour <= dayRange.end; start += timerange.MinutesPerHour {
 			hours = append(hours, OpenHour{StartMinute: start, PriceCents: d.getPriceCents(weekday, timerange.TimeOfDayAt(start))})
