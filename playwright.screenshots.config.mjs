@@ -11,5 +11,6 @@ export default defineConfig({
     { name: 'light' },
     { name: 'dark', use: { colorScheme: 'dark' } },
     { name: 'narrow', use: { language: 'en', viewport: { width: 320, height: 640 } } },
+    ...(process.env.LARGE_TEXT ? [{ name: 'large-text', use: { fontScale: 2 } }] : []),
   ],
 });

@@ -11,6 +11,8 @@ const DEFAULT_STATE = {
   photosErrorCode: null,
   isCalendarDenied: false,
   walletKind: 'apple_pay',
+  /** The system's text size. A change applies after a restart. */
+  fontScale: 1,
   clipboardText: '',
   clockOffsetMs: 0,
 };

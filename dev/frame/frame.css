@@ -36,40 +36,36 @@ body > div[style*='safe-area-inset-top'] {
   box-shadow: 0 20px 60px rgb(0 0 0 / 30%);
 }
 
-/* react-native-web ignores StatusBar's barStyle, so the bars invert the colour behind them. */
-.system-bars {
+/*
+ * react-native-web ignores StatusBar's barStyle. Each shape is a mask over a filter that turns a
+ * light backdrop black and a dark one white.
+ */
+.system-bars > div {
   position: fixed;
-  inset: 0;
   z-index: 10000;
-  color: #fff;
-  mix-blend-mode: difference;
+  backdrop-filter: blur(24px) grayscale(1) contrast(100) invert(1);
   pointer-events: none;
 }
 
-.status-bar {
-  display: flex;
-  gap: 4px;
-  align-items: center;
-  height: var(--inset-top);
-  padding: 4px 26px 0 30px;
-  font: 16px 'Outfit-SemiBold';
+.status-clock,
+.status-icons {
+  top: 15px;
+  width: 60px;
+  height: 20px;
+}
 
-  [data-time] {
-    flex: 1;
-  }
+.status-clock {
+  left: 30px;
+}
 
-  /* Generated content keeps the time out of the tests' text queries. */
-  [data-time]::before {
-    content: attr(data-time);
-  }
+.status-icons {
+  right: 26px;
 }
 
 .home-indicator {
-  position: absolute;
   inset: auto 0 8px;
   width: 134px;
   height: 5px;
   margin: auto;
   border-radius: 3px;
-  background: currentcolor;
 }

@@ -2,6 +2,7 @@ import path from 'node:path';
 import { AxeBuilder } from '@axe-core/playwright';
 import { expect, test } from '@playwright/test';
 import { rootDirectory } from '../../scripts/environment.mjs';
+import { findSmallTouchTargets } from './touchTargets.mjs';
 
 const FAILING_IMPACTS = ['serious', 'critical'];
 
@@ -32,8 +33,9 @@ async function findAccessibilityViolations(page) {
 }
 
 /**
- * Writes screenshots/<variant>/<name>.png. A serious accessibility violation fails the test, which
- * continues so that its other screenshots are written. Wait for the screen's content first.
+ * Writes screenshots/<variant>/<name>.png. A serious accessibility violation or a small touch
+ * target fails the test, which continues so that its other screenshots are written. Wait for the
+ * screen's content first.
  */
 export async function capture(page, name) {
   await page.evaluate(waitForRendering);
@@ -43,4 +45,5 @@ export async function capture(page, name) {
   });
   const violations = await findAccessibilityViolations(page);
   expect.soft(violations, `accessibility violations in ${name}`).toEqual([]);
+  expect.soft(await findSmallTouchTargets(page), `small touch targets in ${name}`).toEqual([]);
 }

@@ -23,6 +23,9 @@ export const test = baseTest.extend({
   /** The default language of `openApp`: `pt` or `en`. */
   language: ['pt', { option: true }],
 
+  /** The system's text size on each device of `openApp`. */
+  fontScale: [1, { option: true }],
+
   /** A file that moves the clock or edits seed data sets its own name to get a fresh server. */
   serverName: ['shared', { option: true, scope: 'worker' }],
 
@@ -64,7 +67,11 @@ export const test = baseTest.extend({
    * `deviceState` sets other fields of dev/device/state.js. The remaining options, such as
    * `colorScheme`, `viewport` and `timezoneId`, go to `browser.newContext`.
    */
-  openApp: async ({ browser, server, control, language: defaultLanguage }, use, testInfo) => {
+  openApp: async (
+    { browser, server, control, language: defaultLanguage, fontScale },
+    use,
+    testInfo,
+  ) => {
     const contexts = [];
     const pageErrors = [];
 
@@ -85,6 +92,7 @@ export const test = baseTest.extend({
         permissions: ['clipboard-read', 'clipboard-write'],
         reducedMotion: 'reduce',
         storageState: createStorageState(session?.token, {
+          fontScale,
           position: location,
           locationPermission: permission,
           ...deviceState,

@@ -6,17 +6,21 @@ import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
+// A banner is fixed above the content, which larger text would push off the screen.
+const MAX_FONT_SCALE = 1.4;
+
 /** A dark strip for a condition that affects the whole screen. */
 export function Banner({ icon, title, message, actionLabel, onAction, style }) {
   const styles = useStyles();
+  const textProps = { color: 'onStrong', maxFontSizeMultiplier: MAX_FONT_SCALE };
   useAnnouncement([title, message].filter(Boolean).join(' '));
 
   return (
     <View role="alert" style={[styles.banner, style]}>
       <Icon name={icon} size={19} color="onStrong" />
-      <Text variant="caption" color="onStrong" style={styles.message}>
+      <Text variant="caption" {...textProps} style={styles.message}>
         {title ? (
-          <Text variant="captionStrong" color="onStrong">
+          <Text variant="captionStrong" {...textProps}>
             {title}{' '}
           </Text>
         ) : null}
@@ -24,7 +28,7 @@ export function Banner({ icon, title, message, actionLabel, onAction, style }) {
       </Text>
       {onAction && (
         <Touchable onPress={onAction} style={styles.action}>
-          <Text variant="captionStrong" color="onStrong" style={styles.actionLabel}>
+          <Text variant="captionStrong" {...textProps} style={styles.actionLabel}>
             {actionLabel}
           </Text>
         </Touchable>

@@ -5,6 +5,9 @@ import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
+// With larger text, one word would not fit a button that shares its row.
+const MAX_FONT_SCALE = 1.5;
+
 const VARIANTS = {
   primary: { background: 'accent', foreground: 'onAccent' },
   secondary: { background: 'surfaceMuted', foreground: 'text' },
@@ -58,6 +61,7 @@ export function Button({
         variant={isSmall ? 'bodyStrong' : 'subheading'}
         color={foreground}
         align="center"
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
         style={styles.label}
       >
         {label}

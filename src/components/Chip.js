@@ -54,11 +54,17 @@ export function Chip({
 }
 
 const useStyles = createStyles(({ colors }) => ({
-  touchTarget: { minHeight: sizes.touchTarget, maxWidth: 260, justifyContent: 'center' },
+  touchTarget: {
+    minHeight: sizes.touchTarget,
+    minWidth: sizes.touchTarget,
+    maxWidth: 260,
+    justifyContent: 'center',
+  },
   chip: {
     minHeight: sizes.chip,
     flexDirection: 'row',
     alignItems: 'center',
+    justifyContent: 'center',
     gap: 6,
     paddingHorizontal: spacing.lg - 1,
     borderRadius: radii.pill,

@@ -33,7 +33,7 @@ export function ListRow({
         ) : null}
       </View>
       {value ? (
-        <Text variant="caption" color="textMuted">
+        <Text variant="caption" color="textMuted" align="right" style={styles.value}>
           {value}
         </Text>
       ) : null}
@@ -51,4 +51,5 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.md,
   },
   texts: { flex: 1 },
+  value: { maxWidth: '40%' },
 });

@@ -6,6 +6,9 @@ import { sizes, spacing } from '../theme';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
 
+// A larger title would be cut to a few letters, and would change the header's height.
+const TITLE_PROPS = { numberOfLines: 1, maxFontSizeMultiplier: 1.4 };
+
 /** The header of a pushed screen: back button, centred title and an optional `action` element. */
 export function ScreenHeader({ title, action, onBack }) {
   const { t } = useTranslation();
@@ -19,7 +22,7 @@ export function ScreenHeader({ title, action, onBack }) {
       />
       <View style={styles.title}>
         {title ? (
-          <Text role="heading" variant="subheading" align="center" numberOfLines={1}>
+          <Text role="heading" variant="subheading" align="center" {...TITLE_PROPS}>
             {title}
           </Text>
         ) : null}
@@ -33,7 +36,7 @@ export function ScreenHeader({ title, action, onBack }) {
 export function TabHeader({ title, action }) {
   return (
     <View style={styles.header}>
-      <Text role="heading" variant="title" numberOfLines={1} style={styles.title}>
+      <Text role="heading" variant="title" {...TITLE_PROPS} style={styles.title}>
         {title}
       </Text>
       {action}

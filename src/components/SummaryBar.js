@@ -7,18 +7,21 @@ import { Text } from './Text';
 
 /** On a narrower screen the arrow would make a date and time range wrap. */
 const ARROW_MIN_SCREEN_WIDTH = 360;
+/** The bar covers the content, so it must stay low. */
+const MAX_FONT_SCALE = 1.4;
 
 /** A dark bar with what is selected (`caption`), its `value` and the action that follows. */
 export function SummaryBar({ caption, value, actionLabel, isDisabled = false, onAction }) {
   const styles = useStyles();
-  const hasArrow = useWindowDimensions().width >= ARROW_MIN_SCREEN_WIDTH && !isDisabled;
+  const { width, fontScale } = useWindowDimensions();
+  const hasArrow = width / fontScale >= ARROW_MIN_SCREEN_WIDTH && !isDisabled;
   return (
     <Animated.View entering={FadeInDown.duration(durations.short)} style={styles.bar}>
       <View accessible role="status" aria-live="polite" style={styles.summary}>
-        <Text variant="caption" color="onStrongMuted">
+        <Text variant="caption" color="onStrongMuted" maxFontSizeMultiplier={MAX_FONT_SCALE}>
           {caption}
         </Text>
-        <Text variant="headline" color="onStrong">
+        <Text variant="headline" color="onStrong" maxFontSizeMultiplier={MAX_FONT_SCALE}>
           {value}
         </Text>
       </View>

@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { View } from 'react-native';
 
 import { createStyles, radii, sizes, spacing } from '../theme';
@@ -8,6 +9,9 @@ import { Touchable } from './Touchable';
 /** The weekdays in display order, Monday first. */
 export const WEEKDAYS = [1, 2, 3, 4, 5, 6, 0];
 
+const SINGLE_ROW_MIN_WIDTH = WEEKDAYS.length * sizes.touchTarget;
+const TILE_MARGIN = spacing.xs / 2;
+
 /**
  * A row of weekday tiles. `value` is one weekday (0 is Sunday), or an array with `isMultiple`.
  *
@@ -17,12 +21,18 @@ export const WEEKDAYS = [1, 2, 3, 4, 5, 6, 0];
  */
 export function WeekdayPicker({ label, value, onChange, isMultiple = false, disabledWeekdays }) {
   const styles = useStyles();
+  const [isWrapping, setIsWrapping] = useState(false);
   const isSelected = weekday => (isMultiple ? value.includes(weekday) : value === weekday);
   const toggleWeekday = weekday =>
     WEEKDAYS.filter(other => (other === weekday ? !isSelected(other) : isSelected(other)));
 
   return (
-    <View role={isMultiple ? 'group' : 'radiogroup'} aria-label={label} style={styles.row}>
+    <View
+      role={isMultiple ? 'group' : 'radiogroup'}
+      aria-label={label}
+      onLayout={event => setIsWrapping(event.nativeEvent.layout.width < SINGLE_ROW_MIN_WIDTH)}
+      style={styles.row}
+    >
       {WEEKDAYS.map(weekday => {
         const isDisabled = disabledWeekdays?.includes(weekday);
         const idleColor = isDisabled ? 'textMuted' : 'text';
@@ -33,22 +43,25 @@ export function WeekdayPicker({ label, value, onChange, isMultiple = false, disa
             aria-label={formatWeekday(weekday, 'dddd')}
             aria-checked={isSelected(weekday)}
             isDisabled={isDisabled}
-            hitSlop={spacing.xs / 2}
             onPress={() => onChange(isMultiple ? toggleWeekday(weekday) : weekday)}
-            style={[
-              styles.tile,
-              isDisabled && styles.disabled,
-              isSelected(weekday) && styles.selected,
-            ]}
+            style={[styles.touchTarget, isWrapping ? styles.quarter : styles.seventh]}
           >
-            <Text
-              variant="captionStrong"
-              color={isSelected(weekday) ? 'onAccent' : idleColor}
-              numberOfLines={1}
-              maxFontSizeMultiplier={1.3}
+            <View
+              style={[
+                styles.tile,
+                isDisabled && styles.disabled,
+                isSelected(weekday) && styles.selected,
+              ]}
             >
-              {formatWeekday(weekday)}
-            </Text>
+              <Text
+                variant="captionStrong"
+                color={isSelected(weekday) ? 'onAccent' : idleColor}
+                numberOfLines={1}
+                maxFontSizeMultiplier={1.3}
+              >
+                {formatWeekday(weekday)}
+              </Text>
+            </View>
           </Touchable>
         );
       })}
@@ -57,9 +70,11 @@ export function WeekdayPicker({ label, value, onChange, isMultiple = false, disa
 }
 
 const useStyles = createStyles(({ colors }) => ({
-  row: { flexDirection: 'row', gap: spacing.xs },
+  row: { flexDirection: 'row', flexWrap: 'wrap', margin: -TILE_MARGIN },
+  touchTarget: { padding: TILE_MARGIN },
+  seventh: { flex: 1 },
+  quarter: { width: '25%' },
   tile: {
-    flex: 1,
     minHeight: sizes.touchTarget,
     alignItems: 'center',
     justifyContent: 'center',
