@@ -2,6 +2,7 @@ import { useState } from 'react';
 
 import { LiveProvider } from './api/live';
 import { AppProviders } from './AppProviders';
+import { SheetUnderlay } from './components/SheetUnderlay';
 import { linking } from './navigation/linking';
 import { NavigationProvider } from './navigation/NavigationProvider';
 import { RootNavigator } from './navigation/RootNavigator';
@@ -14,7 +15,9 @@ export function App({ services }) {
     <AppProviders services={services} store={store}>
       <LiveProvider>
         <NavigationProvider linking={linking}>
-          <RootNavigator />
+          <SheetUnderlay>
+            <RootNavigator />
+          </SheetUnderlay>
         </NavigationProvider>
       </LiveProvider>
     </AppProviders>

@@ -44,7 +44,13 @@ export function Chip({
         ]}
       >
         {icon && <Icon name={icon} size={17} color={foreground} />}
-        <Text variant="bodyStrong" color={foreground} numberOfLines={1} style={styles.label}>
+        <Text
+          variant="bodyStrong"
+          color={foreground}
+          numberOfLines={1}
+          maxFontSizeMultiplier={1.5}
+          style={styles.label}
+        >
           {label}
         </Text>
         {trailingIcon && <Icon name={trailingIcon} size={18} color={foreground} />}

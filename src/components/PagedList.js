@@ -15,7 +15,13 @@ export function NextPageStatus({ query }) {
   const { colors } = useTheme();
 
   if (query.isFetchingNextPage) {
-    return <ActivityIndicator aria-label={t('states.loading')} color={colors.textMuted} />;
+    return (
+      <ActivityIndicator
+        accessible
+        accessibilityLabel={t('states.loading')}
+        color={colors.textMuted}
+      />
+    );
   }
   if (query.isFetchNextPageError) {
     return (

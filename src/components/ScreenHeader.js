@@ -1,7 +1,8 @@
-import { useNavigation } from '@react-navigation/native';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { useBackButton } from '../hooks/useBackButton';
 import { sizes, spacing } from '../theme';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
@@ -9,10 +10,15 @@ import { Text } from './Text';
 // A larger title would be cut to a few letters, and would change the header's height.
 const TITLE_PROPS = { numberOfLines: 1, maxFontSizeMultiplier: 1.4 };
 
-/** The header of a pushed screen: back button, centred title and an optional `action` element. */
+/**
+ * The header of a pushed screen: back button, centred title and an optional `action` element.
+ * `onBack` replaces going back, for Android's back button too.
+ */
 export function ScreenHeader({ title, action, onBack }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  useBackButton(onBack, useIsFocused() && Boolean(onBack));
+
   return (
     <View style={styles.header}>
       <IconButton

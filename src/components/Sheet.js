@@ -1,9 +1,11 @@
 import { BottomSheetBackdrop, BottomSheetModal, BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import { useEffect, useRef } from 'react';
-import { BackHandler, View } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useBackButton } from '../hooks/useBackButton';
 import { createStyles, radii, spacing } from '../theme';
+import { useHideUnderlay } from './SheetUnderlay';
 import { Text } from './Text';
 
 function renderBackdrop(backdropProps) {
@@ -38,13 +40,8 @@ export function Sheet({ title, message, onClose, children }) {
     };
   }, []);
 
-  useEffect(() => {
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      onClose();
-      return true;
-    });
-    return () => subscription.remove();
-  }, [onClose]);
+  useBackButton(onClose);
+  useHideUnderlay();
 
   // The library also reports the exit animation that follows an unmount.
   function handleDismiss() {
@@ -71,6 +68,7 @@ export function Sheet({ title, message, onClose, children }) {
           role="dialog"
           aria-modal
           aria-label={title}
+          onAccessibilityEscape={onClose}
           style={[styles.content, { paddingBottom: Math.max(insets.bottom, spacing.lg) }]}
         >
           <View style={styles.heading}>
