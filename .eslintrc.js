@@ -23,6 +23,32 @@ const NATIVE_LIBRARIES = [
   'react-native-share',
   'react-native-webview',
 ];
+// The preview and Jest have these, so only a phone would show that they are missing.
+const UNSUPPORTED_GLOBALS = [
+  'crypto',
+  'document',
+  'localStorage',
+  'navigator',
+  'structuredClone',
+  'window',
+  // React Native's versions implement only part of the standard.
+  'URL',
+  'URLSearchParams',
+];
+const UNSUPPORTED_PROPERTIES = [
+  { property: 'toSorted' },
+  { object: 'AbortSignal', property: 'any' },
+  { object: 'AbortSignal', property: 'timeout' },
+  { object: 'Array', property: 'fromAsync' },
+  { object: 'Map', property: 'groupBy' },
+  { object: 'Object', property: 'groupBy' },
+  ...['DisplayNames', 'ListFormat', 'Locale', 'PluralRules', 'RelativeTimeFormat', 'Segmenter'].map(
+    property => ({ object: 'Intl', property }),
+  ),
+  { property: 'formatRange' },
+  { property: 'formatToParts' },
+];
+const UNSUPPORTED_MESSAGE = 'Hermes and React Native do not fully support it on both platforms.';
 const TEST_FILES = ['*.test.js', 'src/testing/**'];
 
 function listDirectories(directory) {
@@ -75,6 +101,14 @@ module.exports = {
       excludedFiles: TEST_FILES,
       rules: {
         'import/no-restricted-paths': ['error', { basePath: __dirname, zones: importZones }],
+        'no-restricted-globals': [
+          'error',
+          ...UNSUPPORTED_GLOBALS.map(name => ({ name, message: UNSUPPORTED_MESSAGE })),
+        ],
+        'no-restricted-properties': [
+          'error',
+          ...UNSUPPORTED_PROPERTIES.map(entry => ({ ...entry, message: UNSUPPORTED_MESSAGE })),
+        ],
       },
     },
     {

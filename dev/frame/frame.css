@@ -43,7 +43,7 @@ body > div[style*='safe-area-inset-top'] {
 .system-bars > div {
   position: fixed;
   z-index: 10000;
-  backdrop-filter: blur(24px) grayscale(1) contrast(100) invert(1);
+  backdrop-filter: grayscale(1) contrast(100) invert(1);
   pointer-events: none;
 }
 
