@@ -1,6 +1,9 @@
-import { PLAYER_EMAIL, createUniqueEmail, expect, setOffline, test } from './index.mjs';
+import { createHold, getButton, getTab, test, VENUE_NAME } from './booking.mjs';
+import { PLAYER_EMAIL, createUniqueEmail, expect, setOffline } from './index.mjs';
 
 const DESKTOP_VIEWPORT = { width: 1280, height: 900 };
+
+test.use({ serverName: 'preview' });
 
 function requestStatus(url) {
   return new Promise(resolve => {
@@ -41,4 +44,50 @@ test('API requests fail only while the device is offline', async ({ openApp, ser
 
   await setOffline(page, false);
   expect(await page.evaluate(requestStatus, healthUrl)).toBe(200);
+});
+
+test('dragging the map sheet by a card does not open the venue', async ({ openApp }) => {
+  const page = await openApp({ email: createUniqueEmail() });
+  const card = getButton(page, new RegExp(`^${VENUE_NAME}`));
+  await card.hover();
+  const { x, y, width } = await card.boundingBox();
+
+  await page.mouse.down();
+  await page.mouse.move(x + width / 2, y - 350, { steps: 10 });
+  await page.mouse.up();
+
+  await getTab(page, 'Perfil').click();
+  await expect(getTab(page, 'Perfil')).toHaveAttribute('aria-selected', 'true');
+});
+
+test('the dev panel marks a payment as paid', async ({ openApp, createApi, court }) => {
+  const api = await createApi(createUniqueEmail());
+  await createHold(api, court);
+  const page = await openApp({ viewport: DESKTOP_VIEWPORT });
+
+  await getButton(page, 'Mark paid').first().click();
+
+  await expect.poll(() => api.get('/holds')).toEqual([]);
+  await expect(page.getByText('300,00 · pix · paid').first()).toBeVisible();
+});
+
+test('the dev panel advances the server clock', async ({ openApp, control }) => {
+  const readClockMs = async () => Date.parse((await control.getClock()).now);
+  const page = await openApp({ viewport: DESKTOP_VIEWPORT });
+  const startMs = await readClockMs();
+
+  await getButton(page, '+1 h').click();
+
+  await expect.poll(readClockMs).toBeGreaterThanOrEqual(startMs + 60 * 60 * 1000);
+});
+
+test('the dev panel delivers a push message to the framed app', async ({ openApp }) => {
+  const page = await openApp({ email: createUniqueEmail(), viewport: DESKTOP_VIEWPORT });
+  const phone = page.getByTitle('Phone').contentFrame();
+  await expect(phone.getByTestId('map')).toBeVisible();
+
+  await page.getByText('Push notification').click();
+  await getButton(page, 'Emit push').click();
+
+  await expect(phone.getByText('Seu jogo é hoje')).toBeVisible();
 });
