@@ -11,6 +11,8 @@ import (
 // A renewal opens in the morning, so that its reminder or charge does not arrive at midnight.
 const renewalTimeOfDay = 9 * time.Hour
 
+const maxCycleDuration = 31 * 24 * time.Hour
+
 // NewCycle returns month cycleIndex of an enrolment that began at start, which is in venue time. Each
 // later month begins at midnight on start's day of the month, or on the last day of a shorter month.
 func NewCycle(start time.Time, cycleIndex, amountCents int) subscription.Cycle {
@@ -32,8 +34,9 @@ func addMonths(start time.Time, monthCount int) time.Time {
 // paidMonth is the month that an enrolment has paid for and that is not over.
 type paidMonth struct {
 	// refundableCents is the payment less its earlier refunds.
-	refundableCents int
-	sessionStarts   []time.Time
+	refundableCents  int
+	sessionStarts    []time.Time
+	skippedDateCount int
 }
 
 func (e Enrollment) findPaidMonth(now time.Time) (month paidMonth, isFound bool) {
@@ -41,9 +44,11 @@ func (e Enrollment) findPaidMonth(now time.Time) (month paidMonth, isFound bool)
 		return paidMonth{}, false
 	}
 	cycle := e.PaidCycles[0]
+	period := timerange.Range{Start: cycle.StartsAt, End: cycle.EndsAt}
 	month = paidMonth{
-		refundableCents: cycle.Payment.AmountCents,
-		sessionStarts:   e.Class.listWeeklyStarts(timerange.Range{Start: cycle.StartsAt, End: cycle.EndsAt}, e.Class.Court.Venue.Location()),
+		refundableCents:  cycle.Payment.AmountCents,
+		sessionStarts:    e.Class.listSessionStarts(period),
+		skippedDateCount: e.Class.countSkippedDates(period),
 	}
 	for _, refund := range e.Refunds {
 		if refund.PaymentID == cycle.PaymentID && !refund.IsSurplus {
@@ -57,25 +62,26 @@ func (e Enrollment) findPaidMonth(now time.Time) (month paidMonth, isFound bool)
 // month, until 24 hours before its first class.
 func (e Enrollment) GetCancellationRefundCents(now time.Time) int {
 	month, isFound := e.findPaidMonth(now)
-	if !isFound {
-		return 0
+	if !isFound || len(month.sessionStarts) == 0 {
+		return month.refundableCents
 	}
 	return payment.CalculateCancellationRefundCents(month.refundableCents, month.sessionStarts[0], now)
 }
 
-// getProRataRefundCents returns the share of the paid month's dates that have not started, rounded up.
+// getProRataRefundCents returns the share of the paid month's dates that were skipped or have not
+// started, rounded up.
 func (e Enrollment) getProRataRefundCents(now time.Time) int {
 	month, isFound := e.findPaidMonth(now)
-	if !isFound {
-		return 0
+	if !isFound || len(month.sessionStarts) == 0 {
+		return month.refundableCents
 	}
-	sessionCount, unusedCount := len(month.sessionStarts), 0
+	dateCount, unusedCount := len(month.sessionStarts)+month.skippedDateCount, month.skippedDateCount
 	for _, start := range month.sessionStarts {
 		if start.After(now) {
 			unusedCount++
 		}
 	}
-	return (month.refundableCents*unusedCount + sessionCount - 1) / sessionCount
+	return (month.refundableCents*unusedCount + dateCount - 1) / dateCount
 }
 
 // SumRefunds returns the total of the enrolment's refunds, and whether the partner has yet to accept one.

@@ -50,8 +50,10 @@ type Class struct {
 	ID      uuid.UUID
 	VenueID uuid.UUID
 	Details
-	EndedAt   *time.Time
-	CreatedAt time.Time
+	// EarlierSessionStarts are the recent meetings that were held before the class was last rescheduled.
+	EarlierSessionStarts []time.Time `gorm:"serializer:json"`
+	EndedAt              *time.Time
+	CreatedAt            time.Time
 
 	// These are filled by joinDetails.
 	Court       venue.Court
@@ -174,7 +176,7 @@ func (s *Service) FindByIDs(db *gorm.DB, classIDs []uuid.UUID) (map[uuid.UUID]*C
 	if len(classIDs) == 0 {
 		return nil, nil
 	}
-	classes, err := s.listWithDetails(db.Where("classes.id IN ?", classIDs))
+	classes, err := s.listWithDetails(db.Where("classes.id = ANY(?)", database.UUIDArray(classIDs)))
 	classesByID := make(map[uuid.UUID]*Class, len(classes))
 	for _, class := range classes {
 		classesByID[class.ID] = class

@@ -11,6 +11,7 @@ import (
 	"temquadra/server/internal/database"
 	"temquadra/server/internal/schedule"
 	"temquadra/server/internal/subscription"
+	"temquadra/server/internal/timerange"
 	"temquadra/server/internal/venue"
 )
 
@@ -142,6 +143,8 @@ func newConflictError(conflicts []schedule.WeeklyConflict) error {
 
 // reschedule moves the reservation of a class, and the lock of its subscriptions, to a new time or court.
 func (s *Service) reschedule(tx *database.Tx, previous Class, class *Class) error {
+	now := s.Clock.Now()
+	class.EarlierSessionStarts = previous.listSessionStarts(timerange.Range{Start: now.Add(-maxCycleDuration), End: now})
 	if err := s.reserveCourt(tx, class); err != nil {
 		return err
 	}

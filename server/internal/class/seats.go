@@ -8,6 +8,7 @@ import (
 	"gorm.io/gorm/clause"
 
 	"temquadra/server/internal/apperror"
+	"temquadra/server/internal/database"
 )
 
 func joinSubscription(db *gorm.DB) *gorm.DB {
@@ -31,7 +32,7 @@ func (s *Service) filterSeated(db *gorm.DB) *gorm.DB {
 
 // fillEnrolledCounts counts players, so one who is paying for the class of their trial counts once.
 func (s *Service) fillEnrolledCounts(db *gorm.DB, classes []*Class) error {
-	classIDs := make([]uuid.UUID, len(classes))
+	classIDs := make(database.UUIDArray, len(classes))
 	for index, class := range classes {
 		classIDs[index] = class.ID
 	}
@@ -39,7 +40,7 @@ func (s *Service) fillEnrolledCounts(db *gorm.DB, classes []*Class) error {
 		ClassID     uuid.UUID
 		PlayerCount int
 	}
-	err := db.Model(&Enrollment{}).Scopes(s.filterSeated).Where("class_id IN ?", classIDs).
+	err := db.Model(&Enrollment{}).Scopes(s.filterSeated).Where("class_id = ANY(?)", classIDs).
 		Select("class_id, count(DISTINCT enrollments.player_id) AS player_count").Group("class_id").Scan(&rows).Error
 
 	countsByClass := make(map[uuid.UUID]int, len(rows))

@@ -1,6 +1,7 @@
 package class
 
 import (
+	"slices"
 	"time"
 
 	"temquadra/server/internal/schedule"
@@ -37,18 +38,21 @@ func (c Class) ListNextSessions(now time.Time) []Session {
 	return sessions
 }
 
-// listWeeklyStarts returns every instant of period that is the class's weekday and time, skipped or not.
-func (d Details) listWeeklyStarts(period timerange.Range, location *time.Location) []time.Time {
-	var starts []time.Time
-	for date := timerange.DateOf(period.Start.In(location)).NextWeekday(d.Weekday); ; date = date.AddDays(timerange.DaysPerWeek) {
-		start := date.At(int(d.StartTime), location)
-		if !start.Before(period.End) {
-			return starts
-		}
-		if !start.Before(period.Start) {
-			starts = append(starts, start)
-		}
+// listSessionStarts returns, in order, the start of each meeting within period, under the current
+// schedule or an earlier one. A skipped date has no meeting.
+func (c Class) listSessionStarts(period timerange.Range) []time.Time {
+	starts := slices.Clone(c.EarlierSessionStarts)
+	for _, date := range c.Reservation.ListDates(period, c.Court.Venue.Location()) {
+		starts = append(starts, c.GetSession(date).Start)
 	}
+	return slices.DeleteFunc(starts, func(start time.Time) bool { return start.Before(period.Start) || !start.Before(period.End) })
+}
+
+// countSkippedDates returns how many meetings within period the owner has cancelled.
+func (c Class) countSkippedDates(period timerange.Range) int {
+	unskipped := c
+	unskipped.Reservation.SkippedDates = nil
+	return len(unskipped.listSessionStarts(period)) - len(c.listSessionStarts(period))
 }
 
 // findMovedSession returns the coming meeting of a rescheduled class that is nearest to previousDate.
