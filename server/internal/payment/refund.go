@@ -106,9 +106,11 @@ func (s *Service) SendRefunds(ctx context.Context, onCompleted func(*database.Tx
 // sendRefund reads the charge first, because the partner's idempotency keys expire and an earlier
 // attempt may have succeeded unseen. That comparison needs a charge's refunds to go one at a time.
 func (s *Service) sendRefund(ctx context.Context, refund Refund) (isAccepted bool, err error) {
+	// IDs follow each instance's clock, so a refund with a greater ID may have completed first.
 	var earlierRefunds []Refund
 	err = s.DB.WithContext(ctx).
-		Find(&earlierRefunds, "payment_id = ? AND charge_ref = ? AND id < ?", refund.PaymentID, refund.ChargeRef, refund.ID).Error
+		Find(&earlierRefunds, "payment_id = ? AND charge_ref = ? AND (id < ? OR (id > ? AND status = ?))",
+			refund.PaymentID, refund.ChargeRef, refund.ID, refund.ID, RefundCompleted).Error
 	if err != nil {
 		return false, err
 	}
