@@ -128,7 +128,10 @@ func (s *Service) applyCharge(tx *database.Tx, payment *Payment, subject Subject
 }
 
 func (s *Service) markPaid(tx *database.Tx, payment *Payment, subject Subject, charge Charge) error {
-	changes := Payment{Status: StatusPaid, ChargeRef: charge.Ref, PaidAt: new(s.Clock.Now()), SavedCard: charge.Card}
+	changes := Payment{Status: StatusPaid, ChargeRef: charge.Ref, PaidAt: new(s.Clock.Now())}
+	if !payment.IsVoid {
+		changes.SavedCard = charge.Card
+	}
 	if err := tx.Model(payment).Updates(changes).Error; err != nil {
 		return err
 	}
