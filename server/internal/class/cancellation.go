@@ -14,6 +14,10 @@ import (
 
 // ReleaseHold gives up a player's unpaid seat. An enrolment that is no longer held stays as it is.
 func (s *Service) ReleaseHold(ctx context.Context, playerID, enrollmentID uuid.UUID) (Enrollment, error) {
+	// Reading the enrolment first keeps the release from reaching another kind of subscription.
+	if _, err := findEnrollment(s.DB.WithContext(ctx), enrollmentID); err != nil {
+		return Enrollment{}, err
+	}
 	if err := s.Subscriptions.ReleaseHold(ctx, playerID, enrollmentID); err != nil {
 		return Enrollment{}, err
 	}

@@ -63,11 +63,11 @@ func (s *Server) CreateMonthlyPlan(ctx context.Context, request openapi.CreateMo
 }
 
 func (s *Server) ListMonthlyPlans(ctx context.Context, request openapi.ListMonthlyPlansRequestObject) (openapi.ListMonthlyPlansResponseObject, error) {
-	plans, nextCursor, err := s.Plans.ListPlans(ctx, getUserID(ctx), getValue(request.Params.Cursor))
+	page, err := s.Plans.ListPlans(ctx, getUserID(ctx), getValue(request.Params.Cursor))
 	if err != nil {
 		return nil, err
 	}
-	return openapi.ListMonthlyPlans200JSONResponse{Items: convertAll(plans, s.toMonthlyPlan), NextCursor: omitZero(nextCursor)}, nil
+	return openapi.ListMonthlyPlans200JSONResponse{Items: convertAll(page.Rows, s.toMonthlyPlan), NextCursor: omitZero(page.NextCursor)}, nil
 }
 
 func (s *Server) ListPlanHolds(ctx context.Context, _ openapi.ListPlanHoldsRequestObject) (openapi.ListPlanHoldsResponseObject, error) {

@@ -91,3 +91,25 @@ func TestListHasPaidPlansWithTheEndedOnesLast(t *testing.T) {
 	assert.Equal(t, activePlan.ID, firstPage.Items[0].ID)
 	assert.Equal(t, firstPage.Items[1:], laterPage.Items)
 }
+
+func TestOwnersReasonIsOnTheCancelledDatesAndInNoNotification(t *testing.T) {
+	f := startFixture(t)
+	plan := f.player.BuyPlan(f.court)
+	input := openapi.PlanEndInput{Reason: "Fale com Roberto", ExpectedRefundCents: 60000}
+
+	f.owner.Post("/owner/monthly-plans/"+plan.ID.String()+"/end", input).RequireSuccess()
+
+	assert.Equal(t, &input.Reason, f.player.GetBooking(*plan.Games[0].BookingID).CancellationReason)
+	notifications := f.player.Get("/notifications")
+	notifications.RequireSuccess()
+	assert.NotContains(t, string(notifications.Body), "Roberto")
+}
+
+func TestEnrollmentRouteDoesNotReleaseAPlan(t *testing.T) {
+	f := startFixture(t)
+	hold := f.player.HoldPlan(f.court)
+
+	f.player.Post("/enrollments/"+hold.ID.String()+"/release", nil).RequireProblem(http.StatusNotFound, "not_found")
+
+	assert.Equal(t, openapi.SubscriptionStatusHeld, f.player.GetPlan(hold.ID).Status)
+}

@@ -62,7 +62,7 @@ func (p Plan) GetEndRefundCents(now time.Time) int {
 
 // EndRequest asks to end a player's plan.
 type EndRequest struct {
-	// Reason is shown to the player.
+	// Reason is shown on the cancelled dates. It could name a person, so the notification leaves it out.
 	Reason              string
 	ExpectedRefundCents int
 }
@@ -106,9 +106,9 @@ func (s *Service) endWithRefunds(tx *database.Tx, plan Plan, request EndRequest)
 		return err
 	}
 	return s.Subscriptions.NotifyPlayer(tx, plan.Subscription, subscription.NewMessage(
-		notification.Text{Title: "encerrado pela arena", Body: "Reembolso dos próximos jogos: %s. Motivo: %s"},
-		notification.Text{Title: "ended by the venue", Body: "Refund of the upcoming games: %s. Reason: %s"},
-		brazil.FormatAmount(refundCents), request.Reason))
+		notification.Text{Title: "encerrado pela arena", Body: "Reembolso dos próximos jogos: %s."},
+		notification.Text{Title: "ended by the venue", Body: "Refund of the upcoming games: %s."},
+		brazil.FormatAmount(refundCents)))
 }
 
 // SkipDate frees an unpaid date of a plan, under its court's lock, and tells the player. The date is never charged.

@@ -10,7 +10,6 @@ import (
 	"github.com/google/uuid"
 	"gorm.io/gorm"
 
-	"temquadra/server/internal/apperror"
 	"temquadra/server/internal/booking"
 	"temquadra/server/internal/checkout"
 	"temquadra/server/internal/clock"
@@ -21,8 +20,6 @@ import (
 	"temquadra/server/internal/timerange"
 	"temquadra/server/internal/venue"
 )
-
-const pageSize = 20
 
 // Plan is a player's weekly time. Its status and payments are those of its Subscription.
 type Plan struct {
@@ -96,20 +93,12 @@ func (s *Service) GetPlan(ctx context.Context, playerID, planID uuid.UUID) (Plan
 }
 
 // ListPlans returns one page of the plans that playerID has paid for: those that have not ended
-// first, then newest first. The cursor is the ID of the previous page's last plan.
-func (s *Service) ListPlans(ctx context.Context, playerID uuid.UUID, cursor string) (plans []Plan, nextCursor string, err error) {
-	query := s.DB.WithContext(ctx).Scopes(s.preloadDetails).Where("player_id = ? AND paid_cycle_count > 0", playerID)
-	if cursor != "" {
-		lastID, err := uuid.Parse(cursor)
-		if err != nil {
-			return nil, "", apperror.NewInvalidField("cursor", "invalid_request", "cursor is not a nextCursor of this route")
-		}
-		query = query.Where("(status <> 'ended', id) < (SELECT status <> 'ended', id FROM subscriptions WHERE id = ?)", lastID)
-	}
-	if err := query.Order("status <> 'ended' DESC, id DESC").Limit(pageSize + 1).Find(&plans).Error; err != nil || len(plans) <= pageSize {
-		return plans, "", err
-	}
-	return plans[:pageSize], plans[pageSize-1].ID.String(), nil
+// first, then newest first.
+func (s *Service) ListPlans(ctx context.Context, playerID uuid.UUID, cursor string) (database.Page[Plan], error) {
+	query := s.DB.WithContext(ctx).Scopes(s.preloadDetails).Where("player_id = ? AND paid_cycle_count > 0", playerID).
+		Order("status <> 'ended' DESC, id DESC")
+	const afterCursor = "(status <> 'ended', id) < (SELECT status <> 'ended', id FROM subscriptions WHERE id = ?)"
+	return database.FindPage(query, cursor, afterCursor, func(plan Plan) uuid.UUID { return plan.ID })
 }
 
 // ListHolds returns the plans of playerID that await their first payment, first to expire first.

@@ -25,14 +25,6 @@ type CyclePayment struct {
 	Payment payment.Payment
 }
 
-// ListPaidCycles returns the delivered cycles of a subscription that end after instant, in order, with their Payment.
-func ListPaidCycles(db *gorm.DB, subscriptionID uuid.UUID, instant time.Time) ([]CyclePayment, error) {
-	var cycles []CyclePayment
-	err := db.InnerJoins("Payment").Order("cycle_index").
-		Find(&cycles, "subscription_id = ? AND is_delivered AND ends_at > ?", subscriptionID, instant).Error
-	return cycles, err
-}
-
 func findCyclePayment(db *gorm.DB, paymentID uuid.UUID) (CyclePayment, error) {
 	var cyclePayment CyclePayment
 	err := db.InnerJoins("Payment").Take(&cyclePayment, "payment_id = ?", paymentID).Error

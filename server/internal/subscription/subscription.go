@@ -15,8 +15,8 @@
 //  3. Every payment, first or renewal, then arrives at Product.Deliver, and everything that stops
 //     the renewals arrives at Product.Release.
 //  4. Its routes call [Service.ReleaseHold] and [Service.Cancel] for the player. For the owner, it
-//     calls [Service.ChangePrice], or [Service.End] with CauseOwner, after which it refunds (see
-//     [ListPaidCycles]) and notifies.
+//     calls [Service.ChangePrice], or [Service.End] with CauseOwner, after which it refunds and
+//     notifies.
 //
 // A subscription changes only under the lock of its court, so CourtID must follow a product that moves
 // to another court. Changes are published to the player and the owner as the resource "bookings".
