@@ -520,6 +520,7 @@ paths:
       operationId: createVenue
       tags: [venues, user]
       summary: Creates a draft venue, up to 20, and gives the caller the owner role.
+      parameters: [{ $ref: '#/components/parameters/OptionalIdempotencyKey' }]
       requestBody:
         required: true
         content:
@@ -564,6 +565,15 @@ paths:
             application/json:
               schema: { $ref: '#/components/schemas/Listing' }
         default: { $ref: '#/components/responses/Problem' }
+    delete:
+      operationId: deleteVenue
+      tags: [venues]
+      x-owner-only: true
+      summary: Deletes a draft that has no commitments, with its courts and photos.
+      parameters: [{ $ref: '#/components/parameters/Id' }]
+      responses:
+        '204': { description: The draft is deleted. }
+        default: { $ref: '#/components/responses/Problem' }
   /owner/venues/{id}/publish:
     post:
       operationId: publishVenue
@@ -598,7 +608,9 @@ paths:
       tags: [venues, search]
       x-owner-only: true
       summary: Appends a photo, up to 10. It is stored upright at 1600 px, without metadata.
-      parameters: [{ $ref: '#/components/parameters/Id' }]
+      parameters:
+        - { $ref: '#/components/parameters/Id' }
+        - { $ref: '#/components/parameters/OptionalIdempotencyKey' }
       requestBody:
         required: true
         content:
@@ -677,7 +689,9 @@ paths:
       tags: [venues]
       x-owner-only: true
       summary: Adds a court to one of the caller's venues.
-      parameters: [{ $ref: '#/components/parameters/Id' }]
+      parameters:
+        - { $ref: '#/components/parameters/Id' }
+        - { $ref: '#/components/parameters/OptionalIdempotencyKey' }
       requestBody:
         required: true
         content:
@@ -1666,6 +1680,11 @@ components:
       schema: { type: integer, minimum: 1, maximum: 8, default: 1 }
     ProviderId:
       { name: providerId, in: path, required: true, schema: { type: string, maxLength: 50 } }
+    OptionalIdempotencyKey:
+      name: Idempotency-Key
+      in: header
+      description: A retry with the same key, within 7 days, returns what the first request created.
+      schema: { type: string, minLength: 1, maxLength: 100 }
     IdempotencyKey:
       name: Idempotency-Key
       in: header
@@ -1738,6 +1757,8 @@ components:
         - court_has_commitments
         - venue_limit_reached
         - time_zone_has_commitments
+        - venue_not_draft
+        - venue_has_commitments
         - checklist_incomplete
         - live_venue_requirement
         - invalid_photo
@@ -2633,8 +2654,13 @@ components:
       required: [date, revenueCents, onSiteCents, days, pendingBalanceCents, pendingBalanceCount]
       properties:
         date: { $ref: '#/components/schemas/CalendarDate' }
-        revenueCents: { type: integer, description: 'Paid in the app for the whole month of `date`, net of refunds.' }
-        onSiteCents: { type: integer, description: "Collected at the court for the month's bookings." }
+        revenueCents:
+          {
+            type: integer,
+            description: 'Paid in the app for the whole month of `date`, net of refunds.',
+          }
+        onSiteCents:
+          { type: integer, description: "Collected at the court for the month's bookings." }
         days:
           type: array
           description: Every date of the month, in order.
@@ -2671,11 +2697,13 @@ components:
         kind: { type: string, enum: [payment, refund] }
         occurredAt: { type: string, format: date-time }
         amountCents: { type: integer, description: Positive for both kinds. }
-        isPending: { type: boolean, description: Marks a refund that the partner has not yet accepted. }
+        isPending:
+          { type: boolean, description: Marks a refund that the partner has not yet accepted. }
         method: { $ref: '#/components/schemas/PaymentMethod' }
         subjectKind: { type: string, enum: [booking, plan, enrollment] }
         playerName: { type: string, description: Empty for a deleted account. }
-        bookingId: { type: string, format: uuid, description: Set for a booking and for one date of a plan. }
+        bookingId:
+          { type: string, format: uuid, description: Set for a booking and for one date of a plan. }
         courtName: { type: string, description: Set with `bookingId`. }
         bookingStart: { type: string, format: date-time, description: Set with `bookingId`. }
     TransactionPage:

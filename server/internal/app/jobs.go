@@ -26,6 +26,7 @@ func listJobs(services httpapi.Services) []*jobs.Job {
 		{Name: "delete saved cards", Interval: 30 * time.Second, Run: services.Privacy.DeleteSavedCards},
 		{Name: "delete old support requests", Interval: time.Hour, Run: services.Support.DeleteOldRequests},
 		{Name: "delete expired idempotency keys", Interval: time.Hour, Run: services.Checkout.DeleteExpiredKeys},
+		{Name: "delete expired creation keys", Interval: time.Hour, Run: services.Venues.DeleteExpiredCreationKeys},
 		{Name: "delete unlisted photos", Interval: time.Minute, Run: services.Venues.DeleteUnlistedPhotos},
 		{Name: "delete old payment events", Interval: time.Hour, Run: services.Settlement.DeleteOldEvents},
 	}

@@ -63,15 +63,11 @@ func lockOwnedTeacher(tx *database.Tx, ownerID, teacherID uuid.UUID) (Teacher, e
 // ListTeachers returns the teachers of a venue of ownerID, by name.
 func (s *Service) ListTeachers(ctx context.Context, ownerID, venueID uuid.UUID) ([]Teacher, error) {
 	db := s.DB.WithContext(ctx)
-	ownedVenue, err := venue.Find(db, venueID)
-	if err != nil {
-		return nil, err
-	}
-	if err := ownedVenue.CheckOwnedBy(ownerID); err != nil {
+	if _, err := venue.FindOwnedVenue(db, ownerID, venueID); err != nil {
 		return nil, err
 	}
 	var teachers []Teacher
-	err = db.Order("name, id").Find(&teachers, "venue_id = ?", venueID).Error
+	err := db.Order("name, id").Find(&teachers, "venue_id = ?", venueID).Error
 	return teachers, err
 }
 

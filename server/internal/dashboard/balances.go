@@ -8,6 +8,7 @@ import (
 	"gorm.io/gorm"
 
 	"temquadra/server/internal/database"
+	"temquadra/server/internal/venue"
 )
 
 // BalanceTotal sums what is due at the court, for past and upcoming bookings.
@@ -41,7 +42,7 @@ func sumPendingBalances(db *gorm.DB, venueID uuid.UUID) (total BalanceTotal, err
 // ListPendingBalances returns one page of the balances due at a venue of ownerID, oldest game first.
 func (s *Service) ListPendingBalances(ctx context.Context, ownerID, venueID uuid.UUID, cursor string) (database.Page[PendingBalance], error) {
 	db := s.DB.WithContext(ctx)
-	ownedVenue, err := findOwnedVenue(db, ownerID, venueID)
+	ownedVenue, err := venue.FindOwnedVenue(db, ownerID, venueID)
 	if err != nil {
 		return database.Page[PendingBalance]{}, err
 	}

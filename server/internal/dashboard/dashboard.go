@@ -28,7 +28,7 @@ type Summary struct {
 // GetSummary returns the current figures of a venue of ownerID.
 func (s *Service) GetSummary(ctx context.Context, ownerID, venueID uuid.UUID) (summary Summary, err error) {
 	db := s.DB.WithContext(ctx)
-	ownedVenue, err := findOwnedVenue(db, ownerID, venueID)
+	ownedVenue, err := venue.FindOwnedVenue(db, ownerID, venueID)
 	if err != nil {
 		return summary, err
 	}
@@ -38,12 +38,4 @@ func (s *Service) GetSummary(ctx context.Context, ownerID, venueID uuid.UUID) (s
 	}
 	summary.PendingBalances, err = sumPendingBalances(db, venueID)
 	return summary, err
-}
-
-func findOwnedVenue(db *gorm.DB, ownerID, venueID uuid.UUID) (venue.Venue, error) {
-	ownedVenue, err := venue.Find(db, venueID)
-	if err != nil {
-		return venue.Venue{}, err
-	}
-	return ownedVenue, ownedVenue.CheckOwnedBy(ownerID)
 }

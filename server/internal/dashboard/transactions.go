@@ -9,6 +9,7 @@ import (
 	"temquadra/server/internal/database"
 	"temquadra/server/internal/payment"
 	"temquadra/server/internal/schedule"
+	"temquadra/server/internal/venue"
 )
 
 // Transaction is a payment that a venue received, or a refund of one. Its times are in venue time.
@@ -33,7 +34,7 @@ type Transaction struct {
 // It leaves out a duplicate charge and its refund, which cancel out.
 func (s *Service) ListTransactions(ctx context.Context, ownerID, venueID uuid.UUID, cursor string) (database.Page[Transaction], error) {
 	db := s.DB.WithContext(ctx)
-	ownedVenue, err := findOwnedVenue(db, ownerID, venueID)
+	ownedVenue, err := venue.FindOwnedVenue(db, ownerID, venueID)
 	if err != nil {
 		return database.Page[Transaction]{}, err
 	}

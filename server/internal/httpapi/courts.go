@@ -10,7 +10,7 @@ import (
 )
 
 func (s *Server) CreateCourt(ctx context.Context, request openapi.CreateCourtRequestObject) (openapi.CreateCourtResponseObject, error) {
-	court, err := s.Venues.CreateCourt(ctx, getUserID(ctx), request.ID, fromCourtInput(request.Body))
+	court, err := s.Venues.CreateCourt(ctx, getUserID(ctx), request.ID, getValue(request.Params.IdempotencyKey), fromCourtInput(request.Body))
 	if err != nil {
 		return nil, err
 	}

@@ -9,7 +9,7 @@ import (
 )
 
 func (s *Server) CreateVenue(ctx context.Context, request openapi.CreateVenueRequestObject) (openapi.CreateVenueResponseObject, error) {
-	listing, err := s.Venues.CreateVenue(ctx, getUserID(ctx), fromVenueInput(request.Body))
+	listing, err := s.Venues.CreateVenue(ctx, getUserID(ctx), getValue(request.Params.IdempotencyKey), fromVenueInput(request.Body))
 	if err != nil {
 		return nil, err
 	}
@@ -30,6 +30,10 @@ func (s *Server) UpdateVenue(ctx context.Context, request openapi.UpdateVenueReq
 		return nil, err
 	}
 	return openapi.UpdateVenue200JSONResponse(s.toListing(ctx, listing)), nil
+}
+
+func (s *Server) DeleteVenue(ctx context.Context, request openapi.DeleteVenueRequestObject) (openapi.DeleteVenueResponseObject, error) {
+	return openapi.DeleteVenue204Response{}, s.VenueAdmin.DeleteVenue(ctx, getUserID(ctx), request.ID)
 }
 
 func (s *Server) PublishVenue(ctx context.Context, request openapi.PublishVenueRequestObject) (openapi.PublishVenueResponseObject, error) {

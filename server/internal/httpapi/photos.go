@@ -35,7 +35,7 @@ func (s *Server) AddPhoto(ctx context.Context, request openapi.AddPhotoRequestOb
 	if err != nil {
 		return nil, err
 	}
-	listing, err := s.Venues.AddPhoto(ctx, getUserID(ctx), request.ID, content)
+	listing, err := s.Venues.AddPhoto(ctx, getUserID(ctx), request.ID, getValue(request.Params.IdempotencyKey), content)
 	if err != nil {
 		return nil, err
 	}

@@ -107,8 +107,9 @@ func (s *Service) GetCourt(ctx context.Context, viewerID, courtID uuid.UUID) (Co
 	return FindVisibleCourt(s.DB.WithContext(ctx), viewerID, courtID)
 }
 
-// CreateCourt adds a court to a venue of ownerID.
-func (s *Service) CreateCourt(ctx context.Context, ownerID, venueID uuid.UUID, details CourtDetails) (Court, error) {
+// CreateCourt adds a court to a venue of ownerID. A retry with the same idempotencyKey, which may
+// be empty, returns the same court.
+func (s *Service) CreateCourt(ctx context.Context, ownerID, venueID uuid.UUID, idempotencyKey string, details CourtDetails) (Court, error) {
 	court := Court{ID: database.NewID(), VenueID: venueID}
 	err := database.Transact(ctx, s.DB, func(tx *database.Tx) error {
 		venue, err := LockOwnedVenue(tx, ownerID, venueID)
@@ -117,6 +118,15 @@ func (s *Service) CreateCourt(ctx context.Context, ownerID, venueID uuid.UUID, d
 		}
 		court.Venue = &venue
 		if err := court.SetDetails(details); err != nil {
+			return err
+		}
+		key := creationKey{ParentID: venueID, Kind: "court", Key: idempotencyKey}
+		isRetry, err := key.claim(tx, &court.ID)
+		if err != nil {
+			return err
+		}
+		if isRetry {
+			court, err = FindCourt(tx.DB, court.ID)
 			return err
 		}
 		var courtCount int64

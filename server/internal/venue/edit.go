@@ -13,8 +13,9 @@ import (
 
 const maxVenuesPerOwner = 20
 
-// CreateVenue stores a draft venue, and gives userID the owner role.
-func (s *Service) CreateVenue(ctx context.Context, userID uuid.UUID, details Details) (Listing, error) {
+// CreateVenue stores a draft venue, and gives userID the owner role. A retry with the same
+// idempotencyKey, which may be empty, returns the same venue.
+func (s *Service) CreateVenue(ctx context.Context, userID uuid.UUID, idempotencyKey string, details Details) (Listing, error) {
 	venue := Venue{ID: database.NewID(), OwnerID: userID, Status: StatusDraft, PhotoIDs: []uuid.UUID{}}
 	if err := venue.SetDetails(details); err != nil {
 		return Listing{}, err
@@ -24,8 +25,12 @@ func (s *Service) CreateVenue(ctx context.Context, userID uuid.UUID, details Det
 		if err := tx.Model(&account.User{ID: userID}).Update("is_owner", true).Error; err != nil {
 			return err
 		}
+		key := creationKey{ParentID: userID, Kind: "venue", Key: idempotencyKey}
+		if isRetry, err := key.claim(tx, &venue.ID); err != nil || isRetry {
+			return err
+		}
 		var venueCount int64
-		if err := tx.Model(&Venue{}).Where("owner_id = ?", userID).Count(&venueCount).Error; err != nil {
+		if err := tx.Model(&Venue{}).Where(ownerVenuesCondition, userID).Count(&venueCount).Error; err != nil {
 			return err
 		}
 		if venueCount >= maxVenuesPerOwner {
@@ -57,6 +62,20 @@ func (s *Service) EditVenue(ctx context.Context, ownerID, venueID uuid.UUID, edi
 		return Listing{}, err
 	}
 	return s.GetListing(ctx, ownerID, venueID)
+}
+
+// DeleteDraft deletes a locked draft with its courts, and queues the deletion of its photos.
+func (s *Service) DeleteDraft(tx *database.Tx, draft Venue) error {
+	if err := tx.Delete(&Court{}, "venue_id = ?", draft.ID).Error; err != nil {
+		return err
+	}
+	for _, photoID := range draft.PhotoIDs {
+		if err := queuePhotoDeletion(tx.DB, photoID, 0); err != nil {
+			return err
+		}
+	}
+	draft.Status, draft.PhotoIDs = StatusDeleted, []uuid.UUID{}
+	return s.saveVenue(tx, draft)
 }
 
 func (s *Service) saveVenue(tx *database.Tx, venue Venue) error {

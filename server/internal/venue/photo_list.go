@@ -25,12 +25,21 @@ type photoDeletion struct {
 	CreatedAt time.Time
 }
 
-// AddPhoto appends an uploaded JPEG to the photos of a venue of ownerID.
-func (s *Service) AddPhoto(ctx context.Context, ownerID, venueID uuid.UUID, content []byte) (Listing, error) {
+// AddPhoto appends an uploaded JPEG to the photos of a venue of ownerID. A retry with the same
+// idempotencyKey, which may be empty, appends nothing.
+func (s *Service) AddPhoto(ctx context.Context, ownerID, venueID uuid.UUID, idempotencyKey string, content []byte) (Listing, error) {
 	// These checks spare the decoding. The transaction repeats them under the venue's lock.
 	listing, err := s.GetListing(ctx, ownerID, venueID)
 	if err != nil {
 		return Listing{}, err
+	}
+	key := creationKey{ParentID: venueID, Kind: "photo", Key: idempotencyKey}
+	isRetry, err := key.load(s.DB.WithContext(ctx))
+	if err != nil {
+		return Listing{}, err
+	}
+	if isRetry {
+		return s.GetListing(ctx, ownerID, venueID)
 	}
 	if err := listing.Venue.checkPhotoLimit(); err != nil {
 		return Listing{}, err
@@ -49,6 +58,9 @@ func (s *Service) AddPhoto(ctx context.Context, ownerID, venueID uuid.UUID, cont
 		return Listing{}, err
 	}
 	return s.EditVenue(ctx, ownerID, venueID, func(tx *database.Tx, venue *Venue) error {
+		if isRetry, err := key.claim(tx, &photoID); err != nil || isRetry {
+			return err
+		}
 		if err := venue.checkPhotoLimit(); err != nil {
 			return err
 		}

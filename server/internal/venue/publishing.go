@@ -60,11 +60,8 @@ func (v *Venue) CheckMayDrop(requirement Requirement) error {
 // GetListing returns a venue of ownerID.
 func (s *Service) GetListing(ctx context.Context, ownerID, venueID uuid.UUID) (Listing, error) {
 	db := s.DB.WithContext(ctx)
-	venue, err := Find(db.Scopes(PreloadCourts), venueID)
+	venue, err := FindOwnedVenue(db.Scopes(PreloadCourts), ownerID, venueID)
 	if err != nil {
-		return Listing{}, err
-	}
-	if err := venue.CheckOwnedBy(ownerID); err != nil {
 		return Listing{}, err
 	}
 	payoutStatus, err := findPayoutStatus(db, ownerID)

@@ -16,6 +16,8 @@ import (
 	"temquadra/server/internal/timerange"
 )
 
+const ownerVenuesCondition = "owner_id = ? AND status <> 'deleted'"
+
 // Status says who sees a venue. Only a live venue is searched and takes new bookings.
 type Status string
 
@@ -24,6 +26,8 @@ const (
 	StatusDraft  Status = "draft"
 	StatusLive   Status = "live"
 	StatusPaused Status = "paused"
+	// StatusDeleted marks a draft that its owner removed. Its row stays for the rows that refer to it.
+	StatusDeleted Status = "deleted"
 )
 
 // Venue is a place with courts.
@@ -59,9 +63,9 @@ func (v *Venue) GetDateAt(instant time.Time) timerange.Date {
 	return timerange.DateOf(instant.In(v.Location()))
 }
 
-// CheckVisibleTo hides a draft from everyone but its owner.
+// CheckVisibleTo hides a draft from everyone but its owner, and a deleted venue from everyone.
 func (v *Venue) CheckVisibleTo(userID uuid.UUID) error {
-	if v.Status == StatusDraft && v.OwnerID != userID {
+	if v.Status == StatusDeleted || (v.Status == StatusDraft && v.OwnerID != userID) {
 		return apperror.NewNotFound("venue")
 	}
 	return nil
@@ -97,7 +101,7 @@ func (s *Service) GetVenue(ctx context.Context, viewerID, venueID uuid.UUID) (Ve
 // ListOwnerVenues returns an owner's venues with their courts, oldest first.
 func (s *Service) ListOwnerVenues(ctx context.Context, ownerID uuid.UUID) ([]Venue, error) {
 	var venues []Venue
-	err := s.DB.WithContext(ctx).Scopes(PreloadCourts).Order("id").Find(&venues, "owner_id = ?", ownerID).Error
+	err := s.DB.WithContext(ctx).Scopes(PreloadCourts).Order("id").Find(&venues, ownerVenuesCondition, ownerID).Error
 	return venues, err
 }
 
@@ -108,13 +112,18 @@ func Find(db *gorm.DB, venueID uuid.UUID) (Venue, error) {
 	return venue, database.TranslateNotFound(err, "venue")
 }
 
-// LockOwnedVenue locks and returns a venue of ownerID.
-func LockOwnedVenue(tx *database.Tx, ownerID, venueID uuid.UUID) (Venue, error) {
-	venue, err := Find(tx.LockRows(), venueID)
+// FindOwnedVenue returns a venue of ownerID.
+func FindOwnedVenue(db *gorm.DB, ownerID, venueID uuid.UUID) (Venue, error) {
+	venue, err := Find(db, venueID)
 	if err != nil {
 		return Venue{}, err
 	}
 	return venue, venue.CheckOwnedBy(ownerID)
+}
+
+// LockOwnedVenue locks and returns a venue of ownerID.
+func LockOwnedVenue(tx *database.Tx, ownerID, venueID uuid.UUID) (Venue, error) {
+	return FindOwnedVenue(tx.LockRows(), ownerID, venueID)
 }
 
 // PreloadCourts is a query scope that fills Venue.Courts, oldest first.

@@ -16,15 +16,11 @@ import (
 // FindBookingByCode returns, with its details, the booking of a venue of ownerID whose code was typed.
 func (s *Service) FindBookingByCode(ctx context.Context, ownerID, venueID uuid.UUID, typedCode string) (booking.Booking, error) {
 	db := s.DB.WithContext(ctx)
-	ownedVenue, err := venue.Find(db, venueID)
-	if err != nil {
-		return booking.Booking{}, err
-	}
-	if err := ownedVenue.CheckOwnedBy(ownerID); err != nil {
+	if _, err := venue.FindOwnedVenue(db, ownerID, venueID); err != nil {
 		return booking.Booking{}, err
 	}
 	var found booking.Booking
-	err = db.Scopes(booking.PreloadDetails).Take(&found, "bookings.venue_id = ? AND bookings.code = ?", venueID, normalizeCode(typedCode)).Error
+	err := db.Scopes(booking.PreloadDetails).Take(&found, "bookings.venue_id = ? AND bookings.code = ?", venueID, normalizeCode(typedCode)).Error
 	return found, database.TranslateNotFound(err, "booking")
 }
 

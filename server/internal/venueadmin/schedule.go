@@ -37,11 +37,8 @@ type Day struct {
 // GetSchedule returns the open hours and entries of courts of ownerID, oldest court first.
 func (s *Service) GetSchedule(ctx context.Context, ownerID uuid.UUID, request ScheduleRequest) ([]CourtSchedule, error) {
 	db := s.DB.WithContext(ctx)
-	ownedVenue, err := venue.Find(db.Scopes(venue.PreloadCourts), request.VenueID)
+	ownedVenue, err := venue.FindOwnedVenue(db.Scopes(venue.PreloadCourts), ownerID, request.VenueID)
 	if err != nil {
-		return nil, err
-	}
-	if err := ownedVenue.CheckOwnedBy(ownerID); err != nil {
 		return nil, err
 	}
 	courts, err := selectCourts(&ownedVenue, request.CourtID)

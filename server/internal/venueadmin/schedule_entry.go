@@ -9,6 +9,7 @@ import (
 
 	"temquadra/server/internal/apperror"
 	"temquadra/server/internal/class"
+	"temquadra/server/internal/database"
 	"temquadra/server/internal/schedule"
 )
 
@@ -100,7 +101,7 @@ func findByIDs[Row any](query *gorm.DB, idColumn string, ids []uuid.UUID, getID 
 		return nil, nil
 	}
 	var rows []Row
-	err := query.Where(idColumn+" IN ?", ids).Find(&rows).Error
+	err := query.Where(idColumn+" = ANY(?)", database.UUIDArray(ids)).Find(&rows).Error
 	rowsByID := make(map[uuid.UUID]Row, len(rows))
 	for _, row := range rows {
 		rowsByID[getID(row)] = row
