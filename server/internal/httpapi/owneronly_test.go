@@ -19,6 +19,7 @@ import (
 	"temquadra/server/internal/httpapi"
 	"temquadra/server/internal/httpapi/openapi"
 	"temquadra/server/internal/payout"
+	"temquadra/server/internal/venue"
 )
 
 // ownerRequest is a valid request of an owner for one operation of openapi.yaml.
@@ -63,6 +64,7 @@ func startOwnerFixture(t *testing.T) ownerFixture {
 	env := apitest.Start(t)
 	owner, court := env.CreateCourt()
 	player, venueID := env.CreatePlayer(), court.VenueID
+	draft := env.CreateVenue(owner, func(edited *venue.Venue) { edited.Status = venue.StatusDraft })
 	photoBody := newPhotoBody(t)
 	photoID := apitest.Decode[openapi.Listing](
 		sendBody(owner, http.MethodPost, fmt.Sprintf("/owner/venues/%s/photos", venueID), photoBody)).Photos[0].ID
@@ -96,6 +98,7 @@ func startOwnerFixture(t *testing.T) ownerFixture {
 			{operationID: "removePhoto", id: venueID},
 			{operationID: "pauseVenue", id: venueID},
 			{operationID: "publishVenue", id: venueID},
+			{operationID: "deleteVenue", id: draft.ID},
 			{operationID: "createCourt", id: venueID, body: apitest.NewCourtInput()},
 			{operationID: "updateCourt", id: emptyCourt.ID, body: apitest.NewCourtInput()},
 			{operationID: "deleteCourt", id: emptyCourt.ID},
