@@ -136,7 +136,8 @@ func TestSavedCardWhoseAnswerIsLostIsChargedOnce(t *testing.T) {
 	f := startFixture(t)
 	plan := f.player.BuyPlan(f.court, apitest.WithPlanCard)
 	f.runJobsAt(apitest.March(26, "19:00"))
-	f.Partner.SetFaults(fakepartner.Faults{LoseResponses: true})
+	// A webhook would lock the payment at a random moment, and the poll skips a locked payment.
+	f.Partner.SetFaults(fakepartner.Faults{LoseResponses: true, DropWebhooks: true})
 	f.setClock(firstRenewalTime)
 	require.ErrorContains(t, f.App.RunDueJobs(t.Context()), "payment_unavailable")
 
