@@ -27,7 +27,7 @@ export function RosterRow({ entry }) {
     <>
       <ListRow
         leading={<Avatar name={playerName} tone={state === 'trial' ? 'info' : 'accentSoft'} />}
-        title={playerName}
+        title={playerName || t('profile:deletedAccount')}
         subtitle={state === 'trial' ? date : t('roster.since', { date })}
         trailing={
           BADGE_TONES[state] && (
@@ -38,7 +38,7 @@ export function RosterRow({ entry }) {
             />
           )
         }
-        onPress={() => setIsOpen(true)}
+        onPress={playerPhone ? () => setIsOpen(true) : undefined}
       />
       {isOpen && (
         <Sheet title={playerName} message={formatPhone(playerPhone)} onClose={close}>
