@@ -20,7 +20,10 @@ async function captureWith(page, locator, name) {
 
 /** Captures the loading and error states of the request to `url` that `open` causes, then retries. */
 async function captureRequestStates(page, url, name, open) {
-  const { promise: failure, resolve: fail } = Promise.withResolvers();
+  let fail;
+  const failure = new Promise(resolve => {
+    fail = resolve;
+  });
   await page.route(url, async route => {
     await failure;
     await route.fulfill({ status: 500, json: { code: 'internal_error' } });
@@ -58,6 +61,9 @@ test('from the banner to the confirmation', async ({ openApp, createApi, control
   await captureOffline(page, 'plan-setup-offline');
   await getButton(page, /^(Continuar|Continue)$/).click();
   await captureWith(page, getRadio(page, 'PIX'), 'plan-checkout');
+  await getRadio(page, /Cartão de crédito|Credit card/).click();
+  await capture(page, 'plan-checkout-card');
+  await getRadio(page, 'PIX').click();
   await getPayButton(page).click();
   await captureWith(page, page.getByRole('timer'), 'plan-payment');
   const [hold] = await (await createApi(email)).get('/plan-holds');

@@ -24,7 +24,7 @@ test('choosing the card says that it will be charged again', async () => {
 
   await user.press(await screen.findByRole('radio', { name: /Cartão de crédito/ }));
 
-  expect(screen.getByText(/renovação é cobrada neste cartão/)).toBeOnTheScreen();
+  expect(screen.getByText(/fica salvo e é cobrado a cada renovação/)).toBeOnTheScreen();
 });
 
 test('a refused plan names the date that is taken', async () => {
