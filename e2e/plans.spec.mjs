@@ -58,7 +58,7 @@ test("acceptance check 8: a Wednesday 19:00 plan makes four bookings, marked mon
   await expect(getButton(page, new RegExp(`${court.name}.*19:00 – 20:00`))).toHaveCount(4);
   expect((await control.getPaymentLedger(hold.paymentId)).chargedCents).toBe(60000);
   const ownerPage = await openSchedule(openApp);
-  for (const game of hold.games.slice(0, 2)) {
+  for (const game of hold.games) {
     await selectDay(ownerPage, game.start);
     await expect(getCell(ownerPage, '.*Monthly', court.name, '19:00')).toBeVisible();
   }

@@ -57,6 +57,7 @@ test('from the banner to the confirmation', async ({ openApp, createApi, control
     openPlanSetup(page, court),
   );
   await selectWednesdayEvening(page);
+  await expect(page.getByText(/^(Suas próximas|Your next) 4/)).toBeInViewport();
   await capture(page, 'plan-setup');
   await captureOffline(page, 'plan-setup-offline');
   await getButton(page, /^(Continuar|Continue)$/).click();
@@ -77,6 +78,9 @@ test('the list and the detail', async ({ openApp, createApi, control, court }) =
   await captureRequestStates(page, /\/monthly-plans(\?|$)/, 'plan-list', () => openPlanList(page));
   await captureWith(page, getHeading(page, /Nenhum plano|No monthly/), 'plan-list-empty');
   await buyPlan(await createApi(email), control, court);
+  // A restart dismisses the notification that covers the header.
+  await page.reload();
+  await openPlanList(page);
   await captureWith(page, getButton(page, /Plano ativo|Active plan/), 'plan-list');
 
   await captureRequestStates(page, /\/monthly-plans\/.+/, 'plan-detail', () => openPlan(page));

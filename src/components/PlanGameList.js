@@ -26,11 +26,19 @@ const STATUS_BADGES = {
  * @param {string[]} [props.laterSkippedDates]
  * @param {(bookingId: string) => void} [props.onPressBooking]
  */
-export function PlanGameList({ title, hint, games, laterSkippedDates = [], onPressBooking }) {
+export function PlanGameList({
+  header,
+  title,
+  hint,
+  games,
+  laterSkippedDates = [],
+  onPressBooking,
+}) {
   const { t } = useTranslation('plans');
   const Row = onPressBooking ? StatusRow : PriceRow;
   return (
     <Card style={!onPressBooking && styles.priceCard}>
+      {header}
       <Text role="heading" variant="bodyStrong">
         {title}
       </Text>

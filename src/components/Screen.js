@@ -23,6 +23,7 @@ export function Screen({
   offlineMessage,
   isScrollable = true,
   refreshControl,
+  scrollRef,
   children,
 }) {
   const styles = useStyles();
@@ -37,6 +38,7 @@ export function Screen({
       <OfflineBanner message={offlineMessage} style={styles.offlineBanner} />
       {isScrollable ? (
         <KeyboardAwareScrollView
+          ref={scrollRef}
           bottomOffset={footerHeight + spacing.xxl}
           keyboardShouldPersistTaps="handled"
           refreshControl={refreshControl}

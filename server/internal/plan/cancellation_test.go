@@ -113,3 +113,17 @@ func TestEnrollmentRouteDoesNotReleaseAPlan(t *testing.T) {
 
 	assert.Equal(t, openapi.SubscriptionStatusHeld, f.player.GetPlan(hold.ID).Status)
 }
+
+func TestBlockOverAPaidDateRefundsOnlyThatDate(t *testing.T) {
+	f := startFixture(t)
+	plan := f.player.BuyPlan(f.court)
+
+	f.owner.Post("/courts/"+f.court.ID.String()+"/blocks", apitest.Object{
+		"start": apitest.March(10, "18:00"), "end": apitest.March(10, "22:00"), "reason": "Troca da rede",
+		"confirmedSourceIds": []string{plan.Games[1].BookingID.String()},
+	}).RequireSuccess()
+	f.RunJobs()
+
+	assert.Equal(t, fakepartner.Ledger{ChargedCents: 60000, RefundedCents: 15000}, f.GetLedger(plan.PaymentID))
+	assert.Equal(t, openapi.SubscriptionStatusActive, f.player.GetPlan(plan.ID).Status)
+}

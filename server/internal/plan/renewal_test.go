@@ -147,3 +147,14 @@ func TestSavedCardWhoseAnswerIsLostIsChargedOnce(t *testing.T) {
 	assert.Equal(t, []int{60000, 60000}, f.listChargedCents())
 	assert.Equal(t, 2, f.player.GetPlan(plan.ID).Subscription.PaidCycleCount)
 }
+
+func TestReleasingARenewalPaymentLeavesTheRenewalOpen(t *testing.T) {
+	f := startFixture(t)
+	plan := f.openRenewal()
+	renewal := f.startRenewal(plan, openapi.PaymentMethodPix, 60000)
+
+	released := apitest.Decode[openapi.Renewal](f.player.Post("/renewals/"+renewal.ID.String()+"/release", nil))
+
+	assert.True(t, released.IsReleased)
+	assert.NotEqual(t, renewal.ID, f.startRenewal(plan, openapi.PaymentMethodPix, 60000).ID)
+}

@@ -3,12 +3,13 @@ import { StyleSheet, View } from 'react-native';
 
 import { useGetMonthlyPlanQuery } from '../../../api';
 import { Button } from '../../../components/Button';
+import { Divider } from '../../../components/Divider';
 import { Notice } from '../../../components/Notice';
 import { PlanGameList } from '../../../components/PlanGameList';
 import { QueryView } from '../../../components/QueryView';
 import { Screen } from '../../../components/Screen';
 import { CardSkeletons } from '../../../components/Skeleton';
-import { VenueSummaryCard } from '../../../components/VenueSummaryCard';
+import { VenueSummary } from '../../../components/VenueSummaryCard';
 import { spacing } from '../../../theme';
 import { formatShortDate } from '../../../utils/datetime';
 import { formatAmount } from '../../../utils/money';
@@ -42,8 +43,13 @@ export function PlanConfirmedScreen({ navigation, route }) {
         {plan => (
           <ConfirmationHero title={t('confirmed.title')} message={t('confirmed.message')}>
             <View style={styles.cards}>
-              <VenueSummaryCard {...getPlanSummary(plan)} />
               <PlanGameList
+                header={
+                  <>
+                    <VenueSummary {...getPlanSummary(plan)} />
+                    <Divider />
+                  </>
+                }
                 title={t('games.firstCycle')}
                 games={plan.games}
                 laterSkippedDates={plan.laterSkippedDates}

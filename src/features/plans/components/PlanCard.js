@@ -41,7 +41,7 @@ export function PlanCard({ plan, onPress }) {
     <Card aria-label={labelParts.filter(Boolean).join(', ')} onPress={onPress} style={styles.card}>
       <View style={styles.header}>
         <View style={styles.summary}>
-          <VenueSummary {...getPlanSummary(plan)} />
+          <VenueSummary {...getPlanSummary(plan)} photoSize={56} />
         </View>
         <Icon name="chevron-right" color="textMuted" />
       </View>

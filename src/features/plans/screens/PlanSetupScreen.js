@@ -1,4 +1,7 @@
+import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 
 import { useGetVenueQuery, useListPlanOptionsQuery } from '../../../api';
 import { useLiveVenue } from '../../../api/live';
@@ -52,6 +55,9 @@ export function PlanSetupScreen({ navigation, route: { params } }) {
 function PlanSetup({ header, venue, params, navigation }) {
   const { t } = useTranslation('plans');
   const isOffline = useIsOffline();
+  const isMotionReduced = useReducedMotion();
+  const scrollRef = useRef(null);
+  const hasRevealedDatesRef = useRef(params.startTime !== undefined);
   const today = useVenueToday(venue.timeZone);
   const { weekday = parseVenueTime(today).day(), hourCount = 1, startTime } = params;
   const { id: courtId } = venue.courts.find(({ id }) => id === params.courtId) ?? venue.courts[0];
@@ -61,6 +67,14 @@ function PlanSetup({ header, venue, params, navigation }) {
   );
   const option = optionsQuery.currentData?.find(item => item.startTime === startTime);
   const isWorkable = option !== undefined && !option.takenDate;
+
+  // The first choice of a time adds its dates below the fold.
+  function revealDates() {
+    if (!hasRevealedDatesRef.current) {
+      hasRevealedDatesRef.current = true;
+      scrollRef.current.scrollToEnd({ animated: !isMotionReduced });
+    }
+  }
 
   function openCheckout() {
     navigation.navigate('Checkout', {
@@ -76,6 +90,7 @@ function PlanSetup({ header, venue, params, navigation }) {
   return (
     <Screen
       header={header}
+      scrollRef={scrollRef}
       offlineMessage={t('setup.offline')}
       footer={
         isWorkable && (
@@ -128,11 +143,13 @@ function PlanSetup({ header, venue, params, navigation }) {
         />
       )}
       {isWorkable && (
-        <PlanGameList
-          title={t('games.firstCycle')}
-          games={option.games}
-          laterSkippedDates={option.skippedDates}
-        />
+        <View onLayout={revealDates}>
+          <PlanGameList
+            title={t('games.firstCycle')}
+            games={option.games}
+            laterSkippedDates={option.skippedDates}
+          />
+        </View>
       )}
       <Notice tone="plan" icon="repeat" message={t('setup.terms')} />
     </Screen>
