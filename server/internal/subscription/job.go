@@ -9,6 +9,7 @@ import (
 	"temquadra/server/internal/checkout"
 	"temquadra/server/internal/database"
 	"temquadra/server/internal/payment"
+	"temquadra/server/internal/payout"
 )
 
 const gracePeriod = 3 * 24 * time.Hour
@@ -47,14 +48,31 @@ func (s *Service) advance(tx *database.Tx, subscription Subscription) (cardPayme
 		return nil, nil
 	}
 
+	return s.advanceRenewal(tx, subscription)
+}
+
+// advanceRenewal opens a renewal or closes its grace period. The partner refuses every charge to a
+// rejected payout account, so the renewal waits for a new account instead of ending unpaid.
+func (s *Service) advanceRenewal(tx *database.Tx, subscription Subscription) (cardPayment *payment.Payment, err error) {
+	payoutAccount, err := payout.FindAccount(tx.DB, subscription.Court.Venue.OwnerID)
+	if err != nil {
+		return nil, err
+	}
+	isAccountRejected := payoutAccount.Status == payment.RecipientRejected
 	cycle, err := s.getNextCycle(tx.DB, subscription)
 	switch {
 	case err != nil:
 		return nil, err
+	case subscription.GraceEndsAt != nil && isAccountRejected:
+		subscription.GraceEndsAt = nil
+		return nil, s.save(tx, subscription)
 	case subscription.GraceEndsAt != nil && !s.isCycleFree(cycle):
 		return nil, s.endUnpaid(tx, subscription)
 	case cycle.AmountCents == 0:
 		return nil, s.startCycle(tx, subscription, cycle)
+	case isAccountRejected:
+		// Without a save, the job's backoff sets the next check.
+		return nil, nil
 	default:
 		return s.openRenewal(tx, subscription, cycle)
 	}
