@@ -1792,6 +1792,7 @@ components:
         - sport_not_on_court
         - sport_not_taught
         - teacher_has_classes
+        - court_has_classes
         - teacher_limit_reached
         - already_enrolled
         - trial_not_offered

@@ -108,6 +108,12 @@ func filterRunning(db *gorm.DB) *gorm.DB {
 	return db.Where("classes.ended_at IS NULL")
 }
 
+// listRunningSports returns the sports of the running classes that match filteredQuery.
+func listRunningSports(filteredQuery *gorm.DB) (sports []string, err error) {
+	err = filteredQuery.Model(&Class{}).Scopes(filterRunning).Distinct().Pluck("sport", &sports).Error
+	return sports, err
+}
+
 func find(db *gorm.DB, classID uuid.UUID) (Class, error) {
 	var class Class
 	err := db.Take(&class, "classes.id = ?", classID).Error

@@ -112,6 +112,15 @@ func lockCourtAndTeacher(tx *database.Tx, class *Class) (err error) {
 	return nil
 }
 
+// CheckCourtKeepsSports refuses the edited sports of a locked court if they omit that of a running class.
+func CheckCourtKeepsSports(tx *database.Tx, court venue.Court) error {
+	sports, err := listRunningSports(tx.Where("venue_id = ? AND court_id = ? AND sport NOT IN ?", court.VenueID, court.ID, court.Sports))
+	if err != nil || len(sports) == 0 {
+		return err
+	}
+	return apperror.New(apperror.Conflict, "court_has_classes", "court %s has classes of %v", court.ID, sports).With("field", "sports")
+}
+
 // reserveCourt takes the locked court of class every week, from its next occurrence.
 func (s *Service) reserveCourt(tx *database.Tx, class *Class) error {
 	class.Reservation = class.newReservation(s.Clock.Now())

@@ -146,3 +146,14 @@ func TestOnlyTheOwnerManagesClassesAndTeachers(t *testing.T) {
 		response.RequireProblem(http.StatusForbidden, "forbidden")
 	}
 }
+
+func TestCourtKeepsTheSportOfARunningClass(t *testing.T) {
+	f := startWithClass(t)
+	courtPath, input := "/courts/"+f.court.ID.String(), apitest.NewCourtInput()
+	input.Sports = []openapi.Sport{openapi.SportPadel}
+
+	f.owner.Put(courtPath, input).RequireProblem(http.StatusConflict, "court_has_classes")
+
+	f.requestEnd(0).RequireSuccess()
+	f.owner.Put(courtPath, input).RequireSuccess()
+}

@@ -126,9 +126,7 @@ func (s *Service) DeleteTeacher(ctx context.Context, ownerID, teacherID uuid.UUI
 
 // checkTeacherHasNoClass refuses a change while teacher has a running class that matches filteredQuery.
 func checkTeacherHasNoClass(filteredQuery *gorm.DB, teacher Teacher) error {
-	var sports []string
-	err := filteredQuery.Model(&Class{}).Scopes(filterRunning).Where("venue_id = ? AND teacher_id = ?", teacher.VenueID, teacher.ID).
-		Distinct().Pluck("sport", &sports).Error
+	sports, err := listRunningSports(filteredQuery.Where("venue_id = ? AND teacher_id = ?", teacher.VenueID, teacher.ID))
 	if err != nil || len(sports) == 0 {
 		return err
 	}

@@ -7,6 +7,7 @@ import (
 	"github.com/google/uuid"
 
 	"temquadra/server/internal/apperror"
+	"temquadra/server/internal/class"
 	"temquadra/server/internal/database"
 	"temquadra/server/internal/schedule"
 	"temquadra/server/internal/venue"
@@ -22,6 +23,9 @@ func (s *Service) UpdateCourt(ctx context.Context, ownerID, courtID uuid.UUID, d
 			return err
 		}
 		if err := s.checkCommitmentsFit(tx, court, court.OpeningHours); err != nil {
+			return err
+		}
+		if err := class.CheckCourtKeepsSports(tx, court); err != nil {
 			return err
 		}
 		if err := s.Plans.AnnouncePrices(tx, court); err != nil {
