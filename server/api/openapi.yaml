@@ -394,12 +394,10 @@ paths:
       tags: [bookings]
       summary: Lists the caller's bookings. Those that await payment are in `GET /holds`.
       parameters:
-        - {
-            name: scope,
-            in: query,
-            required: true,
-            schema: { $ref: '#/components/schemas/BookingScope' },
-          }
+        - name: scope
+          in: query
+          required: true
+          schema: { $ref: '#/components/schemas/BookingScope' }
         - { $ref: '#/components/parameters/Cursor' }
       responses:
         '200':
@@ -743,17 +741,13 @@ paths:
       parameters:
         - { $ref: '#/components/parameters/Id' }
         - { $ref: '#/components/parameters/Date' }
-        - {
-            name: dayCount,
-            in: query,
-            schema: { type: integer, minimum: 1, maximum: 7, default: 1 },
-          }
-        - {
-            name: courtId,
-            in: query,
-            description: Leaves out the other courts.,
-            schema: { type: string, format: uuid },
-          }
+        - name: dayCount
+          in: query
+          schema: { type: integer, minimum: 1, maximum: 7, default: 1 }
+        - name: courtId
+          in: query
+          description: Leaves out the other courts.
+          schema: { type: string, format: uuid }
       responses:
         '200':
           description: The schedule.
@@ -1218,18 +1212,14 @@ paths:
       tags: [classes]
       summary: Lists the classes of the live venues near a point.
       parameters:
-        - {
-            name: lat,
-            in: query,
-            required: true,
-            schema: { $ref: '#/components/schemas/Latitude' },
-          }
-        - {
-            name: lng,
-            in: query,
-            required: true,
-            schema: { $ref: '#/components/schemas/Longitude' },
-          }
+        - name: lat
+          in: query
+          required: true
+          schema: { $ref: '#/components/schemas/Latitude' }
+        - name: lng
+          in: query
+          required: true
+          schema: { $ref: '#/components/schemas/Longitude' }
         - name: radiusKm
           in: query
           schema: { type: number, format: double, minimum: 0.1, maximum: 50, default: 10 }
@@ -1649,7 +1639,10 @@ components:
       schema: { type: string, maxLength: 200 }
     Lat: { name: lat, in: query, required: true, schema: { $ref: '#/components/schemas/Latitude' } }
     Lng:
-      { name: lng, in: query, required: true, schema: { $ref: '#/components/schemas/Longitude' } }
+      name: lng
+      in: query
+      required: true
+      schema: { $ref: '#/components/schemas/Longitude' }
     RadiusKm:
       name: radiusKm
       in: query
@@ -1679,7 +1672,10 @@ components:
       in: query
       schema: { type: integer, minimum: 1, maximum: 8, default: 1 }
     ProviderId:
-      { name: providerId, in: path, required: true, schema: { type: string, maxLength: 50 } }
+      name: providerId
+      in: path
+      required: true
+      schema: { type: string, maxLength: 50 }
     OptionalIdempotencyKey:
       name: Idempotency-Key
       in: header
@@ -1818,7 +1814,8 @@ components:
         remainingAttemptCount: { type: integer, description: Sent with `code_incorrect`. }
         totalCents: { type: integer, description: 'The current total, sent with `price_changed`.' }
         refundCents:
-          { type: integer, description: 'The current refund, sent with `refund_changed`.' }
+          type: integer
+          description: 'The current refund, sent with `refund_changed`.'
         weekday: { type: integer, description: Sent with `opening_hours_overlap`. }
         missingRequirements:
           description: Sent with `checklist_incomplete` and `live_venue_requirement`.
@@ -1907,7 +1904,8 @@ components:
       properties:
         url: { type: string }
         verifier:
-          { type: string, description: The secret that must accompany the deep link's code. }
+          type: string
+          description: The secret that must accompany the deep link's code.
     CallbackForm:
       type: object
       properties:
@@ -2406,7 +2404,8 @@ components:
         paidCents: { type: integer, description: Paid in the app. }
         balanceCents: { type: integer, description: Due at the court. }
         paidOnSiteCents:
-          { type: integer, description: "Collected at the court, and the owner's to return." }
+          type: integer
+          description: "Collected at the court, and the owner's to return."
         paidOnSiteAt: { type: string, format: date-time }
         cancellationReason: { type: string, description: The owner's words to the player. }
         player: { $ref: '#/components/schemas/PlayerContact' }
@@ -2432,19 +2431,17 @@ components:
     VenueInput:
       type: object
       required:
-        [
-          name,
-          address,
-          district,
-          city,
-          state,
-          lat,
-          lng,
-          confirmsPin,
-          amenities,
-          allowsDeposit,
-          allowsMonthly,
-        ]
+        - name
+        - address
+        - district
+        - city
+        - state
+        - lat
+        - lng
+        - confirmsPin
+        - amenities
+        - allowsDeposit
+        - allowsMonthly
       properties:
         name: { type: string, minLength: 1, maxLength: 80 }
         address: { type: string, minLength: 1, maxLength: 160, description: Street and number. }
@@ -2457,7 +2454,11 @@ components:
           pattern: '^(A[CLMP]|BA|CE|DF|ES|GO|M[AGST]|P[ABEIR]|R[JNORS]|S[CEP]|TO)$'
         lat: { type: number, format: double, minimum: -34, maximum: 6, description: Within Brazil. }
         lng:
-          { type: number, format: double, minimum: -74, maximum: -28, description: Within Brazil. }
+          type: number
+          format: double
+          minimum: -74
+          maximum: -28
+          description: Within Brazil.
         confirmsPin:
           type: boolean
           description: |
@@ -2506,10 +2507,12 @@ components:
       required: [startMinute, priceCents]
       properties:
         startMinute:
-          { type: integer, description: Minutes since the midnight of the day that opens. }
+          type: integer
+          description: Minutes since the midnight of the day that opens.
         priceCents: { type: integer }
         ruleIndex:
-          { type: integer, description: The rule that sets the price; absent for the base price. }
+          type: integer
+          description: The rule that sets the price; absent for the base price.
     WeekdayPreview:
       type: object
       required: [weekday, hours, bands]
@@ -2542,11 +2545,9 @@ components:
             isWeekly: { type: boolean, description: Set on a weekly customer. }
             reason: { type: string, description: The block's. }
             bookingId:
-              {
-                type: string,
-                format: uuid,
-                description: Set on a booking and on a plan's paid date.,
-              }
+              type: string
+              format: uuid
+              description: Set on a booking and on a plan's paid date.
             paidCents: { type: integer, description: Set with `bookingId`. }
             balanceCents: { type: integer, description: Set with `bookingId`. }
             paidOnSiteCents: { type: integer, description: Set with `bookingId`. }
@@ -2598,7 +2599,8 @@ components:
       properties:
         reason: { type: string, minLength: 1, maxLength: 200, description: The player reads it. }
         shouldBlock:
-          { type: boolean, description: Blocks the range instead of putting it back on sale. }
+          type: boolean
+          description: Blocks the range instead of putting it back on sale.
     ConfirmedSourceIds:
       type: array
       description: The `bookingId`, or else the `sourceId`, of each conflict that the owner saw and confirmed.
@@ -2656,12 +2658,11 @@ components:
       properties:
         date: { $ref: '#/components/schemas/CalendarDate' }
         revenueCents:
-          {
-            type: integer,
-            description: 'Paid in the app for the whole month of `date`, net of refunds.',
-          }
+          type: integer
+          description: 'Paid in the app for the whole month of `date`, net of refunds.'
         onSiteCents:
-          { type: integer, description: "Collected at the court for the month's bookings." }
+          type: integer
+          description: "Collected at the court for the month's bookings."
         days:
           type: array
           description: Every date of the month, in order.
@@ -2699,12 +2700,15 @@ components:
         occurredAt: { type: string, format: date-time }
         amountCents: { type: integer, description: Positive for both kinds. }
         isPending:
-          { type: boolean, description: Marks a refund that the partner has not yet accepted. }
+          type: boolean
+          description: Marks a refund that the partner has not yet accepted.
         method: { $ref: '#/components/schemas/PaymentMethod' }
         subjectKind: { type: string, enum: [booking, plan, enrollment] }
         playerName: { type: string, description: Empty for a deleted account. }
         bookingId:
-          { type: string, format: uuid, description: Set for a booking and for one date of a plan. }
+          type: string
+          format: uuid
+          description: Set for a booking and for one date of a plan.
         courtName: { type: string, description: Set with `bookingId`. }
         bookingStart: { type: string, format: date-time, description: Set with `bookingId`. }
     TransactionPage:
@@ -2798,11 +2802,9 @@ components:
         amountCents: { type: integer }
         feeCents: { type: integer }
         arrivesAt:
-          {
-            type: string,
-            format: date-time,
-            description: In Brasília time; an estimate while pending.,
-          }
+          type: string
+          format: date-time
+          description: In Brasília time; an estimate while pending.
     PayoutPage:
       type: object
       required: [items]
@@ -2868,18 +2870,16 @@ components:
       type: object
       description: One attempt to pay a renewal. Its ID is that of its payment.
       required:
-        [
-          id,
-          subscriptionId,
-          kind,
-          venue,
-          court,
-          cycleStart,
-          cycleEnd,
-          isDelivered,
-          isReleased,
-          payment,
-        ]
+        - id
+        - subscriptionId
+        - kind
+        - venue
+        - court
+        - cycleStart
+        - cycleEnd
+        - isDelivered
+        - isReleased
+        - payment
       properties:
         id: { type: string, format: uuid }
         subscriptionId: { type: string, format: uuid }
@@ -2889,7 +2889,8 @@ components:
         cycleStart: { type: string, format: date-time }
         cycleEnd: { type: string, format: date-time }
         isDelivered:
-          { type: boolean, description: A paid renewal that is not delivered is refunded. }
+          type: boolean
+          description: A paid renewal that is not delivered is refunded.
         isReleased: { type: boolean, description: It was given up before its time ran out. }
         payment: { $ref: '#/components/schemas/Payment' }
 
@@ -2921,18 +2922,16 @@ components:
     PlanQuote:
       type: object
       required:
-        [
-          venue,
-          court,
-          weekday,
-          startDate,
-          startTime,
-          endTime,
-          hourCount,
-          games,
-          totalCents,
-          paymentOptions,
-        ]
+        - venue
+        - court
+        - weekday
+        - startDate
+        - startTime
+        - endTime
+        - hourCount
+        - games
+        - totalCents
+        - paymentOptions
       properties:
         venue: { $ref: '#/components/schemas/VenueSummary' }
         court: { $ref: '#/components/schemas/CourtSummary' }
@@ -2960,25 +2959,23 @@ components:
       type: object
       description: '`games` are the next four dates, and `laterSkippedDates` the skipped ones after them.'
       required:
-        [
-          id,
-          courtId,
-          playerId,
-          weekday,
-          startDate,
-          startTime,
-          endTime,
-          hourCount,
-          priceCentsPerMonth,
-          status,
-          paymentId,
-          refundCents,
-          subscription,
-          games,
-          laterSkippedDates,
-          venue,
-          court,
-        ]
+        - id
+        - courtId
+        - playerId
+        - weekday
+        - startDate
+        - startTime
+        - endTime
+        - hourCount
+        - priceCentsPerMonth
+        - status
+        - paymentId
+        - refundCents
+        - subscription
+        - games
+        - laterSkippedDates
+        - venue
+        - court
       properties:
         id: { type: string, format: uuid }
         courtId: { type: string, format: uuid }

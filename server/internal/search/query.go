@@ -57,7 +57,7 @@ func (q Query) validate(now time.Time) error {
 	}
 
 	// The range holds every date that is on sale in some Brazilian time zone.
-	firstDate, lastDate := getEarliestDateAt(now), getLatestDateAt(now).AddDays(schedule.BookableDayCount - 1)
+	firstDate, lastDate := getEarliestDateAt(now), getLatestDateAt(now).AddDays(schedule.BookableDayCount-1)
 	if q.Date.Before(firstDate) || q.Date.After(lastDate) {
 		return apperror.NewInvalidField("date", "date_out_of_range", "date %s is not from %s to %s", q.Date, firstDate, lastDate)
 	}
