@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 import { useWindowDimensions } from 'react-native';
 
-import { spacing } from '../../../theme';
+import { sizes, spacing } from '../../../theme';
 import { MINUTES_PER_HOUR } from './gridLayout';
 
 /** The grid grows with the text size up to this factor. */
@@ -27,8 +27,12 @@ export function useGridMetrics({ startMinute, endMinute }, columnCount, isWeek) 
     const fittingCount = Math.floor(
       bodyWidth / ((isWeek ? MIN_DAY_WIDTH : MIN_COURT_WIDTH) * scale),
     );
+    // The partial column must not narrow the others below a touch target.
+    const maxWholeCount = Math.floor(bodyWidth / sizes.touchTarget - PARTIAL_COLUMN_RATIO);
     const visibleCount =
-      columnCount <= fittingCount ? columnCount : fittingCount + PARTIAL_COLUMN_RATIO;
+      columnCount <= fittingCount
+        ? columnCount
+        : Math.min(fittingCount, maxWholeCount) + PARTIAL_COLUMN_RATIO;
     const getOffset = minute => (minute - startMinute) * minuteHeight;
     return {
       visibleRange: { startMinute, endMinute },
