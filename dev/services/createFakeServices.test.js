@@ -31,6 +31,7 @@ jest.mock('react-native-webview', () => ({}));
 jest.mock('../device/state', () => ({}));
 jest.mock('../device/systemSheet', () => ({}));
 jest.mock('../map/map.css', () => ({}));
+jest.mock('../serverUrls', () => ({}));
 
 function listMemberTypes(object) {
   return Object.entries(object).flatMap(([name, value]) =>

@@ -4,12 +4,18 @@ import { i18n } from '.';
 
 const SOURCE_FILE_PATTERN = /(?<!\.test)\.js$/;
 const NAMESPACE_PATTERN = /useTranslation\('(\w+)'\)/g;
-const KEY_PREFIX_PATTERN = /getFixedT\(null, '(\w+)', '([\w.]+)'\)/g;
+const KEY_PREFIX_PATTERN =
+  /(?:getFixedT\(null, |useTranslation\()'(\w+)', (?:{ keyPrefix: )?'([\w.]+)'/g;
+// With a prefix from a variable, a file's keys are not literal.
+const VARIABLE_PREFIX_PATTERN = /useTranslation\('\w+', { keyPrefix }\)/;
 // Matches `t('key'` and `t(condition ? 'key' : 'otherKey'`.
 const CALL_PATTERN = /\bt\(\s*(?:[^?()`,]+\?\s*'([\w.:]+)'\s*:\s*)?'([\w.:]+)'/g;
 
 function listUsedKeys(path) {
   const source = readFileSync(path, 'utf8');
+  if (VARIABLE_PREFIX_PATTERN.test(source)) {
+    return [];
+  }
   const prefixes = [
     '',
     ...[...source.matchAll(NAMESPACE_PATTERN)].map(([, namespace]) => `${namespace}:`),
