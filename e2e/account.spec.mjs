@@ -48,6 +48,15 @@ test('the chosen language survives a restart and reaches the account', async ({
   await expect(page.getByRole('tab', { name: 'Profile' })).toBeVisible();
 });
 
+test("an account without a chosen language takes the phone's", async ({ openApp, createApi }) => {
+  const email = createUniqueEmail();
+  const api = await createApi(email);
+
+  await openApp({ email, language: 'en' });
+
+  await expect.poll(async () => (await api.get('/me')).language).toBe('en');
+});
+
 test('a player exports the data, cancels the last booking and deletes the account', async ({
   openApp,
   createApi,

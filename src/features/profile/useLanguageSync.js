@@ -1,18 +1,17 @@
 import { useEffect } from 'react';
-import { useSelector } from 'react-redux';
+import { useTranslation } from 'react-i18next';
 
 import { useUpdateLanguageMutation } from '../../api';
 import { useIsOffline } from '../../hooks/useIsOffline';
-import { selectLanguage } from '../../state/settingsSlice';
 
-/** Stores the language chosen on this device on the account, also when it was chosen offline. */
+/** Stores the app's language, chosen or the phone's, on the account, whose notifications use it. */
 export function useLanguageSync(accountLanguage) {
-  const language = useSelector(selectLanguage);
+  const { language } = useTranslation().i18n;
   const isOffline = useIsOffline();
   const [updateLanguage] = useUpdateLanguageMutation();
 
   useEffect(() => {
-    if (language && accountLanguage && language !== accountLanguage && !isOffline) {
+    if (accountLanguage && language !== accountLanguage && !isOffline) {
       updateLanguage({ languageInput: { language } });
     }
   }, [language, accountLanguage, isOffline, updateLanguage]);
