@@ -14,6 +14,8 @@ const OFFLINE_ENDPOINT_LIMITS = {
   getVenue: 20,
   listSlots: 20,
   listBookingPages: 2,
+  listMonthlyPlanPages: 1,
+  listEnrollmentPages: 1,
 };
 const OFFLINE_PAGE_LIMIT = 3;
 /** Raise this whenever a response above changes shape; it discards what was saved. */

@@ -28,8 +28,8 @@ function usePins(args, venues, hasSeveralPages) {
 }
 
 /**
- * Runs the search of `criteria`. `venues` joins the pages loaded so far. Offline, it is the saved
- * result; `isStale` then forbids showing free hours.
+ * Runs the search of `criteria`. `venues` joins the pages loaded so far. Without an answer, it is
+ * the saved result; `isStale` then forbids showing free hours.
  *
  * @param {import('./useSearchFilters').SearchCriteria} criteria
  * @param {{isPostponed: boolean}} options
@@ -72,7 +72,10 @@ export function useVenueSearch({ args, area }, { isPostponed }) {
     venues,
     pins: usePins(args, venues, !savedArgs && Boolean(pages?.[0].nextCursor)),
     isLoading: !pages && !query.error,
-    isStale: isOffline || (query.error !== undefined && !query.isFetchNextPageError),
+    isStale:
+      isOffline ||
+      savedArgs !== undefined ||
+      (query.error !== undefined && !query.isFetchNextPageError),
     totalCount: savedArgs ? venues.length : pages?.[0].totalCount,
     loadNextPage: list.loadNextPage,
   };

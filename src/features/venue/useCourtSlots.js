@@ -33,7 +33,8 @@ export function useCourtSlots(courtId, date) {
   useEffect(() => navigation.addListener('focus', refetch), [navigation, refetch]);
 
   // Without `holds` the player's own hold would read as taken. A failure must not hide the grid.
-  const holds = holdsQuery.currentData ?? (holdsQuery.error && NO_HOLDS);
+  const isSaved = slotsQuery.savedArgs !== undefined;
+  const holds = holdsQuery.currentData ?? (holdsQuery.error || isSaved ? NO_HOLDS : undefined);
   const slots = useMemo(
     () =>
       apiSlots && holds && markOwnHolds(apiSlots, [...holds, ...planHolds.flatMap(listHeldRanges)]),
@@ -48,6 +49,6 @@ export function useCourtSlots(courtId, date) {
       !slotsQuery.isFetching &&
       !holdsQuery.isFetching &&
       !isFetchingPlanHolds,
-    isStale: slots !== undefined && (isOffline || slotsQuery.error !== undefined),
+    isStale: slots !== undefined && (isOffline || isSaved || slotsQuery.error !== undefined),
   };
 }

@@ -17,7 +17,7 @@ import { formatClassName, formatClassTime } from '../../../utils/classes';
 import { formatShortDate } from '../../../utils/datetime';
 import { getEnrollmentBadge, getResumePaymentParams } from '../../../utils/enrollments';
 
-const enrollmentPages = createPagedEndpoint('enrollmentPages', {
+const enrollmentPages = createPagedEndpoint('listEnrollmentPages', {
   getRequest: () => ({ url: '/enrollments' }),
   tags: ['classes', 'bookings'],
 });

@@ -156,8 +156,8 @@ describe('pins', () => {
 });
 
 describe('cold start offline', () => {
-  async function renderWithSavedSearch() {
-    mockRoute('GET /*', createNetworkError);
+  async function renderWithSavedSearch(response = createNetworkError) {
+    mockRoute('GET /*', response);
     const savedSearch = {
       endpointName: 'searchVenuePages',
       args: { lat: -23.5, lng: -46.6 },
@@ -174,6 +174,13 @@ describe('cold start offline', () => {
     await renderWithSavedSearch();
 
     expect(screen.getByText('Offline.')).toBeOnTheScreen();
+    expect(screen.queryByText('19:00')).not.toBeOnTheScreen();
+  });
+
+  test('shows the last results while the connection is stalled', async () => {
+    await renderWithSavedSearch(() => new Promise(() => {}));
+
+    expect(screen.queryByText('Offline.')).not.toBeOnTheScreen();
     expect(screen.queryByText('19:00')).not.toBeOnTheScreen();
   });
 
