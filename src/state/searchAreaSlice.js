@@ -14,6 +14,7 @@ import { DEFAULT_CENTER, roundCoordinates } from '../utils/geo';
 
 export const DEFAULT_RADIUS_KM = 10;
 export const MAX_RADIUS_KM = 50;
+export const RADIUS_OPTIONS_KM = [2, 5, DEFAULT_RADIUS_KM, 20, MAX_RADIUS_KM];
 
 export const searchAreaSlice = createSlice({
   name: 'searchArea',

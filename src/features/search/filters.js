@@ -16,7 +16,6 @@ import { formatPrice } from '../../utils/money';
  * @property {'distance' | 'price'} sort
  */
 
-export const RADIUS_OPTIONS_KM = [2, 5, 10, 20, 50];
 export const SORT_OPTIONS = ['distance', 'price'];
 
 export const ANY_TIME = { date: null, startTime: null, hourCount: 1 };

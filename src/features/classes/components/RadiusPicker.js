@@ -1,25 +1,32 @@
+import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
 
 import { Button } from '../../../components/Button';
 import { Chip } from '../../../components/Chip';
+import { ListGroup } from '../../../components/ListGroup';
+import { ListRow } from '../../../components/ListRow';
 import { OptionRow } from '../../../components/OptionCard';
 import { Sheet } from '../../../components/Sheet';
-import { MAX_RADIUS_KM, setSearchRadius } from '../../../state/searchAreaSlice';
+import { RADIUS_OPTIONS_KM, setSearchRadius } from '../../../state/searchAreaSlice';
 
-const RADII_KM = [2, 5, 10, 25, MAX_RADIUS_KM];
-
-/** A chip that shows the radius of the search area, which the map shares, and a sheet that changes it. */
+/** A chip with the radius of the search area, which the map shares, and a sheet to change the area. */
 export function RadiusPicker({ area }) {
   const { t } = useTranslation('classes');
+  const navigation = useNavigation();
   const dispatch = useDispatch();
   const [isOpen, setIsOpen] = useState(false);
-  const close = () => setIsOpen(false);
+  const closeSheet = () => setIsOpen(false);
 
   function selectRadius(radiusKm) {
     dispatch(setSearchRadius(radiusKm));
-    close();
+    closeSheet();
+  }
+
+  function openPlaceSearch() {
+    closeSheet();
+    navigation.navigate('PlaceSearch');
   }
 
   return (
@@ -32,8 +39,16 @@ export function RadiusPicker({ area }) {
         onPress={() => setIsOpen(true)}
       />
       {isOpen && (
-        <Sheet title={t('search.radiusTitle')} message={area.label} onClose={close}>
-          {RADII_KM.map(radiusKm => (
+        <Sheet title={t('search.radiusTitle')} onClose={closeSheet}>
+          <ListGroup>
+            <ListRow
+              icon="map-marker-outline"
+              title={area.label}
+              subtitle={t('search.changeArea')}
+              onPress={openPlaceSearch}
+            />
+          </ListGroup>
+          {RADIUS_OPTIONS_KM.map(radiusKm => (
             <OptionRow
               key={radiusKm}
               title={t('search.radius', { radiusKm })}
@@ -41,7 +56,7 @@ export function RadiusPicker({ area }) {
               onPress={() => selectRadius(radiusKm)}
             />
           ))}
-          <Button variant="secondary" label={t('common:actions.close')} onPress={close} />
+          <Button variant="secondary" label={t('common:actions.close')} onPress={closeSheet} />
         </Sheet>
       )}
     </>

@@ -18,7 +18,7 @@ import { MAX_RADIUS_KM, setSearchRadius } from '../../../state/searchAreaSlice';
 import { spacing } from '../../../theme';
 import { RadiusPicker } from '../components/RadiusPicker';
 
-const classPages = createPagedEndpoint('classPages', {
+const classPages = createPagedEndpoint('listClassPages', {
   getRequest: params => ({ url: '/classes', params }),
   tags: ['classes'],
 });
@@ -72,7 +72,7 @@ function NoClasses({ area, sport, onClearSport }) {
         <Button
           variant="secondary"
           label={t('search.changeArea')}
-          onPress={() => navigation.navigate('Map')}
+          onPress={() => navigation.navigate('PlaceSearch')}
         />
       )}
     </EmptyState>

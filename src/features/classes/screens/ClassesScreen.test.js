@@ -12,7 +12,10 @@ async function renderClasses(response, options) {
   const requests = mockRoute('GET /classes', response);
   return {
     requests,
-    ...(await renderScreen(ClassesScreen, { routeNames: ['ClassDetail'], ...options })),
+    ...(await renderScreen(ClassesScreen, {
+      routeNames: ['ClassDetail', 'PlaceSearch'],
+      ...options,
+    })),
   };
 }
 
@@ -37,13 +40,13 @@ test("searches the map's area for the chosen sport and radius", async () => {
 
   await user.press(screen.getByRole('radio', { name: 'Padel' }));
   await user.press(screen.getByRole('button', { name: 'Até 10 km' }));
-  await user.press(await screen.findByRole('radio', { name: 'Até 25 km' }));
+  await user.press(await screen.findByRole('radio', { name: 'Até 20 km' }));
 
   await waitFor(() =>
     expect(requests.at(-1).query).toEqual({
       lat: '-3.119',
       lng: '-60.022',
-      radiusKm: '25',
+      radiusKm: '20',
       sport: 'padel',
     }),
   );
@@ -57,6 +60,14 @@ test('an empty search offers the widest radius', async () => {
   await user.press(await screen.findByRole('button', { name: 'Buscar em 50 km' }));
 
   expect(await screen.findByText('Prof. Marina Alves')).toBeOnTheScreen();
+});
+
+test('an empty search offers to type another city', async () => {
+  const { user, getCurrentRoute } = await renderClasses({ items: [] });
+
+  await user.press(await screen.findByRole('button', { name: 'Mudar de região' }));
+
+  expect(getCurrentRoute().name).toBe('PlaceSearch');
 });
 
 test('a failed search can be retried', async () => {

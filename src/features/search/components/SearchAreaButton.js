@@ -3,10 +3,14 @@ import { StyleSheet } from 'react-native';
 import { useDispatch } from 'react-redux';
 
 import { Button } from '../../../components/Button';
-import { MAX_RADIUS_KM, setSearchCenter, setSearchRadius } from '../../../state/searchAreaSlice';
+import {
+  MAX_RADIUS_KM,
+  RADIUS_OPTIONS_KM,
+  setSearchCenter,
+  setSearchRadius,
+} from '../../../state/searchAreaSlice';
 import { radii, shadows } from '../../../theme';
 import { getRegionRadiusKm, measureDistanceKm } from '../../../utils/geo';
-import { RADIUS_OPTIONS_KM } from '../filters';
 
 // A smaller drag, relative to the visible radius, is a look around the same area.
 const MIN_DRAG_RATIO = 0.4;
