@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import { spacing } from '../theme';
 import { getClassSummary } from '../utils/classes';
-import { formatDateAndTimeRange, formatShortDate } from '../utils/datetime';
+import { formatShortDate, formatTime } from '../utils/datetime';
 import { getEnrollmentBadge } from '../utils/enrollments';
 import { formatPrice } from '../utils/money';
 import { Badge } from './Badge';
@@ -28,7 +28,7 @@ export function EnrollmentCard({ enrollment, style }) {
       {nextSession && (
         <DetailRow
           label={t('enrollment.nextSession')}
-          value={formatDateAndTimeRange(nextSession.start, nextSession.end)}
+          value={`${formatShortDate(nextSession.start)} · ${formatTime(nextSession.start)}`}
         />
       )}
       {!nextSession && kind === 'trial' && (

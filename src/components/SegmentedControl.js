@@ -44,7 +44,14 @@ const useStyles = createStyles(({ colors }) => ({
     borderRadius: radii.tile,
     backgroundColor: colors.surfaceMuted,
   },
-  touchTarget: { flex: 1, minHeight: sizes.touchTarget, paddingVertical: spacing.xs },
+  // Widths follow the labels, so that four segments fit in 320 points.
+  touchTarget: {
+    flexGrow: 1,
+    flexShrink: 1,
+    minWidth: sizes.touchTarget,
+    minHeight: sizes.touchTarget,
+    paddingVertical: spacing.xs,
+  },
   segment: {
     flexGrow: 1,
     justifyContent: 'center',

@@ -12,9 +12,10 @@ import { Icon } from '../../../components/Icon';
 import { Text } from '../../../components/Text';
 import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import { createStyles, durations, radii, spacing } from '../../../theme';
+import { useIsShortWindow } from '../hooks/useIsShortWindow';
 
 const TICKET_OVERLAP = 112;
-const BACKDROP_HEIGHT = 240;
+const BACKDROP_HEIGHT = 200;
 
 /** The `Screen` header that extends `ConfirmationHero` under the status bar and the overscroll. */
 export function ConfirmationBackdrop() {
@@ -29,15 +30,18 @@ export function ConfirmationBackdrop() {
 /** The yellow top of a confirmation screen. `children` overlap its lower edge. */
 export function ConfirmationHero({ title, message, children }) {
   const styles = useStyles();
+  const isCompact = useIsShortWindow();
   useAnnouncement(`${title} ${message}`);
 
   return (
     <View>
       <View style={styles.hero}>
-        <CheckMark />
-        <Text role="heading" variant="title" color="onAccent" align="center">
-          {title}
-        </Text>
+        <View style={[styles.heading, isCompact && styles.compactHeading]}>
+          <CheckMark size={isCompact ? 34 : 68} />
+          <Text role="heading" variant="title" color="onAccent" align="center" style={styles.title}>
+            {title}
+          </Text>
+        </View>
         <Text color="onAccent" align="center">
           {message}
         </Text>
@@ -47,7 +51,7 @@ export function ConfirmationHero({ title, message, children }) {
   );
 }
 
-function CheckMark() {
+function CheckMark({ size }) {
   const styles = useStyles();
   const scale = useSharedValue(0);
   const scaleStyle = useAnimatedStyle(() => ({ transform: [{ scale: scale.get() }] }));
@@ -57,8 +61,8 @@ function CheckMark() {
   }, [scale]);
 
   return (
-    <Animated.View style={[styles.checkMark, scaleStyle]}>
-      <Icon name="check-bold" size={36} color="accent" />
+    <Animated.View style={[styles.checkMark, { width: size, height: size }, scaleStyle]}>
+      <Icon name="check-bold" size={size / 2 + 2} color="accent" />
     </Animated.View>
   );
 }
@@ -82,12 +86,12 @@ const useStyles = createStyles(({ colors }) => ({
     paddingBottom: TICKET_OVERLAP + spacing.lg,
     backgroundColor: colors.accent,
   },
+  heading: { maxWidth: '100%', alignItems: 'center', gap: spacing.md },
+  compactHeading: { flexDirection: 'row', gap: spacing.sm },
+  title: { flexShrink: 1 },
   checkMark: {
-    width: 68,
-    height: 68,
     alignItems: 'center',
     justifyContent: 'center',
-    marginBottom: spacing.sm,
     borderRadius: radii.pill,
     backgroundColor: colors.onAccent,
   },

@@ -71,7 +71,7 @@ function AmountDue({ purchase }) {
   const { t } = useTranslation('checkout');
   return (
     <View accessible>
-      <Text variant="caption" color="textMuted" align="center">
+      <Text variant="caption" color="textMuted" align="center" numberOfLines={1}>
         {t(`payModes.${purchase.payMode}`)} · {purchase.summary.venue.name}
       </Text>
       <Text variant="display" align="center" maxFontSizeMultiplier={1.4}>

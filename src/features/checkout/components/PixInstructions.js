@@ -7,9 +7,11 @@ import { Text } from '../../../components/Text';
 import { useShowToast } from '../../../components/Toast';
 import { useServices } from '../../../services/ServicesContext';
 import { createStyles, radii, spacing, useTheme } from '../../../theme';
+import { useIsShortWindow } from '../hooks/useIsShortWindow';
 import { WaitingIndicator } from './WaitingIndicator';
 
 const QR_CODE_SIZE = 184;
+const COMPACT_QR_CODE_SIZE = 156;
 const STEP_KEYS = ['pix.copyStep', 'pix.pasteStep', 'pix.returnStep'];
 
 /** The QR code, its text and the steps. Waits while the partner has not issued `pixCode`. */
@@ -17,6 +19,7 @@ export function PixInstructions({ pixCode }) {
   const { t } = useTranslation('checkout');
   const styles = useStyles();
   const { colors } = useTheme();
+  const isShortWindow = useIsShortWindow();
 
   if (!pixCode) {
     return <WaitingIndicator message={t('pix.waiting')} />;
@@ -26,7 +29,7 @@ export function PixInstructions({ pixCode }) {
       <View accessible role="img" aria-label={t('pix.qrCode')} style={styles.qrCode}>
         <QRCode
           value={pixCode}
-          size={QR_CODE_SIZE}
+          size={isShortWindow ? COMPACT_QR_CODE_SIZE : QR_CODE_SIZE}
           color={colors.qrForeground}
           backgroundColor={colors.qrBackground}
         />

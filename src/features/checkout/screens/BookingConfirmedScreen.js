@@ -8,12 +8,16 @@ import { QueryView } from '../../../components/QueryView';
 import { Screen } from '../../../components/Screen';
 import { CardSkeletons } from '../../../components/Skeleton';
 import { ConfirmationBackdrop, ConfirmationHero } from '../components/ConfirmationHero';
+import { useIsShortWindow } from '../hooks/useIsShortWindow';
 
 /** Route parameter: `bookingId`. */
 export function BookingConfirmedScreen({ navigation, route }) {
   const { t } = useTranslation('checkout');
   const { bookingId } = route.params;
   const bookingQuery = useGetBookingQuery({ id: bookingId });
+  // In a short window this button scrolls, so that the footer does not cover the amounts.
+  const isShortWindow = useIsShortWindow();
+  const calendarButton = <AddToCalendarButton booking={bookingQuery.currentData} />;
   const footer = (
     <>
       {bookingQuery.currentData && (
@@ -23,7 +27,7 @@ export function BookingConfirmedScreen({ navigation, route }) {
             label={t('bookings:actions.invite')}
             onPress={() => navigation.navigate('Invitation', { bookingId })}
           />
-          <AddToCalendarButton booking={bookingQuery.currentData} />
+          {!isShortWindow && calendarButton}
         </>
       )}
       <Button
@@ -40,9 +44,12 @@ export function BookingConfirmedScreen({ navigation, route }) {
     <Screen header={bookingQuery.currentData && <ConfirmationBackdrop />} footer={footer}>
       <QueryView query={bookingQuery} skeleton={<CardSkeletons heights={[160, 320]} />}>
         {booking => (
-          <ConfirmationHero title={t('confirmed.title')} message={t('confirmed.message')}>
-            <BookingTicket booking={booking} />
-          </ConfirmationHero>
+          <>
+            <ConfirmationHero title={t('confirmed.title')} message={t('confirmed.message')}>
+              <BookingTicket booking={booking} />
+            </ConfirmationHero>
+            {isShortWindow && calendarButton}
+          </>
         )}
       </QueryView>
     </Screen>
