@@ -1,13 +1,21 @@
 import { useTranslation } from 'react-i18next';
 
 import { useServerTime } from '../hooks/useServerTime';
-import { formatRelativeDate, formatShortDate, formatTime, getVenueDate } from '../utils/datetime';
+import {
+  formatInlineDate,
+  formatRelativeDate,
+  formatShortDate,
+  formatTime,
+  getVenueDate,
+} from '../utils/datetime';
 import { Notice } from './Notice';
 
 /** `hoje`, `amanhã` or the short date, for the middle of a sentence. */
-function formatInlineDate(time, today) {
+function formatDeadlineDate(time, today) {
   const relativeDate = formatRelativeDate(time, today);
-  return relativeDate === formatShortDate(time) ? relativeDate : relativeDate.toLowerCase();
+  return relativeDate === formatShortDate(time)
+    ? formatInlineDate(time)
+    : relativeDate.toLowerCase();
 }
 
 /** States until when cancelling is free, or that it refunds nothing. */
@@ -23,7 +31,7 @@ export function CancellationNotice({ deadline, timeZone }) {
       tone="success"
       icon="shield-check-outline"
       message={t('cancellation.freeUntil', {
-        date: formatInlineDate(deadline, getVenueDate(serverTimeMs, timeZone)),
+        date: formatDeadlineDate(deadline, getVenueDate(serverTimeMs, timeZone)),
         time: formatTime(deadline),
       })}
     />

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { spacing } from '../theme';
-import { formatShortDate, formatTime } from '../utils/datetime';
+import { formatInlineDate, formatShortDate, formatTime } from '../utils/datetime';
 import { formatAmount } from '../utils/money';
 import { getPlanBadge, getPlanPhase, getPlanSummary } from '../utils/plans';
 import { Badge } from './Badge';
@@ -56,13 +56,13 @@ function PhaseNotice({ plan, viewer }) {
           icon="alert-circle-outline"
           message={t(`${viewer}.due`, {
             amount: formatAmount(plan.nextChargeCents),
-            date: formatShortDate(graceEndsAt),
+            date: formatInlineDate(graceEndsAt),
             time: formatTime(graceEndsAt),
           })}
         />
       );
     case 'cancelling':
-      return <Notice message={t(`${viewer}.cancelling`, { date: formatShortDate(paidUntil) })} />;
+      return <Notice message={t(`${viewer}.cancelling`, { date: formatInlineDate(paidUntil) })} />;
     case 'ended':
       return (
         <Notice

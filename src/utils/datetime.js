@@ -51,6 +51,11 @@ export function formatShortDate(value) {
   return formatDate(value, i18n.t('dates.shortFormat'));
 }
 
+/** `ter, 12 jan` or `Tue, 12 Jan`, for the middle of a sentence. */
+export function formatInlineDate(value) {
+  return parseVenueTime(value).format(i18n.t('dates.shortFormat'));
+}
+
 /** `Terça-feira, 12 de janeiro` */
 export function formatLongDate(value) {
   return formatDate(value, i18n.t('dates.longFormat'));

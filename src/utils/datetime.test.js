@@ -1,6 +1,7 @@
 import {
   formatCountdown,
   formatDateAndTimeRange,
+  formatInlineDate,
   formatRelativeDate,
   formatShortDate,
   getVenueDate,
@@ -15,6 +16,10 @@ test('a time is shown at its own offset, whatever the zone of the phone', () => 
 
 test('a date without a time keeps its day', () => {
   expect(formatShortDate('2027-03-02')).toBe('Ter, 2 mar');
+});
+
+test('a date inside a Portuguese sentence has no capital', () => {
+  expect(formatInlineDate('2027-03-02')).toBe('ter, 2 mar');
 });
 
 test('the venue date follows the time zone of the venue', () => {

@@ -1,5 +1,5 @@
 import { i18n } from '../i18n';
-import { formatShortDate, parseVenueTime } from './datetime';
+import { formatInlineDate, parseVenueTime } from './datetime';
 
 /** @typedef {import('../api/generated/schema').components['schemas']['Enrollment']} Enrollment */
 
@@ -41,5 +41,5 @@ export function getResumePaymentParams(enrollment) {
 
 /** `paidUntil` is a midnight, so the last paid date is the day before it. */
 export function formatLastPaidDate({ paidUntil }) {
-  return formatShortDate(parseVenueTime(paidUntil).subtract(1, 'day').format());
+  return formatInlineDate(parseVenueTime(paidUntil).subtract(1, 'day').format());
 }

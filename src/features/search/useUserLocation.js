@@ -74,7 +74,7 @@ export function useUserLocation(openPlaceSearch) {
     }
   }
 
-  async function locate() {
+  async function locateUser() {
     const permission = await location.getPermission();
     if (permission === 'undetermined' || permission === 'denied') {
       setIsExplaining(true);
@@ -125,7 +125,7 @@ export function useUserLocation(openPlaceSearch) {
     isSettled,
     isLocating,
     isExplaining,
-    locate,
+    locateUser,
     requestPermission,
     closeExplanation,
   };

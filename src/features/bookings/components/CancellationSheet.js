@@ -22,7 +22,7 @@ export function CancellationSheet({ booking, onClose }) {
   return (
     <ConfirmSheet
       title={t('cancellation.title')}
-      message={`${booking.venue.name} · ${formatDateAndTimeRange(booking.start, booking.end)}`}
+      message={`${booking.venue.name}\n${formatDateAndTimeRange(booking.start, booking.end)}`}
       confirmLabel={t('actions.cancel')}
       cancelLabel={t('cancellation.keep')}
       isBusy={isLoading}

@@ -5,7 +5,7 @@ import { ListGroup } from '../../../components/ListGroup';
 import { ListRow } from '../../../components/ListRow';
 import { Section } from '../../../components/Section';
 import { Text } from '../../../components/Text';
-import { formatShortDate } from '../../../utils/datetime';
+import { formatInlineDate } from '../../../utils/datetime';
 import { formatAmount } from '../../../utils/money';
 
 const STATUS_BADGES = {
@@ -27,7 +27,7 @@ export function RefundList({ booking: { refunds, method } }) {
             key={id}
             accessible
             title={formatAmount(amountCents)}
-            subtitle={t('refunds.requested', { date: formatShortDate(createdAt) })}
+            subtitle={t('refunds.requested', { date: formatInlineDate(createdAt) })}
             trailing={<Badge label={t(`refunds.${status}`)} {...STATUS_BADGES[status]} />}
           />
         ))}

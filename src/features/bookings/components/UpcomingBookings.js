@@ -21,14 +21,14 @@ export function UpcomingBookings() {
   // A cached list still holds the games that have ended since it was fetched.
   const items = list.items.filter(booking => isActivePhase(getBookingPhase(booking, serverTimeMs)));
 
-  function refresh() {
+  function refreshListAndHolds() {
     pendingPayments.refetch();
     return list.refresh();
   }
 
   return (
     <PagedList
-      list={{ ...list, items, refresh }}
+      list={{ ...list, items, refresh: refreshListAndHolds }}
       header={hasHolds ? <PendingPaymentBanner /> : null}
       ListHeaderComponentStyle={styles.holds}
       skeleton={<CardSkeletons heights={[260, 90, 90]} />}

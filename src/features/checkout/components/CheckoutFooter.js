@@ -10,6 +10,7 @@ import { formatMethod } from '../paymentTexts';
 /** The total and the Pay button, under any notice that the player must read before paying. */
 export function CheckoutFooter({
   choice,
+  savesCard,
   priceBreakdown,
   totalCents,
   expectedTotalCents,
@@ -34,6 +35,9 @@ export function CheckoutFooter({
             total: formatAmount(totalCents),
           })}
         />
+      )}
+      {savesCard && choice.method === 'card' && (
+        <Notice tone="plan" icon="repeat" message={t('plans:terms.savedCard')} />
       )}
       {!isErrorRedundant && <ErrorNotice error={error} />}
       <DetailRow

@@ -14,14 +14,8 @@ export function PlanTerms({ quote, method }) {
   );
 }
 
-/** States whether paying by `method` makes the next renewal automatic. */
+/** States how renewals are paid without a card. `CheckoutFooter` has the terms of a card. */
 export function RenewalTerms({ method }) {
   const { t } = useTranslation('plans');
-  return (
-    <Notice
-      tone="plan"
-      icon="repeat"
-      message={t(method === 'card' ? 'terms.savedCard' : 'terms.reminder')}
-    />
-  );
+  return method !== 'card' && <Notice tone="plan" icon="repeat" message={t('terms.reminder')} />;
 }

@@ -7,7 +7,7 @@ import { Icon } from '../../../components/Icon';
 import { Sheet } from '../../../components/Sheet';
 import { Text } from '../../../components/Text';
 import { radii, spacing } from '../../../theme';
-import { formatShortDate, formatTimeRange } from '../../../utils/datetime';
+import { formatInlineDate, formatTimeRange } from '../../../utils/datetime';
 import { formatPrice } from '../../../utils/money';
 
 /** @param {{alternatives?: import('../purchases').Schemas['SlotAlternative'][]}} props */
@@ -25,7 +25,7 @@ export function SlotTakenSheet({
       title={t('errors:slot_taken')}
       message={
         takenDate
-          ? t('slotTaken.takenDate', { date: formatShortDate(takenDate) })
+          ? t('slotTaken.takenDate', { date: formatInlineDate(takenDate) })
           : t(alternatives.length > 0 ? 'slotTaken.alternatives' : 'slotTaken.noAlternatives')
       }
       onClose={onClose}

@@ -22,6 +22,7 @@ const getSummary = ({ classGroup }) => getClassSummary(classGroup);
  */
 export const enrollmentPurchase = {
   kind: 'enrollment',
+  savesCard: true,
   useQuoteQuery,
   getSummary,
   formatPriceBreakdown: () => i18n.t('classes:checkout.firstMonth'),

@@ -10,6 +10,7 @@
  *
  * @typedef {object} PurchaseFlow
  * @property {string} kind Its `purchaseKind` route parameter.
+ * @property {boolean} [savesCard] A card that pays it is kept and charged at each renewal.
  * @property {(checkoutParams: object) => object} useQuoteQuery An RTK Query result with a `Quote`.
  * @property {(quote: Quote) => PurchaseSummary} getSummary
  * @property {(quote: Quote) => string} formatPriceBreakdown

@@ -22,6 +22,7 @@ function useQuoteQuery({ courtId, startDate, startTime, hourCount }) {
  */
 export const planPurchase = {
   kind: 'plan',
+  savesCard: true,
   useQuoteQuery,
   getSummary: getPlanSummary,
   formatPriceBreakdown: ({ games }) =>

@@ -58,6 +58,7 @@ function getDetailRoute({ kind, subscriptionId }) {
  */
 export const renewalPurchase = {
   kind: 'renewal',
+  savesCard: true,
   useQuoteQuery,
   getSummary,
   formatPriceBreakdown: () => i18n.t('plans:renewal.title'),

@@ -60,6 +60,7 @@ export function CheckoutScreen({ navigation, route }) {
         quote && (
           <CheckoutFooter
             choice={choice}
+            savesCard={flow.savesCard}
             priceBreakdown={flow.formatPriceBreakdown(quote)}
             totalCents={quote.totalCents}
             expectedTotalCents={expectedTotalCents}

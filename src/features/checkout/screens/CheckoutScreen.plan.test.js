@@ -35,5 +35,5 @@ test('a refused plan names the date that is taken', async () => {
 
   await user.press(await screen.findByRole('button', { name: /^Pagar R\$/ }));
 
-  expect(await screen.findByText(/ocupada em Qua, 17 mar/)).toBeOnTheScreen();
+  expect(await screen.findByText(/ocupada em qua, 17 mar/)).toBeOnTheScreen();
 });

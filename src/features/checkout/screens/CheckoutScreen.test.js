@@ -32,11 +32,11 @@ async function renderCheckout({ quote = createQuote(), services } = {}) {
   });
   await screen.findByText('Arena Vila Madalena');
 
-  async function pay() {
+  async function pressPay() {
     await view.user.press(getPayButton());
     await waitFor(() => expect(screen.queryByRole('button', { busy: true })).toBeNull());
   }
-  return { ...view, pay };
+  return { ...view, pressPay };
 }
 
 describe('summary', () => {
@@ -69,11 +69,11 @@ describe('summary', () => {
 describe('paying', () => {
   test('holds the slots with the chosen deposit and opens the payment', async () => {
     const requests = mockRoute('POST /bookings', createHold());
-    const { user, pay, getCurrentRoute } = await renderCheckout();
+    const { user, pressPay, getCurrentRoute } = await renderCheckout();
     await user.press(getRadio(/Sinal de 50%/));
     expect(getPayButton()).toHaveTextContent('Pagar R$ 150,00 com PIX');
 
-    await pay();
+    await pressPay();
 
     expect(requests[0].body).toEqual({
       courtId,
@@ -117,31 +117,31 @@ describe('paying', () => {
 describe('Idempotency-Key', () => {
   test('is the same for a retry after an indeterminate outcome', async () => {
     const requests = mockRefusal(503, 'payment_unavailable');
-    const { pay } = await renderCheckout();
+    const { pressPay } = await renderCheckout();
 
-    await pay();
-    await pay();
+    await pressPay();
+    await pressPay();
 
     expect(getKey(requests[1])).toBe(getKey(requests[0]));
   });
 
   test('is new after a definitive refusal', async () => {
     const requests = mockRefusal(402, 'payment_refused');
-    const { pay } = await renderCheckout();
+    const { pressPay } = await renderCheckout();
 
-    await pay();
-    await pay();
+    await pressPay();
+    await pressPay();
 
     expect(getKey(requests[1])).not.toBe(getKey(requests[0]));
   });
 
   test('is new when the request changes', async () => {
     const requests = mockRefusal(503, 'payment_unavailable');
-    const { user, pay } = await renderCheckout();
+    const { user, pressPay } = await renderCheckout();
 
-    await pay();
+    await pressPay();
     await user.press(getRadio(/Sinal de 50%/));
-    await pay();
+    await pressPay();
 
     expect(getKey(requests[1])).not.toBe(getKey(requests[0]));
   });
@@ -152,12 +152,12 @@ describe('price change', () => {
 
   test('a refusal shows the new total, which only a new press sends', async () => {
     const requests = mockRefusal(409, 'price_changed', { totalCents: 36000 });
-    const { pay } = await renderCheckout();
+    const { pressPay } = await renderCheckout();
     mockRoute('GET /courts/:id/quote', createQuote({ totalCents: 36000 }));
 
-    await pay();
+    await pressPay();
     await screen.findByText(PRICE_NOTICE);
-    await pay();
+    await pressPay();
 
     expect(requests.map(({ body }) => body.expectedTotalCents)).toEqual([30000, 36000]);
   });
@@ -179,12 +179,12 @@ describe('refused hold', () => {
     mockRefusal(409, 'slot_taken', {
       alternatives: [{ courtId: court.id, courtName: court.name, start, end, totalCents: 24000 }],
     });
-    const { user, pay } = await renderCheckout({
+    const { user, pressPay } = await renderCheckout({
       quote: ({ params }) =>
         createQuote(params.id === court.id ? { court, totalCents: 24000 } : {}),
     });
     await user.press(getRadio(/Sinal de 50%/));
-    await pay();
+    await pressPay();
 
     await user.press(screen.getByRole('button', { name: /mesmo horário/ }));
 
@@ -195,8 +195,8 @@ describe('refused hold', () => {
 
   test('"see all" returns to the grid after a taken slot', async () => {
     mockRefusal(409, 'slot_taken');
-    const { user, pay, getCurrentRoute } = await renderCheckout();
-    await pay();
+    const { user, pressPay, getCurrentRoute } = await renderCheckout();
+    await pressPay();
 
     await user.press(screen.getByRole('button', { name: 'Ver todos os horários' }));
 
@@ -206,8 +206,8 @@ describe('refused hold', () => {
   test('the hold limit leads to a pending payment', async () => {
     mockRefusal(409, 'hold_limit_reached');
     mockRoute('GET /holds', [createHold({ id: 'booking-7' })]);
-    const { user, pay, getCurrentRoute } = await renderCheckout();
-    await pay();
+    const { user, pressPay, getCurrentRoute } = await renderCheckout();
+    await pressPay();
 
     await user.press(await screen.findByRole('button', { name: /Falta pagar/ }));
 
@@ -217,9 +217,9 @@ describe('refused hold', () => {
   test('the unpaid-hold limit says when to try again', async () => {
     mockRefusal(429, 'too_many_unpaid_holds', { retryAfterSeconds: 1500 });
     mockRoute('GET /holds', []);
-    const { pay } = await renderCheckout();
+    const { pressPay } = await renderCheckout();
 
-    await pay();
+    await pressPay();
 
     expect(screen.getByText(/25 min/)).toBeOnTheScreen();
   });
@@ -233,14 +233,14 @@ describe('card', () => {
   ])('sends %s as instalments', async (_description, lastRadioName, expectedCount) => {
     const requests = mockRoute('POST /bookings', createHold());
     const deposit = { payMode: 'deposit', dueNowCents: 15000, maxInstallmentCount: 3 };
-    const { user, pay } = await renderCheckout({
+    const { user, pressPay } = await renderCheckout({
       quote: createQuote({ paymentOptions: [createPaymentOption(), createPaymentOption(deposit)] }),
     });
     await user.press(getRadio(/Cartão de crédito/));
     await user.press(getRadio('6x de R$ 50,00'));
     await user.press(getRadio(lastRadioName));
 
-    await pay();
+    await pressPay();
 
     expect(requests[0].body.installments).toBe(expectedCount);
   });
@@ -249,9 +249,9 @@ describe('card', () => {
 describe('wallet', () => {
   async function payWithWallet(requestPayment) {
     const wallet = { getAvailableKind: async () => 'apple_pay', requestPayment };
-    const { user, pay } = await renderCheckout({ services: { wallet } });
+    const { user, pressPay } = await renderCheckout({ services: { wallet } });
     await user.press(getRadio(/Apple Pay/));
-    await pay();
+    await pressPay();
   }
 
   test.each([

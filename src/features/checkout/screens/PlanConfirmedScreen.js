@@ -11,7 +11,7 @@ import { Screen } from '../../../components/Screen';
 import { CardSkeletons } from '../../../components/Skeleton';
 import { VenueSummary } from '../../../components/VenueSummaryCard';
 import { spacing } from '../../../theme';
-import { formatShortDate } from '../../../utils/datetime';
+import { formatInlineDate } from '../../../utils/datetime';
 import { formatAmount } from '../../../utils/money';
 import { getPlanSummary } from '../../../utils/plans';
 import { ConfirmationBackdrop, ConfirmationHero } from '../components/ConfirmationHero';
@@ -66,7 +66,7 @@ export function PlanConfirmedScreen({ navigation, route }) {
 function NextChargeNotice({ plan }) {
   const { t } = useTranslation('plans');
   const message = t(plan.subscription.savedCard ? 'confirmed.savedCard' : 'confirmed.reminder', {
-    date: formatShortDate(plan.nextChargeAt),
+    date: formatInlineDate(plan.nextChargeAt),
     amount: formatAmount(plan.nextChargeCents),
   });
   return <Notice tone="plan" icon="repeat" message={message} />;

@@ -6,7 +6,7 @@ import { Button } from '../../../components/Button';
 import { Notice } from '../../../components/Notice';
 import { useIsOffline } from '../../../hooks/useIsOffline';
 import { countFreeSeats } from '../../../utils/classes';
-import { formatShortDate } from '../../../utils/datetime';
+import { formatInlineDate } from '../../../utils/datetime';
 import { getResumePaymentParams } from '../../../utils/enrollments';
 import { formatPrice } from '../../../utils/money';
 import { TrialSheet } from './TrialSheet';
@@ -57,7 +57,7 @@ function MainActions({ detail, onChooseTrial }) {
   if (enrollment?.status === 'held') {
     return (
       <Button
-        label={t('enrollment.resumePayment')}
+        label={t('bookings:actions.resumePayment')}
         onPress={() => navigation.navigate('Payment', getResumePaymentParams(enrollment))}
       />
     );
@@ -99,7 +99,7 @@ function TrialAction({ detail: { classGroup, trial }, isDisabled, onChooseTrial 
     return (
       <Button
         variant="secondary"
-        label={t('trial.booked', { date: formatShortDate(trial.date) })}
+        label={t('trial.booked', { date: formatInlineDate(trial.date) })}
         onPress={() => navigation.navigate('EnrollmentDetail', { enrollmentId: trial.id })}
       />
     );

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { Notice } from '../../../components/Notice';
-import { formatShortDate, formatTime } from '../../../utils/datetime';
+import { formatInlineDate, formatTime } from '../../../utils/datetime';
 import { formatLastPaidDate, getEnrollmentState } from '../../../utils/enrollments';
 import { formatAmount } from '../../../utils/money';
 
@@ -23,7 +23,7 @@ function getStateNotice(enrollment, t) {
         tone: 'warning',
         icon: 'alert-outline',
         message: t('notices.due', {
-          date: formatShortDate(subscription.graceEndsAt),
+          date: formatInlineDate(subscription.graceEndsAt),
           time: formatTime(subscription.graceEndsAt),
         }),
       };

@@ -90,7 +90,7 @@ function MainAction({ enrollment }) {
   if (state === 'held') {
     return (
       <Button
-        label={t('enrollment.resumePayment')}
+        label={t('bookings:actions.resumePayment')}
         onPress={() => navigation.navigate('Payment', getResumePaymentParams(enrollment))}
       />
     );

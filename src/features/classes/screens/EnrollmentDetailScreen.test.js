@@ -22,7 +22,7 @@ test('a due renewal states its deadline and opens Checkout', async () => {
   const { user, getCurrentRoute } = await renderDetail(
     createEnrollment({ subscription: { graceEndsAt: '2027-04-04T09:00:00-03:00' } }),
   );
-  expect(screen.getByText(/^Pague a renovação até Dom, 4 abr, 09:00/)).toBeOnTheScreen();
+  expect(screen.getByText(/^Pague a renovação até dom, 4 abr, 09:00/)).toBeOnTheScreen();
 
   await user.press(screen.getByRole('button', { name: /^Pagar renovação/ }));
 
@@ -44,7 +44,7 @@ test('cancelling shows a changed refund before it is confirmed again', async () 
   await screen.findByText(/você recebe R\$\s240,00 de volta/);
 
   await pressCancel(user);
-  await screen.findByText(/nem reembolso. A vaga continua sua até Qua, 31 mar/);
+  await screen.findByText(/nem reembolso. A vaga continua sua até qua, 31 mar/);
   await pressCancel(user);
 
   await waitFor(() =>

@@ -4,7 +4,7 @@ import { useCancelMonthlyPlanMutation } from '../../../api';
 import { ConfirmSheet } from '../../../components/ConfirmSheet';
 import { Notice } from '../../../components/Notice';
 import { useIsOffline } from '../../../hooks/useIsOffline';
-import { formatShortDate } from '../../../utils/datetime';
+import { formatInlineDate } from '../../../utils/datetime';
 import { formatWeeklyTime } from '../../../utils/plans';
 
 export function PlanCancellationSheet({ plan, onClose }) {
@@ -36,7 +36,7 @@ export function PlanCancellationSheet({ plan, onClose }) {
         <Notice
           tone="success"
           icon="shield-check-outline"
-          message={t('cancellation.paidGames', { date: formatShortDate(lastPaidGame.date) })}
+          message={t('cancellation.paidGames', { date: formatInlineDate(lastPaidGame.date) })}
         />
       )}
       <Notice tone="warning" message={t('cancellation.consequence')} />

@@ -20,7 +20,7 @@ function getMainAction(plan, t) {
   const phase = getPlanPhase(plan);
   const { payment } = plan.subscription;
   const createResumeAction = (purchaseKind, purchaseId) => ({
-    label: t('detail.resumePayment'),
+    label: t('bookings:actions.resumePayment'),
     route: { name: 'Payment', params: { purchaseKind, purchaseId, isResumed: true } },
   });
 

@@ -43,7 +43,7 @@ test('a due renewal states its deadline and opens Checkout', async () => {
     createPlan({ subscription: { graceEndsAt: GRACE_END } }),
   );
 
-  expect(await screen.findByText(/até Ter, 30 mar, 19:00/)).toBeOnTheScreen();
+  expect(await screen.findByText(/até ter, 30 mar, 19:00/)).toBeOnTheScreen();
   await user.press(await findButton(/^Renovar por/));
   expect(getCurrentRoute().params).toEqual({
     purchaseKind: 'renewal',
@@ -70,7 +70,7 @@ test('cancelling states what stays, then shows the plan as not renewing', async 
   const cancellingPlan = createPlan({ status: 'cancelling' });
   const { user } = await renderDetail(createPlan());
   await user.press(await findButton('Cancelar plano'));
-  expect(screen.getByText(/continuam seus, até Qua, 24 mar/)).toBeOnTheScreen();
+  expect(screen.getByText(/continuam seus, até qua, 24 mar/)).toBeOnTheScreen();
   mockRoute('POST /monthly-plans/:id/cancel', cancellingPlan);
   mockRoute('GET /monthly-plans/:id', cancellingPlan);
 

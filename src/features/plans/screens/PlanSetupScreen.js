@@ -18,7 +18,7 @@ import { SummaryBar } from '../../../components/SummaryBar';
 import { useIsOffline } from '../../../hooks/useIsOffline';
 import { usePollingOptions } from '../../../hooks/usePollingOptions';
 import { useVenueToday } from '../../../hooks/useServerTime';
-import { formatShortDate, parseVenueTime } from '../../../utils/datetime';
+import { formatInlineDate, parseVenueTime } from '../../../utils/datetime';
 import { formatPrice } from '../../../utils/money';
 import { PlanChoices } from '../components/PlanChoices';
 import { StartTimePicker } from '../components/StartTimePicker';
@@ -139,7 +139,7 @@ function PlanSetup({ header, venue, params, navigation }) {
         <Notice
           tone="warning"
           icon="alert-circle-outline"
-          message={t('setup.taken', { time: startTime, date: formatShortDate(option.takenDate) })}
+          message={t('setup.taken', { time: startTime, date: formatInlineDate(option.takenDate) })}
         />
       )}
       {isWorkable && (

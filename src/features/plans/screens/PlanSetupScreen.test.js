@@ -48,7 +48,7 @@ test('a taken time names its date and cannot be bought, even when it was selecte
   await renderSetup({ params: { startTime: '18:00' } });
 
   expect(await findTime('18:00, Ocupado 17/3')).toBeDisabled();
-  expect(screen.getByText(/18:00 está ocupado em Qua, 17 mar/)).toBeOnTheScreen();
+  expect(screen.getByText(/18:00 está ocupado em qua, 17 mar/)).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: 'Continuar' })).toBeNull();
 });
 

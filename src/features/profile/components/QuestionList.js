@@ -5,7 +5,7 @@ import { Icon } from '../../../components/Icon';
 import { ListGroup } from '../../../components/ListGroup';
 import { ListRow } from '../../../components/ListRow';
 
-const TOPICS = ['cancellation', 'payment', 'refund', 'deposit'];
+const TOPICS = ['cancellation', 'payment', 'refund', 'deposit', 'plan', 'trial'];
 
 /** Frequent questions, of which one at a time shows its answer. */
 export function QuestionList() {

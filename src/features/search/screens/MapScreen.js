@@ -90,7 +90,7 @@ export function MapScreen({ navigation }) {
               icon={location.position ? 'crosshairs-gps' : 'crosshairs'}
               label={t('map.recenter')}
               isBusy={location.isLocating}
-              onPress={location.locate}
+              onPress={location.locateUser}
             />
           }
         >

@@ -8,7 +8,7 @@ import { OfflineBanner } from '../../../components/OfflineBanner';
 import { useIsOffline } from '../../../hooks/useIsOffline';
 import { selectServerClockOffset } from '../../../state/networkSlice';
 import { spacing } from '../../../theme';
-import { formatShortDate, formatTime, toVenueTime } from '../../../utils/datetime';
+import { formatInlineDate, formatTime, toVenueTime } from '../../../utils/datetime';
 import { CourtChips } from './CourtChips';
 
 /** Says when the slots on display were loaded, and offers a retry. */
@@ -18,7 +18,7 @@ function StaleBanner({ query, today, timeZone }) {
   const clockOffsetMs = useSelector(selectServerClockOffset);
   const loadTime = toVenueTime(query.fulfilledTimeStamp + clockOffsetMs, timeZone);
   const message = t(loadTime.startsWith(today) ? 'stale.today' : 'stale.earlier', {
-    date: formatShortDate(loadTime),
+    date: formatInlineDate(loadTime),
     time: formatTime(loadTime),
   });
 

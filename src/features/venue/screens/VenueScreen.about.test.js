@@ -98,7 +98,7 @@ test('a venue that is gone leads back to the map', async () => {
 
 test('offline, a visited venue shows its saved slots and when they were loaded', async () => {
   const savedAtMs = Date.now() - 30 * 60000;
-  const save = (endpointName, args, data) =>
+  const createSaveAction = (endpointName, args, data) =>
     saveResponse({ endpointName, args, data, savedAtMs, limit: 1 });
   mockRoute('GET /plan-holds', createNetworkError);
 
@@ -107,8 +107,8 @@ test('offline, a visited venue shows its saved slots and when they were loaded',
     slots: createNetworkError,
     holds: createNetworkError,
     actions: [
-      save('getVenue', { id: 'venue-1' }, createVenue()),
-      save('listSlots', { id: 'court-1', date: TUESDAY }, createDaySlots()),
+      createSaveAction('getVenue', { id: 'venue-1' }, createVenue()),
+      createSaveAction('listSlots', { id: 'court-1', date: TUESDAY }, createDaySlots()),
     ],
   });
 
