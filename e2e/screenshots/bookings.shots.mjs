@@ -6,6 +6,7 @@ import {
   getTab,
   test,
 } from '../support/booking.mjs';
+import { captureInViewport } from '../support/captureStates.mjs';
 import {
   capture,
   createUniqueEmail,
@@ -22,36 +23,31 @@ const NEXT_GAME_LABEL = /Código da reserva|Booking code/;
 
 test.use({ serverName: 'bookingsShots' });
 
-async function captureWith(page, locator, name) {
-  await expect(locator).toBeInViewport({ ratio: 0.99 });
-  await capture(page, name);
-}
-
 test('the lists, the detail and the invitation', async ({ openApp, createApi, court }) => {
   const page = await openApp({ email: PLAYER_EMAIL, path: '/bookings' });
-  await captureWith(page, getButton(page, NEXT_GAME_LABEL), 'bookings-upcoming');
+  await captureInViewport(page, getButton(page, NEXT_GAME_LABEL), 'bookings-upcoming');
 
   const api = await createApi(PLAYER_EMAIL);
   const hold = await createHold(api, court);
-  await captureWith(page, getButton(page, /Falta pagar|Payment due/), 'bookings-pending');
+  await captureInViewport(page, getButton(page, /Falta pagar|Payment due/), 'bookings-pending');
   await api.post(`/bookings/${hold.id}/release`);
 
   await getTab(page, /Anteriores|Past/).click();
   const playedGame = getButton(page, /Concluída$|Completed$/).first();
-  await captureWith(page, playedGame, 'bookings-past');
+  await captureInViewport(page, playedGame, 'bookings-past');
   await playedGame.click();
-  await captureWith(page, getButton(page, /Reservar de novo|Book again/), 'booking-played');
+  await captureInViewport(page, getButton(page, /Reservar de novo|Book again/), 'booking-played');
   await getButton(page, /^(Voltar|Back)$/).click();
 
   await getTab(page, /Próximas|Upcoming/).click();
   await setOffline(page, true);
-  await captureWith(page, page.getByRole('alert'), 'bookings-offline');
+  await captureInViewport(page, page.getByRole('alert'), 'bookings-offline');
   await setOffline(page, false);
   await getButton(page, NEXT_GAME_LABEL).click();
   await capture(page, 'booking-detail');
 
   await getButton(page, /Chamar a turma|Invite friends/).click();
-  await captureWith(page, getButton(page, /Enviar convite|Send invitation/), 'invitation');
+  await captureInViewport(page, getButton(page, /Enviar convite|Send invitation/), 'invitation');
 });
 
 test('cancellations and their notifications', async ({ openApp, createApi, control, court }) => {
@@ -63,13 +59,13 @@ test('cancellations and their notifications', async ({ openApp, createApi, contr
   await updateDeviceState(page, { isCalendarDenied: true });
   await getButton(page, /calendário|calendar/).click();
   const closeButton = getButton(page, /^(Fechar|Close)$/);
-  await captureWith(page, closeButton, 'booking-calendar-denied');
+  await captureInViewport(page, closeButton, 'booking-calendar-denied');
   await closeButton.click();
   await expect(closeButton).toBeHidden();
 
   await getButton(page, CANCEL_LABEL).click();
   const keepButton = getButton(page, /Manter reserva|Keep booking/);
-  await captureWith(page, keepButton, 'booking-cancellation');
+  await captureInViewport(page, keepButton, 'booking-cancellation');
   await getButton(page.getByRole('dialog'), CANCEL_LABEL).click();
   await expect(keepButton).toBeHidden();
   await expect(page.getByText(/^(Concluído|Completed)$/)).toBeVisible();
@@ -79,7 +75,7 @@ test('cancellations and their notifications', async ({ openApp, createApi, contr
   await getTab(page, /Reservas|Bookings/).click();
   await api.post('/notifications/read');
   const secondBooking = await createPaidBooking(api, control, court);
-  await captureWith(page, page.getByRole('alert'), 'notification-toast');
+  await captureInViewport(page, page.getByRole('alert'), 'notification-toast');
 
   await getButton(page, /^(Notificações|Notifications)/).click();
   const ownerApi = await createApi(OWNER_EMAIL);
@@ -90,7 +86,7 @@ test('cancellations and their notifications', async ({ openApp, createApi, contr
   await expect(unreadRows).toHaveCount(3);
   await capture(page, 'notifications');
   await unreadRows.first().click();
-  await captureWith(
+  await captureInViewport(
     page,
     page.getByText(/(Motivo|Reason): A chuva/).last(),
     'booking-cancelled-by-owner',
@@ -122,14 +118,18 @@ for (const [name, path, url] of [
     await capture(page, `${name}-loading`);
 
     releaseResponse();
-    await captureWith(page, getButton(page, RETRY_LABEL), `${name}-error`);
+    await captureInViewport(page, getButton(page, RETRY_LABEL), `${name}-error`);
   });
 }
 
 test('the empty lists', async ({ openApp }) => {
   const page = await openApp({ email: createUniqueEmail(), path: '/bookings' });
-  await captureWith(page, getHeading(page, /Nenhum jogo|No games/), 'bookings-empty');
+  await captureInViewport(page, getHeading(page, /Nenhum jogo|No games/), 'bookings-empty');
 
   await getButton(page, /^(Notificações|Notifications)$/).click();
-  await captureWith(page, getHeading(page, /Nenhuma novidade|No news/), 'notifications-empty');
+  await captureInViewport(
+    page,
+    getHeading(page, /Nenhuma novidade|No news/),
+    'notifications-empty',
+  );
 });

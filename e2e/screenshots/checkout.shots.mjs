@@ -11,6 +11,7 @@ import {
   submitCardPage,
   test,
 } from '../support/booking.mjs';
+import { captureInViewport } from '../support/captureStates.mjs';
 import {
   capture,
   createUniqueEmail,
@@ -23,11 +24,6 @@ const QUOTE_URL = /\/quote\?/;
 const BOOKING_URL = /\/bookings\/[^/]+$/;
 
 test.use({ serverName: 'checkoutShots' });
-
-async function captureWith(page, locator, name) {
-  await expect(locator).toBeInViewport({ ratio: 0.99 });
-  await capture(page, name);
-}
 
 /** Merges `changes` into the payment of every booking that the page reads from now on. */
 function overridePayment(page, changes) {
@@ -49,7 +45,7 @@ test('PIX from Checkout to the confirmation', async ({ openCheckout, control }) 
 
   await getButton(page, /Desistir|Give up/).click();
   const keepButton = getButton(page, /Continuar pagando|Keep paying/);
-  await captureWith(page, keepButton, 'payment-release');
+  await captureInViewport(page, keepButton, 'payment-release');
   await keepButton.click();
   await expect(keepButton).toBeHidden();
 
@@ -58,11 +54,15 @@ test('PIX from Checkout to the confirmation', async ({ openCheckout, control }) 
 
   await page.reload();
   const resumeButton = getButton(page, /Falta pagar|Payment due/);
-  await captureWith(page, resumeButton, 'map-pending-payment');
+  await captureInViewport(page, resumeButton, 'map-pending-payment');
   await resumeButton.click();
 
   await control.sendPaymentEvent(hold.paymentId, 'paid');
-  await captureWith(page, getHeading(page, /Tem quadra|You have a court/), 'booking-confirmed');
+  await captureInViewport(
+    page,
+    getHeading(page, /Tem quadra|You have a court/),
+    'booking-confirmed',
+  );
 });
 
 test('loading, then error', async ({ openApp, court }) => {
@@ -73,16 +73,16 @@ test('loading, then error', async ({ openApp, court }) => {
   await page.route(QUOTE_URL, async route => route.fulfill(await failure));
 
   await getButton(page, /^(Continuar|Continue)$/).click();
-  await captureWith(page, page.getByRole('progressbar'), 'checkout-loading');
+  await captureInViewport(page, page.getByRole('progressbar'), 'checkout-loading');
 
   failRequests();
-  await captureWith(page, getButton(page, /Tentar de novo|Try again/), 'checkout-error');
+  await captureInViewport(page, getButton(page, /Tentar de novo|Try again/), 'checkout-error');
 });
 
 test('price change, then offline', async ({ openCheckout, court }) => {
   const { page } = await openCheckout();
   await court.setPrice(18000);
-  await captureWith(page, page.getByRole('alert'), 'checkout-price-changed');
+  await captureInViewport(page, page.getByRole('alert'), 'checkout-price-changed');
 
   await setOffline(page, true);
   await expect(getPayButton(page)).toBeDisabled();
@@ -94,7 +94,7 @@ test('slot taken', async ({ openCheckout, createApi, court }) => {
   await createHold(await createApi(createUniqueEmail()), court);
 
   await getPayButton(page).click();
-  await captureWith(page, getButton(page, /Ver todos|See all/), 'checkout-slot-taken');
+  await captureInViewport(page, getButton(page, /Ver todos|See all/), 'checkout-slot-taken');
 });
 
 test('hold limit', async ({ openCheckout, court }) => {
@@ -106,7 +106,7 @@ test('hold limit', async ({ openCheckout, court }) => {
 
   await getPayButton(page).click();
   await expect(getButton(page, /Falta pagar|Payment due/)).toHaveCount(2);
-  await captureWith(page, getButton(page, /Fechar|Close/), 'checkout-hold-limit');
+  await captureInViewport(page, getButton(page, /Fechar|Close/), 'checkout-hold-limit');
 });
 
 test('card, declined', async ({ openCheckout }) => {
@@ -121,7 +121,7 @@ test('card, declined', async ({ openCheckout }) => {
   await capture(page, 'payment-card');
 
   await submitCardPage(page, 'recusado');
-  await captureWith(page, getHeading(page, /não aprovado|declined/), 'payment-failed');
+  await captureInViewport(page, getHeading(page, /não aprovado|declined/), 'payment-failed');
 });
 
 test('card page loading', async ({ openCheckout }) => {
@@ -153,10 +153,14 @@ test('wallet', async ({ openCheckout }) => {
   await overridePayment(page, { status: 'pending' });
   await getPayButton(page).click();
   await getButton(getSystemSheet(page, 'Apple Pay'), 'Pay').click();
-  await captureWith(page, page.getByRole('timer'), 'payment-wallet');
+  await captureInViewport(page, page.getByRole('timer'), 'payment-wallet');
 
   await page.unrouteAll({ behavior: 'wait' });
-  await captureWith(page, getHeading(page, /Tem quadra|You have/), 'booking-confirmed-in-full');
+  await captureInViewport(
+    page,
+    getHeading(page, /Tem quadra|You have/),
+    'booking-confirmed-in-full',
+  );
 });
 
 test('waiting for the PIX code, expired, then refunded', async ({
@@ -172,9 +176,9 @@ test('waiting for the PIX code, expired, then refunded', async ({
   await page.unrouteAll({ behavior: 'wait' });
 
   await control.advanceClock(PIX_HOLD_SECONDS);
-  await captureWith(page, getHeading(page, /acabou|ran out/), 'payment-expired');
+  await captureInViewport(page, getHeading(page, /acabou|ran out/), 'payment-expired');
 
   await createHold(await createApi(createUniqueEmail()), court);
   await control.sendPaymentEvent(hold.paymentId, 'paid');
-  await captureWith(page, getHeading(page, /tarde|too late/), 'payment-refunded');
+  await captureInViewport(page, getHeading(page, /tarde|too late/), 'payment-refunded');
 });

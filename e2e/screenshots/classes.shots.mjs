@@ -1,4 +1,5 @@
 import { getButton, getPayButton, getRadio } from '../support/booking.mjs';
+import { captureRequestStates } from '../support/captureStates.mjs';
 import {
   getClassCard,
   getSheetButton,
@@ -12,25 +13,8 @@ import { capture, createUniqueEmail, expect, OWNER_EMAIL, setOffline } from '../
 import { openVenue } from '../support/venue.mjs';
 
 const CLASSES = /^(Aulas|Classes)$/;
-const RETRY = /Tentar de novo|Try again/;
 
 test.use({ serverName: 'classes' });
-
-/** Captures the loading and error states that `open` leads to while `url` fails, then retries. */
-async function captureLoadingAndError(page, name, url, open) {
-  let resolveRoute;
-  const pendingRoute = new Promise(resolve => (resolveRoute = resolve));
-  await page.route(url, route => resolveRoute(route));
-  await open();
-  await expect(page.getByRole('progressbar')).toBeVisible();
-  await capture(page, `${name}-loading`);
-  await (await pendingRoute).fulfill({ status: 500 });
-  await expect(getButton(page, RETRY)).toBeVisible();
-  await capture(page, `${name}-error`);
-  await page.unroute(url);
-  await getButton(page, RETRY).click();
-  await expect(getButton(page, RETRY)).toBeHidden();
-}
 
 async function captureSheet(page, name) {
   await expect(page.getByRole('dialog').getByRole('button').last()).toBeInViewport({ ratio: 1 });
@@ -46,7 +30,7 @@ const goBack = page => getButton(page, /^(Voltar|Back)$/).click();
 
 test('search, detail and trial', async ({ openApp }) => {
   const page = await openApp({ email: createUniqueEmail() });
-  await captureLoadingAndError(page, 'classes', /\/classes\?/, () => getTab(page, CLASSES).click());
+  await captureRequestStates(page, /\/classes\?/, 'classes', () => getTab(page, CLASSES).click());
   await capture(page, 'classes');
   await getButton(page, /10 km$/).click();
   await captureSheet(page, 'classes-radius');
@@ -56,7 +40,7 @@ test('search, detail and trial', async ({ openApp }) => {
   await capture(page, 'classes-empty');
 
   await getRadio(page, 'Beach Tennis').click();
-  await captureLoadingAndError(page, 'class-detail', /\/classes\/[\w-]+$/, () =>
+  await captureRequestStates(page, /\/classes\/[\w-]+$/, 'class-detail', () =>
     getClassCard(page, 'Marina Alves').first().click(),
   );
   await capture(page, 'class-detail');
@@ -87,11 +71,11 @@ test('venue tab and Checkout', async ({ openApp }) => {
 
 test('owner', async ({ openApp }) => {
   const page = await openApp({ email: OWNER_EMAIL });
-  await captureLoadingAndError(page, 'owner-classes', /\/venues\/[\w-]+\/classes$/, () =>
+  await captureRequestStates(page, /\/venues\/[\w-]+\/classes$/, 'owner-classes', () =>
     openOwnerClasses(page),
   );
   await capture(page, 'owner-classes');
-  await captureLoadingAndError(page, 'class-roster', /\/roster$/, () =>
+  await captureRequestStates(page, /\/roster$/, 'class-roster', () =>
     getClassCard(page, 'Rafael Moura').first().click(),
   );
   await capture(page, 'class-roster');
@@ -117,7 +101,7 @@ test('owner', async ({ openApp }) => {
 test('enrolments', async ({ openApp, control, classGroup }) => {
   const email = createUniqueEmail();
   const page = await openApp({ email });
-  await captureLoadingAndError(page, 'enrollments', /\/enrollments$/, () => openEnrollments(page));
+  await captureRequestStates(page, /\/enrollments$/, 'enrollments', () => openEnrollments(page));
   await capture(page, 'enrollments-empty');
 
   const { subscription } = await classGroup.addPaidPlayer(email);

@@ -1,4 +1,5 @@
 import { getButton, getHeading, getPayButton, getRadio, test } from '../support/booking.mjs';
+import { captureRequestStates, captureVisible } from '../support/captureStates.mjs';
 import { capture, createUniqueEmail, expect, setOffline } from '../support/index.mjs';
 import {
   buyPlan,
@@ -13,33 +14,9 @@ import { createDayActions, getNextWeekday, openVenue } from '../support/venue.mj
 
 test.use({ serverName: 'planShots' });
 
-async function captureWith(page, locator, name) {
-  await expect(locator).toBeVisible();
-  await capture(page, name);
-}
-
-/** Captures the loading and error states of the request to `url` that `open` causes, then retries. */
-async function captureRequestStates(page, url, name, open) {
-  let fail;
-  const failure = new Promise(resolve => {
-    fail = resolve;
-  });
-  await page.route(url, async route => {
-    await failure;
-    await route.fulfill({ status: 500, json: { code: 'internal_error' } });
-  });
-  await open();
-  await captureWith(page, page.getByRole('progressbar'), `${name}-loading`);
-  fail();
-  const retryButton = getButton(page, /Tentar de novo|Try again|Retry/);
-  await captureWith(page, retryButton, `${name}-error`);
-  await page.unroute(url);
-  await retryButton.click();
-}
-
 async function captureOffline(page, name) {
   await setOffline(page, true);
-  await captureWith(page, page.getByText('Offline.').last(), name);
+  await captureVisible(page, page.getByText('Offline.').last(), name);
   await setOffline(page, false);
 }
 
@@ -61,31 +38,31 @@ test('from the banner to the confirmation', async ({ openApp, createApi, control
   await capture(page, 'plan-setup');
   await captureOffline(page, 'plan-setup-offline');
   await getButton(page, /^(Continuar|Continue)$/).click();
-  await captureWith(page, getRadio(page, 'PIX'), 'plan-checkout');
+  await captureVisible(page, getRadio(page, 'PIX'), 'plan-checkout');
   await getRadio(page, /Cartão de crédito|Credit card/).click();
   await capture(page, 'plan-checkout-card');
   await getRadio(page, 'PIX').click();
   await getPayButton(page).click();
-  await captureWith(page, page.getByRole('timer'), 'plan-payment');
+  await captureVisible(page, page.getByRole('timer'), 'plan-payment');
   const [hold] = await (await createApi(email)).get('/plan-holds');
   await control.sendPaymentEvent(hold.paymentId, 'paid');
-  await captureWith(page, getHeading(page, /mensalista!|is yours!/), 'plan-confirmed');
+  await captureVisible(page, getHeading(page, /mensalista!|is yours!/), 'plan-confirmed');
 });
 
 test('the list and the detail', async ({ openApp, createApi, control, court }) => {
   const email = createUniqueEmail();
   const page = await openApp({ email });
   await captureRequestStates(page, /\/monthly-plans(\?|$)/, 'plan-list', () => openPlanList(page));
-  await captureWith(page, getHeading(page, /Nenhum plano|No monthly/), 'plan-list-empty');
+  await captureVisible(page, getHeading(page, /Nenhum plano|No monthly/), 'plan-list-empty');
   await buyPlan(await createApi(email), control, court);
   // A restart dismisses the notification that covers the header.
   await page.reload();
   await openPlanList(page);
-  await captureWith(page, getButton(page, /Plano ativo|Active plan/), 'plan-list');
+  await captureVisible(page, getButton(page, /Plano ativo|Active plan/), 'plan-list');
 
   await captureRequestStates(page, /\/monthly-plans\/.+/, 'plan-detail', () => openPlan(page));
   const cancelButton = getButton(page, /Cancelar plano|Cancel plan/);
-  await captureWith(page, cancelButton, 'plan-detail');
+  await captureVisible(page, cancelButton, 'plan-detail');
   await captureOffline(page, 'plan-detail-offline');
   await cancelButton.click();
   await expect(getButton(page, /Manter plano|Keep plan/)).toBeInViewport({ ratio: 0.99 });
@@ -99,9 +76,9 @@ test("the owner's detail and ending", async ({ openApp, createApi, control, cour
     getCell(page, '.*(Monthly|Mensal)', court.name, '19:00').click(),
   );
   const endButton = getButton(page, /Encerrar plano|End plan/);
-  await captureWith(page, endButton, 'owner-plan');
+  await captureVisible(page, endButton, 'owner-plan');
   await endButton.click();
-  await captureWith(page, page.getByRole('textbox'), 'owner-plan-end');
+  await captureVisible(page, page.getByRole('textbox'), 'owner-plan-end');
 });
 
 test('a due renewal, then the end', async ({ openApp, createApi, control, court }) => {
@@ -112,14 +89,14 @@ test('a due renewal, then the end', async ({ openApp, createApi, control, court 
   await control.setClock(plan.nextChargeAt);
   const page = await openApp({ email });
   await openPlanList(page);
-  await captureWith(page, getButton(page, /Pague até|Pay by/), 'plan-list-due');
+  await captureVisible(page, getButton(page, /Pague até|Pay by/), 'plan-list-due');
   await openPlan(page);
   const renewButton = getButton(page, /Renovar por|Renew for/);
-  await captureWith(page, renewButton, 'plan-detail-due');
+  await captureVisible(page, renewButton, 'plan-detail-due');
   await renewButton.click();
-  await captureWith(page, getPayButton(page), 'plan-renewal-checkout');
+  await captureVisible(page, getPayButton(page), 'plan-renewal-checkout');
 
   await getButton(page, /^(Voltar|Back)$/).click();
   await control.advanceClock(3 * 24 * 60 * 60);
-  await captureWith(page, getButton(page, /de novo|Start a new/), 'plan-detail-ended');
+  await captureVisible(page, getButton(page, /de novo|Start a new/), 'plan-detail-ended');
 });

@@ -1,0 +1,35 @@
+import { expect } from '@playwright/test';
+import { capture } from './capture.mjs';
+
+const RETRY_LABEL = /Tentar de novo|Try again/;
+
+/** Waits until `locator` is wholly on screen, which is also when a sheet has finished opening. */
+export async function captureInViewport(page, locator, name) {
+  await expect(locator).toBeInViewport({ ratio: 0.99 });
+  await capture(page, name);
+}
+
+export async function captureVisible(page, locator, name) {
+  await expect(locator).toBeVisible();
+  await capture(page, name);
+}
+
+/** Captures the loading and error states of the request to `url` that `open` causes, then retries. */
+export async function captureRequestStates(page, url, name, open) {
+  let releaseResponse;
+  const responseGate = new Promise(resolve => {
+    releaseResponse = resolve;
+  });
+  await page.route(url, async route => {
+    await responseGate;
+    await route.fulfill({ status: 500, json: { code: 'internal_error' } });
+  });
+  await open();
+  await captureVisible(page, page.getByRole('progressbar'), `${name}-loading`);
+  releaseResponse();
+  const retryButton = page.getByRole('button', { name: RETRY_LABEL });
+  await captureVisible(page, retryButton, `${name}-error`);
+  await page.unroute(url);
+  await retryButton.click();
+  await expect(retryButton).toBeHidden();
+}
