@@ -100,7 +100,7 @@ test('offline, a visited venue shows its saved slots and when they were loaded',
   const savedAtMs = Date.now() - 30 * 60000;
   const createSaveAction = (endpointName, args, data) =>
     saveResponse({ endpointName, args, data, savedAtMs, limit: 1 });
-  mockRoute('GET /plan-holds', createNetworkError);
+  mockRoute('GET /*', createNetworkError);
 
   await renderVenue({
     venue: createNetworkError,
