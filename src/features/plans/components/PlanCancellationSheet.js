@@ -23,7 +23,7 @@ export function PlanCancellationSheet({ plan, onClose }) {
   return (
     <ConfirmSheet
       title={t('cancellation.title')}
-      message={`${plan.venue.name} · ${formatWeeklyTime(plan)}`}
+      message={`${plan.venue.name}\n${formatWeeklyTime(plan)}`}
       confirmLabel={t('cancellation.confirm')}
       cancelLabel={t('cancellation.keep')}
       isBusy={isLoading}
