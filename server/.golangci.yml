@@ -33,7 +33,7 @@ linters:
         layer-1:
           list-mode: lax
           files:
-            - '**/internal/{apperror,brazil,clock,config,database,geocode,idempotency,mail,objectstore,ratelimit,timerange}/*.go'
+            - '**/internal/{apperror,brazil,clock,config,database,geocode,mail,objectstore,ratelimit,timerange}/*.go'
           deny:
             - pkg: temquadra/server/internal/
           # The exception: these three are the base of the first layer.
@@ -49,8 +49,10 @@ linters:
             - pkg: temquadra/server/internal/account$
             - pkg: temquadra/server/internal/payment$
             - pkg: temquadra/server/internal/realtime$
+            - pkg: temquadra/server/internal/identity$
             - pkg: temquadra/server/internal/notification$
             - pkg: temquadra/server/internal/payout$
+            - pkg: temquadra/server/internal/support$
             - pkg: temquadra/server/internal/venue$
             - pkg: temquadra/server/internal/checkout$
             - pkg: temquadra/server/internal/schedule$
@@ -59,6 +61,7 @@ linters:
             - pkg: temquadra/server/internal/subscription$
             - pkg: temquadra/server/internal/class$
             - pkg: temquadra/server/internal/plan$
+            - pkg: temquadra/server/internal/reminder$
             - pkg: temquadra/server/internal/dashboard$
             - pkg: temquadra/server/internal/privacy$
             - pkg: temquadra/server/internal/settlement$
@@ -72,8 +75,10 @@ linters:
             - '**/internal/{identity,notification,payout,support}/*.go'
             - '**/internal/payment/pagarme/*.go'
           deny:
+            - pkg: temquadra/server/internal/identity$
             - pkg: temquadra/server/internal/notification$
             - pkg: temquadra/server/internal/payout$
+            - pkg: temquadra/server/internal/support$
             - pkg: temquadra/server/internal/venue$
             - pkg: temquadra/server/internal/checkout$
             - pkg: temquadra/server/internal/schedule$
@@ -82,6 +87,7 @@ linters:
             - pkg: temquadra/server/internal/subscription$
             - pkg: temquadra/server/internal/class$
             - pkg: temquadra/server/internal/plan$
+            - pkg: temquadra/server/internal/reminder$
             - pkg: temquadra/server/internal/dashboard$
             - pkg: temquadra/server/internal/privacy$
             - pkg: temquadra/server/internal/settlement$
@@ -94,6 +100,7 @@ linters:
           files:
             - '**/internal/venue/*.go'
           deny:
+            - pkg: temquadra/server/internal/venue$
             - pkg: temquadra/server/internal/checkout$
             - pkg: temquadra/server/internal/schedule$
             - pkg: temquadra/server/internal/booking$
@@ -101,6 +108,7 @@ linters:
             - pkg: temquadra/server/internal/subscription$
             - pkg: temquadra/server/internal/class$
             - pkg: temquadra/server/internal/plan$
+            - pkg: temquadra/server/internal/reminder$
             - pkg: temquadra/server/internal/dashboard$
             - pkg: temquadra/server/internal/privacy$
             - pkg: temquadra/server/internal/settlement$
@@ -120,6 +128,7 @@ linters:
             - pkg: temquadra/server/internal/subscription$
             - pkg: temquadra/server/internal/class$
             - pkg: temquadra/server/internal/plan$
+            - pkg: temquadra/server/internal/reminder$
             - pkg: temquadra/server/internal/dashboard$
             - pkg: temquadra/server/internal/privacy$
             - pkg: temquadra/server/internal/settlement$
@@ -137,6 +146,7 @@ linters:
             - pkg: temquadra/server/internal/subscription$
             - pkg: temquadra/server/internal/class$
             - pkg: temquadra/server/internal/plan$
+            - pkg: temquadra/server/internal/reminder$
             - pkg: temquadra/server/internal/dashboard$
             - pkg: temquadra/server/internal/privacy$
             - pkg: temquadra/server/internal/settlement$
@@ -151,6 +161,7 @@ linters:
           deny:
             - pkg: temquadra/server/internal/class$
             - pkg: temquadra/server/internal/plan$
+            - pkg: temquadra/server/internal/reminder$
             - pkg: temquadra/server/internal/dashboard$
             - pkg: temquadra/server/internal/privacy$
             - pkg: temquadra/server/internal/settlement$
