@@ -62,12 +62,18 @@ func (s *Server) setResponseHeaders(next echo.HandlerFunc) echo.HandlerFunc {
 	}
 }
 
-func limitDuration(next echo.HandlerFunc) echo.HandlerFunc {
-	return func(c *echo.Context) error {
-		ctx, cancel := context.WithTimeout(c.Request().Context(), requestTimeout)
-		defer cancel()
-		c.SetRequest(c.Request().WithContext(ctx))
-		return next(c)
+func limitDuration(routes ContractRoutes) echo.MiddlewareFunc {
+	return func(next echo.HandlerFunc) echo.HandlerFunc {
+		return func(c *echo.Context) error {
+			timeout := requestTimeout
+			if routes.isUpload(c) {
+				timeout = uploadTimeout
+			}
+			ctx, cancel := context.WithTimeout(c.Request().Context(), timeout)
+			defer cancel()
+			c.SetRequest(c.Request().WithContext(ctx))
+			return next(c)
+		}
 	}
 }
 

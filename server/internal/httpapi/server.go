@@ -25,6 +25,8 @@ const (
 	maxBodyBytes = 64 << 10
 	// The app gives up after 15 seconds.
 	requestTimeout = 14 * time.Second
+	// The HTTP server's 30 seconds to read the body, plus 10 of work. The app gives up after 45.
+	uploadTimeout = 40 * time.Second
 )
 
 // Server implements openapi.StrictServerInterface.
@@ -54,7 +56,7 @@ func NewHandler(server *Server) (http.Handler, error) {
 	limitRate := server.limitRate()
 	router.GET("/live", echo.WrapHandler(server.Hub), limitRate)
 
-	contractGroup := router.Group("", limitDuration, server.authenticate(routes), limitRate, limitBody(routes), validateRequest(routes))
+	contractGroup := router.Group("", limitDuration(routes), server.authenticate(routes), limitRate, limitBody(routes), validateRequest(routes))
 	openapi.RegisterHandlers(contractGroup, openapi.NewStrictHandler(server, nil))
 	return router, nil
 }
