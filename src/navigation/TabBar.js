@@ -52,7 +52,7 @@ export function TabBar({ state, descriptors, navigation, insets }) {
           title={descriptors[route.key].options.title}
           icon={descriptors[route.key].options.icon}
           isSelected={state.index === index}
-          onPress={() => navigation.navigate(route.name)}
+          onPress={() => navigation.navigate(route.name, route.params)}
         />
       ))}
     </View>

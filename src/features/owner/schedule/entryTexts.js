@@ -57,10 +57,15 @@ export function describeEntry(entry) {
   return DESCRIBERS[getDisplayKind(entry)]({ ...entry, name });
 }
 
+/** `Ter, 12 jan 18:00` */
+export function formatDateAndTime(time) {
+  return `${formatShortDate(time)} ${formatTime(time)}`;
+}
+
 /** `Ter, 12 jan · 18:00 – 20:00`, or both dates for a range of a day or more. */
 export function formatPeriod({ start, end }) {
   if (Date.parse(end) - Date.parse(start) < DAY_MS) {
     return formatDateAndTimeRange(start, end);
   }
-  return [start, end].map(time => `${formatShortDate(time)} ${formatTime(time)}`).join(' – ');
+  return [start, end].map(formatDateAndTime).join(' – ');
 }

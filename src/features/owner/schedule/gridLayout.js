@@ -23,6 +23,10 @@ const CLOSED_DAY_RANGE = { startMinute: 8 * MINUTES_PER_HOUR, endMinute: 22 * MI
 
 const isOverlapping = (a, b) => a.startMinute < b.endMinute && b.startMinute < a.endMinute;
 
+export function containsMinute({ startMinute, endMinute }, minute) {
+  return startMinute <= minute && minute < endMinute;
+}
+
 export function clipRange(range, bounds) {
   return {
     startMinute: Math.max(range.startMinute, bounds.startMinute),
@@ -99,9 +103,7 @@ export function listClosedRanges({ openSlots }, visibleRange) {
  * one `Slot`, or undefined when the drag began outside a free slot.
  */
 export function selectFreeRange(freeSlots, anchorMinute, pointerMinute) {
-  const anchorSlot = freeSlots.find(
-    slot => slot.startMinute <= anchorMinute && anchorMinute < slot.endMinute,
-  );
+  const anchorSlot = freeSlots.find(slot => containsMinute(slot, anchorMinute));
   if (!anchorSlot) {
     return undefined;
   }

@@ -1,5 +1,8 @@
 import { api } from '../../../api';
 
+// The server allows an upload 40 seconds.
+const UPLOAD_TIMEOUT_MS = 45000;
+
 // Without this, the screen would show the previous listing until the refetch ends.
 async function cacheReturnedListing({ id }, { dispatch, queryFulfilled }) {
   const [{ value }] = await Promise.allSettled([queryFulfilled]);
@@ -11,11 +14,12 @@ async function cacheReturnedListing({ id }, { dispatch, queryFulfilled }) {
 const listingApi = api.enhanceEndpoints({
   endpoints: {
     addPhoto: {
-      query: ({ id, body, onUploadProgress }) => ({
+      query: ({ id, idempotencyKey, body, onUploadProgress }) => ({
         url: `/owner/venues/${encodeURIComponent(id)}/photos`,
         method: 'POST',
         // On a phone, axios would otherwise label the form as URL-encoded.
-        headers: { 'Content-Type': 'multipart/form-data' },
+        headers: { 'Content-Type': 'multipart/form-data', 'Idempotency-Key': idempotencyKey },
+        timeout: UPLOAD_TIMEOUT_MS,
         body,
         onUploadProgress,
       }),

@@ -1,18 +1,18 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Avatar } from '../../../../components/Avatar';
 import { Card } from '../../../../components/Card';
 import { MonthlyPrice } from '../../../../components/ClassCard';
 import { Icon } from '../../../../components/Icon';
 import { Text } from '../../../../components/Text';
-import { createStyles, radii, spacing } from '../../../../theme';
+import { spacing } from '../../../../theme';
 import { formatClassDuration, formatClassName, formatClassTime } from '../../../../utils/classes';
+import { ProgressBar } from '../../components/ProgressBar';
 
 /** A class as its owner sees it, with a bar of its taken seats. It is a button when it has `onPress`. */
 export function OccupancyCard({ classGroup, onPress }) {
   const { t } = useTranslation('ownerClasses');
-  const styles = useStyles();
   const { capacity, enrolledCount, court, teacher, isEnded } = classGroup;
   const schedule = [
     formatClassTime(classGroup),
@@ -40,9 +40,7 @@ export function OccupancyCard({ classGroup, onPress }) {
       </View>
       {!isEnded && (
         <View style={styles.row}>
-          <View style={styles.track}>
-            <View style={[styles.fill, { width: `${(100 * enrolledCount) / capacity}%` }]} />
-          </View>
+          <ProgressBar ratio={enrolledCount / capacity} style={styles.flexible} />
           <Text variant="captionStrong">{t('seatsTaken', { enrolledCount, count: capacity })}</Text>
         </View>
       )}
@@ -50,10 +48,8 @@ export function OccupancyCard({ classGroup, onPress }) {
   );
 }
 
-const useStyles = createStyles(({ colors }) => ({
+const styles = StyleSheet.create({
   card: { gap: spacing.md },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   flexible: { flex: 1 },
-  track: { flex: 1, borderRadius: radii.pill, backgroundColor: colors.border },
-  fill: { height: 6, borderRadius: radii.pill, backgroundColor: colors.accent },
-}));
+});

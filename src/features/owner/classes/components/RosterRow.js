@@ -10,7 +10,7 @@ import { Sheet } from '../../../../components/Sheet';
 import { formatShortDate } from '../../../../utils/datetime';
 import { getEnrollmentState } from '../../../../utils/enrollments';
 import { formatPhone } from '../../../../utils/identifiers';
-import { ContactButtons } from '../../schedule/components/ContactButtons';
+import { ContactButtons } from '../../components/ContactButtons';
 
 const BADGE_TONES = { trial: 'info', held: 'warning', cancelling: 'neutral' };
 

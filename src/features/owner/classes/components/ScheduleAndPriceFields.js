@@ -6,18 +6,17 @@ import { FormDateTimeField } from '../../../../components/DateTimeField';
 import { Field } from '../../../../components/Field';
 import { ListGroup } from '../../../../components/ListGroup';
 import { MoneyField } from '../../../../components/MoneyField';
-import { SwitchRow } from '../../../../components/SwitchRow';
 import { FormTextField } from '../../../../components/TextField';
 import { WeekdayPicker } from '../../../../components/WeekdayPicker';
 import { spacing } from '../../../../theme';
 import { CLASS_LEVELS, formatClassDuration } from '../../../../utils/classes';
-import { ChipField } from '../../venues/components/ChipField';
+import { ChipField } from '../../components/ChipField';
+import { SwitchField } from '../../components/SwitchField';
 import { DURATIONS_MIN } from '../forms';
 
 export function ScheduleAndPriceFields({ control }) {
   const { t } = useTranslation('ownerClasses');
   const { field: weekday } = useController({ control, name: 'weekday' });
-  const { field: trialOffered } = useController({ control, name: 'trialOffered' });
 
   return (
     <>
@@ -59,11 +58,11 @@ export function ScheduleAndPriceFields({ control }) {
         />
       </View>
       <ListGroup>
-        <SwitchRow
+        <SwitchField
+          control={control}
+          name="trialOffered"
           title={t('classes:trial.badge')}
           subtitle={t('editor.trialHint')}
-          isOn={trialOffered.value}
-          onChange={trialOffered.onChange}
         />
       </ListGroup>
     </>

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '../../../../components/Button';
-import { ChipField } from '../../venues/components/ChipField';
+import { ChipField } from '../../components/ChipField';
 import { createSportOption, filterBySport, listVenueSports, selectIdForSport } from '../forms';
 
 const createNamedOption = ({ id, name }) => ({ value: id, label: name });

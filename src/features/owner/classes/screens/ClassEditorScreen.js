@@ -10,15 +10,14 @@ import {
 import { Button } from '../../../../components/Button';
 import { EmptyState } from '../../../../components/EmptyState';
 import { ErrorNotice, Notice } from '../../../../components/Notice';
-import { QueryView } from '../../../../components/QueryView';
 import { Screen } from '../../../../components/Screen';
 import { ScreenHeader } from '../../../../components/ScreenHeader';
-import { CardSkeletons } from '../../../../components/Skeleton';
 import { UnsavedChangesGuard } from '../../../../components/UnsavedChangesGuard';
 import { useApiForm } from '../../../../hooks/useApiForm';
 import { useIsOffline } from '../../../../hooks/useIsOffline';
-import { useLeaveAfterSave } from '../../schedule/useLeaveAfterSave';
-import { CommitmentsSheet } from '../../venues/components/CommitmentsSheet';
+import { CommitmentsSheet } from '../../components/CommitmentsSheet';
+import { PendingScreen } from '../../components/PendingScreen';
+import { useExitAfterSave } from '../../hooks/useExitAfterSave';
 import { ScheduleAndPriceFields } from '../components/ScheduleAndPriceFields';
 import { SportFields } from '../components/SportFields';
 import { classSchema, createClassValues } from '../forms';
@@ -34,12 +33,11 @@ export function ClassEditorScreen({ navigation, route }) {
 
   if (!venue || !teachers) {
     return (
-      <Screen header={header}>
-        <QueryView
-          query={venue ? teachersQuery : venueQuery}
-          skeleton={<CardSkeletons heights={[70, 70, 70, 70, 140]} />}
-        />
-      </Screen>
+      <PendingScreen
+        query={venue ? teachersQuery : venueQuery}
+        header={header}
+        skeletonHeights={[70, 70, 70, 70, 140]}
+      />
     );
   }
   if (venue.courts.length === 0) {
@@ -67,12 +65,12 @@ function ClassForm({ header, venue, teachers, classGroup }) {
   const [createClass] = useCreateClassMutation();
   const [updateClass] = useUpdateClassMutation();
   const [conflicts, setConflicts] = useState();
-  const { isSaved, leave } = useLeaveAfterSave();
+  const { isExiting, exitScreen } = useExitAfterSave();
   const { form, submit, isSubmitting, requestError } = useApiForm({
     schema: classSchema,
     defaultValues: createClassValues(classGroup, venue),
     sendRequest: saveClass,
-    onSuccess: () => leave(t('editor.saved')),
+    onSuccess: () => exitScreen(t('editor.saved')),
   });
 
   async function saveClass(classInput) {
@@ -86,7 +84,7 @@ function ClassForm({ header, venue, teachers, classGroup }) {
   return (
     <Screen
       header={header}
-      offlineMessage={t('offline')}
+      offlineMessage={t('ownerVenues:offline')}
       footer={
         <>
           <ErrorNotice error={requestError} />
@@ -110,7 +108,7 @@ function ClassForm({ header, venue, teachers, classGroup }) {
           onClose={() => setConflicts(undefined)}
         />
       )}
-      <UnsavedChangesGuard hasChanges={form.formState.isDirty && !isSaved} />
+      <UnsavedChangesGuard hasChanges={form.formState.isDirty && !isExiting} />
     </Screen>
   );
 }

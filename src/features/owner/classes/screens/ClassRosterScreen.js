@@ -37,7 +37,7 @@ export function ClassRosterScreen({ navigation, route }) {
   return (
     <Screen
       header={<ScreenHeader title={t('roster.title')} action={editButton} />}
-      offlineMessage={t('offline')}
+      offlineMessage={t('ownerVenues:offline')}
     >
       <QueryView query={rosterQuery} skeleton={<CardSkeletons heights={[140, 280]} />}>
         {roster => (

@@ -28,7 +28,7 @@ export function OwnerClassesScreen({ navigation, route }) {
   return (
     <Screen
       header={<ScreenHeader title={t('list.title')} />}
-      offlineMessage={t('offline')}
+      offlineMessage={t('ownerVenues:offline')}
       footer={
         <Button
           icon="plus"

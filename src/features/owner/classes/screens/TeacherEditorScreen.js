@@ -16,8 +16,8 @@ import { UnsavedChangesGuard } from '../../../../components/UnsavedChangesGuard'
 import { useApiForm } from '../../../../hooks/useApiForm';
 import { useIsOffline } from '../../../../hooks/useIsOffline';
 import { SPORTS } from '../../../../utils/sports';
-import { useLeaveAfterSave } from '../../schedule/useLeaveAfterSave';
-import { ChipField } from '../../venues/components/ChipField';
+import { ChipField } from '../../components/ChipField';
+import { useExitAfterSave } from '../../hooks/useExitAfterSave';
 import {
   createSportOption,
   MAX_BIO_LENGTH,
@@ -33,7 +33,7 @@ export function TeacherEditorScreen({ route }) {
   const [createTeacher] = useCreateTeacherMutation();
   const [updateTeacher] = useUpdateTeacherMutation();
   const [isDeleting, setIsDeleting] = useState(false);
-  const { isSaved, leave } = useLeaveAfterSave();
+  const { isExiting, exitScreen } = useExitAfterSave();
   const { form, submit, isSubmitting, requestError } = useApiForm({
     schema: teacherSchema,
     defaultValues: {
@@ -45,14 +45,14 @@ export function TeacherEditorScreen({ route }) {
       teacher
         ? updateTeacher({ id: teacher.id, teacherInput })
         : createTeacher({ id: venueId, teacherInput }),
-    onSuccess: () => leave(t('teacher.saved')),
+    onSuccess: () => exitScreen(t('teacher.saved')),
   });
   const { control } = form;
 
   return (
     <Screen
       header={<ScreenHeader title={t(teacher ? 'teacher.editTitle' : 'list.addTeacher')} />}
-      offlineMessage={t('offline')}
+      offlineMessage={t('ownerVenues:offline')}
       footer={
         <>
           <ErrorNotice error={requestError} />
@@ -99,11 +99,11 @@ export function TeacherEditorScreen({ route }) {
       {isDeleting && (
         <DeleteTeacherSheet
           teacher={teacher}
-          onDeleted={() => leave(t('teacher.deleted'))}
+          onDeleted={() => exitScreen(t('teacher.deleted'))}
           onClose={() => setIsDeleting(false)}
         />
       )}
-      <UnsavedChangesGuard hasChanges={form.formState.isDirty && !isSaved} />
+      <UnsavedChangesGuard hasChanges={form.formState.isDirty && !isExiting} />
     </Screen>
   );
 }

@@ -9,7 +9,7 @@ import { ToneIcon } from '../../components/ToneIcon';
 
 /** A player's amount, with `details` on a line each. It opens the booking of `bookingId`, if any. */
 export function AmountCard({ icon, tone, playerName, amount, details, bookingId }) {
-  const { t } = useTranslation('ownerDashboard');
+  const { t } = useTranslation('profile');
   const navigation = useNavigation();
   const openBooking = () => navigation.navigate('OwnerBookingDetail', { bookingId });
   return (

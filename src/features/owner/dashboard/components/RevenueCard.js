@@ -15,9 +15,11 @@ export function RevenueCard({ dashboard }) {
   const upcomingCents = days
     .filter(day => day.date > date)
     .reduce((totalCents, day) => totalCents + day.revenueCents, 0);
-  const details = Object.entries({ upcoming: upcomingCents, onSite: onSiteCents }).filter(
-    ([, cents]) => cents > 0,
-  );
+  const details = [
+    { name: 'toDate', cents: revenueCents - upcomingCents, isShown: upcomingCents > 0 },
+    { name: 'upcoming', cents: upcomingCents, isShown: upcomingCents > 0 },
+    { name: 'onSite', cents: onSiteCents, isShown: onSiteCents > 0 },
+  ].filter(detail => detail.isShown);
 
   return (
     <View style={styles.card}>
@@ -32,7 +34,7 @@ export function RevenueCard({ dashboard }) {
       <RevenueChart key={date} days={days} today={date} />
       {details.length > 0 && (
         <View style={styles.details}>
-          {details.map(([name, cents]) => (
+          {details.map(({ name, cents }) => (
             <DetailRow
               key={name}
               label={t(`revenue.${name}`)}

@@ -11,17 +11,18 @@ import { Section } from '../../../../components/Section';
 import { Text } from '../../../../components/Text';
 import { useServerTime } from '../../../../hooks/useServerTime';
 import { formatTime, parseVenueTime } from '../../../../utils/datetime';
+import { ENTRY_ROUTES } from '../../entryRoutes';
+import { EntrySheet } from '../../schedule/components/EntrySheet';
 import { describeEntry } from '../../schedule/entryTexts';
 
 const COLLAPSED_ROW_COUNT = 3;
 
-function BookingRow({ booking }) {
+function BookingRow({ booking, onPress }) {
   const { t } = useTranslation('ownerDashboard');
-  const navigation = useNavigation();
   const { title, status, icon, tone } = describeEntry(booking);
-  const { bookingId, court, start, end } = booking;
+  const { court, start, end } = booking;
   const hourCount = parseVenueTime(end).diff(start, 'hours', true);
-  const route = bookingId ? ['OwnerBookingDetail', { bookingId }] : ['Schedule'];
+
   return (
     <ListRow
       leading={
@@ -29,35 +30,42 @@ function BookingRow({ booking }) {
           {formatTime(start)}
         </Text>
       }
-      title={title || t('deletedAccount')}
+      title={title}
       subtitle={`${court.name} · ${t('today.duration', { hourCount })}`}
       trailing={<Badge label={status} icon={icon} tone={tone} style={styles.badge} />}
-      onPress={() => navigation.navigate(...route)}
+      onPress={onPress}
     />
   );
 }
 
 /** The next few of today's `bookings`, and on request all of them. */
-export function TodayBookings({ bookings }) {
+export function TodayBookings({ bookings, onOpenSchedule }) {
   const { t } = useTranslation('ownerDashboard');
   const navigation = useNavigation();
   const nowMs = useServerTime();
   const [isExpanded, setIsExpanded] = useState(false);
+  const [sheetEntry, setSheetEntry] = useState();
   const nextBookings = bookings
     .filter(({ end }) => Date.parse(end) > nowMs)
     .slice(0, COLLAPSED_ROW_COUNT);
   const shownBookings = isExpanded ? bookings : nextBookings;
 
+  function openBooking(booking) {
+    // A paid date of a plan is also a booking.
+    const route = booking.bookingId
+      ? ENTRY_ROUTES.booking(booking.bookingId)
+      : ENTRY_ROUTES[booking.kind]?.(booking.sourceId);
+    if (route) {
+      navigation.navigate(...route);
+    } else {
+      setSheetEntry(booking);
+    }
+  }
+
   return (
     <Section
       title={t('common:dates.today')}
-      action={
-        <Button
-          variant="link"
-          label={t('today.openSchedule')}
-          onPress={() => navigation.navigate('Schedule')}
-        />
-      }
+      action={<Button variant="link" label={t('today.openSchedule')} onPress={onOpenSchedule} />}
     >
       <ListGroup>
         {shownBookings.length === 0 && (
@@ -68,7 +76,11 @@ export function TodayBookings({ bookings }) {
           />
         )}
         {shownBookings.map(booking => (
-          <BookingRow key={`${booking.sourceId}:${booking.start}`} booking={booking} />
+          <BookingRow
+            key={`${booking.sourceId}:${booking.start}`}
+            booking={booking}
+            onPress={() => openBooking(booking)}
+          />
         ))}
         {nextBookings.length < bookings.length && (
           <Button
@@ -81,6 +93,13 @@ export function TodayBookings({ bookings }) {
           />
         )}
       </ListGroup>
+      {sheetEntry && (
+        <EntrySheet
+          entry={sheetEntry}
+          court={sheetEntry.court}
+          onClose={() => setSheetEntry(undefined)}
+        />
+      )}
     </Section>
   );
 }

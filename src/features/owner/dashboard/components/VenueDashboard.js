@@ -44,6 +44,7 @@ function Figures({ venueId, dashboard, schedule }) {
   const { pendingBalanceCents, pendingBalanceCount } = dashboard;
   const bookings = listBookings(schedule);
   const percent = calculateOccupancyPercent(schedule);
+  const openSchedule = () => navigation.navigate('Schedule', { date: dashboard.date });
 
   return (
     <View style={styles.figures}>
@@ -53,7 +54,7 @@ function Figures({ venueId, dashboard, schedule }) {
           label={t('today.count')}
           value={bookings.length}
           caption={percent === undefined ? t('today.closed') : t('today.occupancy', { percent })}
-          onPress={() => navigation.navigate('Schedule')}
+          onPress={openSchedule}
         />
         <StatCard
           label={t('balances.title')}
@@ -63,7 +64,7 @@ function Figures({ venueId, dashboard, schedule }) {
           onPress={() => navigation.navigate('OwnerPendingBalances', { venueId })}
         />
       </View>
-      <TodayBookings bookings={bookings} />
+      <TodayBookings bookings={bookings} onOpenSchedule={openSchedule} />
     </View>
   );
 }

@@ -1,8 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Button } from '../../../../components/Button';
-import { EmptyState } from '../../../../components/EmptyState';
 import { NotificationBell } from '../../../../components/NotificationBell';
 import { QueryView } from '../../../../components/QueryView';
 import { Screen } from '../../../../components/Screen';
@@ -12,9 +10,10 @@ import { useSelectedVenue } from '../../../../hooks/useSelectedVenue';
 import { useVenueToday } from '../../../../hooks/useServerTime';
 import { spacing } from '../../../../theme';
 import { DEFAULT_TIME_ZONE, formatLongDate } from '../../../../utils/datetime';
+import { NoVenuesState } from '../../components/NoVenuesState';
 import { DashboardSkeleton, VenueDashboard } from '../components/VenueDashboard';
 
-export function DashboardScreen({ navigation }) {
+export function DashboardScreen() {
   const { t } = useTranslation('ownerDashboard');
   const { query, venue } = useSelectedVenue();
   const today = useVenueToday(venue?.timeZone ?? DEFAULT_TIME_ZONE);
@@ -43,18 +42,7 @@ export function DashboardScreen({ navigation }) {
         query={query}
         skeleton={<DashboardSkeleton />}
         isEmpty={() => !venue}
-        empty={
-          <EmptyState
-            icon="stadium-outline"
-            title={t('noVenues.title')}
-            message={t('noVenues.message')}
-          >
-            <Button
-              label={t('noVenues.action')}
-              onPress={() => navigation.navigate('VenueEditor')}
-            />
-          </EmptyState>
-        }
+        empty={<NoVenuesState />}
       >
         {() => <VenueDashboard key={venue.id} venue={venue} today={today} />}
       </QueryView>

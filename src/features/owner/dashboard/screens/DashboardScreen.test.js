@@ -31,6 +31,7 @@ function renderDashboard({ status = 'live', dashboardResponse = createDashboard(
       'OwnerTransactions',
       'OwnerClasses',
       'VenueChecklist',
+      'Schedule',
     ],
   });
 }
@@ -65,10 +66,20 @@ test('shows bookings that have ended only with the whole day', async () => {
   expect(screen.getByText('Seu Jorge')).toBeOnTheScreen();
 });
 
+test("opens a customer's booking in its sheet", async () => {
+  const { user } = await renderDashboard();
+  await user.press(await screen.findByRole('button', { name: 'Ver o dia todo (2)' }));
+
+  await user.press(screen.getByRole('button', { name: /Seu Jorge/ }));
+
+  expect(screen.getByRole('button', { name: 'Remover reserva' })).toBeOnTheScreen();
+});
+
 test.each([
   ['OwnerBookingDetail', /Bruno Lima/, { bookingId: 'booking-1' }],
   ['OwnerPendingBalances', /A receber na quadra/, { venueId: 'venue-1' }],
   ['OwnerTransactions', 'Pagamentos', { venueId: 'venue-1' }],
+  ['Schedule', 'Ver agenda', { date: createDashboard().date }],
   ['OwnerClasses', 'Aulas', { venueId: 'venue-1' }],
 ])('opens %s', async (expectedName, buttonName, expectedParams) => {
   const { user, getCurrentRoute } = await renderDashboard();

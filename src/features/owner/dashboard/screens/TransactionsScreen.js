@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
 import { createPagedEndpoint } from '../../../../hooks/usePagedList';
-import { formatShortDate, formatTime } from '../../../../utils/datetime';
 import { formatAmount } from '../../../../utils/money';
+import { formatDateAndTime } from '../../schedule/entryTexts';
 import { AmountCard } from '../components/AmountCard';
 import { VenueListScreen } from '../components/VenueListScreen';
 
@@ -15,8 +15,6 @@ const transactionPages = createPagedEndpoint('listTransactionPages', {
   getRequest: venueId => ({ url: `/venues/${venueId}/transactions` }),
   tags: ['bookings'],
 });
-
-const formatDateAndTime = time => `${formatShortDate(time)} ${formatTime(time)}`;
 
 function TransactionCard({ transaction }) {
   const { t } = useTranslation('ownerDashboard', { keyPrefix: 'transactions' });

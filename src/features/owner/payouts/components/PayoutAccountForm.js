@@ -7,10 +7,10 @@ import { ErrorNotice, Notice } from '../../../../components/Notice';
 import { OptionRow } from '../../../../components/OptionCard';
 import { Screen } from '../../../../components/Screen';
 import { ScreenHeader } from '../../../../components/ScreenHeader';
-import { SwitchRow } from '../../../../components/SwitchRow';
 import { UnsavedChangesGuard } from '../../../../components/UnsavedChangesGuard';
 import { useIsOffline } from '../../../../hooks/useIsOffline';
 import { spacing } from '../../../../theme';
+import { SwitchField } from '../../components/SwitchField';
 import { usePayoutForm } from '../form/usePayoutForm';
 import { DestinationStep } from './DestinationStep';
 import { PayoutFields } from './PayoutFields';
@@ -34,14 +34,6 @@ function HolderKindPicker({ control }) {
         />
       ))}
     </View>
-  );
-}
-
-function SameAddressSwitch({ control }) {
-  const { t } = useTranslation('ownerPayouts');
-  const { field } = useController({ control, name: 'isHomeAddressSame' });
-  return (
-    <SwitchRow title={t('fields.isHomeAddressSame')} isOn={field.value} onChange={field.onChange} />
   );
 }
 
@@ -86,7 +78,13 @@ export function PayoutAccountForm({ user, onCreated }) {
       >
         <StepProgress steps={steps} stepIndex={stepIndex} />
         {step.name === 'holder' && <HolderKindPicker control={form.control} />}
-        {step.name === 'homeAddress' && <SameAddressSwitch control={form.control} />}
+        {step.name === 'homeAddress' && (
+          <SwitchField
+            control={form.control}
+            name="isHomeAddressSame"
+            title={t('fields.isHomeAddressSame')}
+          />
+        )}
         {step.name === 'destination' ? (
           <DestinationStep form={form} step={step} onSubmit={submitStep} />
         ) : (

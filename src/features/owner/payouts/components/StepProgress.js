@@ -1,25 +1,21 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Text } from '../../../../components/Text';
 import { useAnnouncement } from '../../../../hooks/useAnnouncement';
-import { createStyles, radii, spacing } from '../../../../theme';
+import { spacing } from '../../../../theme';
+import { StepBars } from '../../components/ProgressBar';
 
 /** The position among `steps`, with the current step's title and explanation. */
 export function StepProgress({ steps, stepIndex }) {
   const { t } = useTranslation('ownerPayouts');
-  const styles = useStyles();
   const { name } = steps[stepIndex];
   const position = t('form.position', { number: stepIndex + 1, total: steps.length });
   useAnnouncement(`${position}. ${t(`steps.${name}.title`)}`);
 
   return (
     <View style={styles.container}>
-      <View style={styles.segments}>
-        {steps.map((step, index) => (
-          <View key={step.name} style={[styles.segment, index <= stepIndex && styles.reached]} />
-        ))}
-      </View>
+      <StepBars stepCount={steps.length} filledCount={stepIndex + 1} />
       <Text variant="caption" color="textMuted">
         {position}
       </Text>
@@ -31,9 +27,6 @@ export function StepProgress({ steps, stepIndex }) {
   );
 }
 
-const useStyles = createStyles(({ colors }) => ({
+const styles = StyleSheet.create({
   container: { gap: spacing.xs },
-  segments: { flexDirection: 'row', gap: spacing.xs, marginBottom: spacing.sm },
-  segment: { flex: 1, height: 6, borderRadius: radii.pill, backgroundColor: colors.border },
-  reached: { backgroundColor: colors.accent },
-}));
+});

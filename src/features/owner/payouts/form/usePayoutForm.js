@@ -3,9 +3,9 @@ import { useWatch } from 'react-hook-form';
 
 import { useCreatePayoutAccountMutation } from '../../../../api';
 import { useApiForm } from '../../../../hooks/useApiForm';
-import { useIdempotencyKey } from '../../../../hooks/useIdempotencyKey';
 import { useVenueToday } from '../../../../hooks/useServerTime';
 import { DEFAULT_TIME_ZONE } from '../../../../utils/datetime';
+import { useIdempotentRequest } from '../../hooks/useIdempotentRequest';
 import { createPayoutAccountInput, getFieldName } from './request';
 import { createPayoutSchema } from './schema';
 import { createDefaultValues, listSteps } from './steps';
@@ -13,8 +13,8 @@ import { createDefaultValues, listSteps } from './steps';
 /** The payout account form in steps. A refusal returns to the first step with a refused field. */
 export function usePayoutForm({ user, onCreated }) {
   const today = useVenueToday(DEFAULT_TIME_ZONE);
-  const [createPayoutAccount] = useCreatePayoutAccountMutation();
-  const { getKey, recordOutcome } = useIdempotencyKey();
+  const [sendCreateRequest] = useCreatePayoutAccountMutation();
+  const createPayoutAccount = useIdempotentRequest(sendCreateRequest);
   const [stepIndex, setStepIndex] = useState(0);
   const { form, submit, isSubmitting, requestError } = useApiForm({
     schema: createPayoutSchema(today),
@@ -43,12 +43,9 @@ export function usePayoutForm({ user, onCreated }) {
   }
 
   async function sendRequest(values) {
-    const payoutAccountInput = createPayoutAccountInput(values);
     const result = await createPayoutAccount({
-      'Idempotency-Key': getKey(payoutAccountInput),
-      payoutAccountInput,
+      payoutAccountInput: createPayoutAccountInput(values),
     });
-    recordOutcome(result.error);
     if (result.error) {
       showRefusal(result.error, values);
     }

@@ -1,20 +1,15 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
 import { useGetOwnerPlanQuery } from '../../../../api';
 import { Button } from '../../../../components/Button';
-import { Card } from '../../../../components/Card';
 import { PlanOverview } from '../../../../components/PlanOverview';
 import { QueryView } from '../../../../components/QueryView';
 import { Screen } from '../../../../components/Screen';
 import { ScreenHeader } from '../../../../components/ScreenHeader';
 import { CardSkeletons } from '../../../../components/Skeleton';
-import { Text } from '../../../../components/Text';
 import { useIsOffline } from '../../../../hooks/useIsOffline';
 import { usePollingOptions } from '../../../../hooks/usePollingOptions';
-import { spacing } from '../../../../theme';
-import { formatPhone } from '../../../../utils/identifiers';
-import { ContactButtons } from '../../schedule/components/ContactButtons';
+import { PlayerCard } from '../../components/PlayerCard';
 
 /** Route parameter: `planId`. */
 export function OwnerPlanDetailScreen({ navigation, route }) {
@@ -31,7 +26,7 @@ export function OwnerPlanDetailScreen({ navigation, route }) {
       <QueryView query={planQuery} skeleton={<CardSkeletons heights={[130, 130, 240]} />}>
         {({ plan, playerName, playerPhone }) => (
           <>
-            {playerPhone ? <PlayerCard name={playerName} phone={playerPhone} /> : null}
+            <PlayerCard name={playerName} phone={playerPhone} />
             <PlanOverview
               plan={plan}
               viewer="owner"
@@ -51,19 +46,3 @@ export function OwnerPlanDetailScreen({ navigation, route }) {
     </Screen>
   );
 }
-
-function PlayerCard({ name, phone }) {
-  return (
-    <Card style={styles.playerCard}>
-      <View accessible>
-        <Text variant="headline">{name}</Text>
-        <Text color="textMuted">{formatPhone(phone)}</Text>
-      </View>
-      <ContactButtons phone={phone} />
-    </Card>
-  );
-}
-
-const styles = StyleSheet.create({
-  playerCard: { gap: spacing.md },
-});

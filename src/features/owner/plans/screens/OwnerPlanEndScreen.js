@@ -18,9 +18,9 @@ import { useIsOffline } from '../../../../hooks/useIsOffline';
 import { spacing } from '../../../../theme';
 import { formatAmount } from '../../../../utils/money';
 import { formatWeeklyTime } from '../../../../utils/plans';
-import { PendingScreen } from '../../schedule/components/PendingScreen';
+import { PendingScreen } from '../../components/PendingScreen';
+import { useExitAfterSave } from '../../hooks/useExitAfterSave';
 import { MAX_REASON_LENGTH, reasonSchema } from '../../schedule/entryForm';
-import { useLeaveAfterSave } from '../../schedule/useLeaveAfterSave';
 
 const endSchema = object({ reason: reasonSchema });
 
@@ -32,13 +32,13 @@ export function OwnerPlanEndScreen({ route }) {
   const planQuery = useGetOwnerPlanQuery({ id });
   const { plan, playerName, endRefundCents } = planQuery.currentData ?? {};
   const [endPlan] = useEndMonthlyPlanMutation();
-  const { isSaved, leave } = useLeaveAfterSave();
+  const { isExiting, exitScreen } = useExitAfterSave();
   const { form, submit, isSubmitting, requestError } = useApiForm({
     schema: endSchema,
     defaultValues: { reason: '' },
     sendRequest: ({ reason }) =>
       endPlan({ id, planEndInput: { reason, expectedRefundCents: endRefundCents } }),
-    onSuccess: () => leave(t('ending.saved')),
+    onSuccess: () => exitScreen(t('ending.saved')),
   });
   const { isDirty } = form.formState;
   const header = <ScreenHeader title={t('ending.title')} />;
@@ -59,7 +59,7 @@ export function OwnerPlanEndScreen({ route }) {
               amount: formatAmount(endRefundCents),
             })}
             isBusy={isSubmitting}
-            isDisabled={isOffline || isSaved}
+            isDisabled={isOffline || isExiting}
             onPress={submit}
           />
         </>
@@ -80,7 +80,7 @@ export function OwnerPlanEndScreen({ route }) {
         maxLength={MAX_REASON_LENGTH}
         enterKeyHint="done"
       />
-      <UnsavedChangesGuard hasChanges={isDirty && !isSaved} />
+      <UnsavedChangesGuard hasChanges={isDirty && !isExiting} />
     </Screen>
   );
 }

@@ -9,9 +9,7 @@ import { Text } from '../../../../components/Text';
 import { VenueSummary } from '../../../../components/VenueSummaryCard';
 import { spacing } from '../../../../theme';
 import { formatDateAndTimeRange, formatShortDate, formatTime } from '../../../../utils/datetime';
-import { formatPhone } from '../../../../utils/identifiers';
 import { formatAmount } from '../../../../utils/money';
-import { ContactButtons } from './ContactButtons';
 
 const STATUS_BADGES = {
   held: { tone: 'warning', icon: 'timer-sand' },
@@ -20,19 +18,6 @@ const STATUS_BADGES = {
   cancelled: { tone: 'danger', icon: 'close' },
   expired: { tone: 'neutral', icon: 'timer-off-outline' },
 };
-
-export function PlayerCard({ player }) {
-  const { t } = useTranslation('profile');
-  return (
-    <Card style={styles.card}>
-      <View accessible>
-        <Text variant="headline">{player.name || t('deletedAccount')}</Text>
-        {player.phone ? <Text color="textMuted">{formatPhone(player.phone)}</Text> : null}
-      </View>
-      {player.phone ? <ContactButtons phone={player.phone} /> : null}
-    </Card>
-  );
-}
 
 export function GameCard({ booking }) {
   const { t } = useTranslation('ownerSchedule');

@@ -5,10 +5,10 @@ import { StyleSheet, View } from 'react-native';
 import { DateTimeField, FormDateTimeField } from '../../../../components/DateTimeField';
 import { ListGroup } from '../../../../components/ListGroup';
 import { Notice } from '../../../../components/Notice';
-import { SwitchRow } from '../../../../components/SwitchRow';
 import { FormTextField } from '../../../../components/TextField';
 import { spacing } from '../../../../theme';
 import { formatPhone } from '../../../../utils/identifiers';
+import { SwitchField } from '../../components/SwitchField';
 import { MAX_NAME_LENGTH, shiftEndDate } from '../entryForm';
 import { ReasonField } from './ReasonField';
 
@@ -68,7 +68,7 @@ export function BlockFields({ form, today }) {
 
 export function CustomerFields({ form, today }) {
   const { t } = useTranslation('ownerSchedule');
-  const isWeekly = useWatch({ control: form.control, name: 'isWeekly' });
+
   return (
     <>
       <StartDateField form={form} label={t('form.date')} minimumDate={today} />
@@ -99,12 +99,12 @@ export function CustomerFields({ form, today }) {
         enterKeyHint="done"
       />
       <ListGroup>
-        <SwitchRow
+        <SwitchField
+          control={form.control}
+          name="isWeekly"
           icon="calendar-sync-outline"
           title={t('form.weekly')}
           subtitle={t('form.weeklyHint')}
-          isOn={isWeekly}
-          onChange={isOn => form.setValue('isWeekly', isOn, { shouldDirty: true })}
         />
       </ListGroup>
       <Notice message={t('form.customerNotice')} />

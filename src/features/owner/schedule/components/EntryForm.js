@@ -13,13 +13,13 @@ import { UnsavedChangesGuard } from '../../../../components/UnsavedChangesGuard'
 import { useApiForm } from '../../../../hooks/useApiForm';
 import { useIsOffline } from '../../../../hooks/useIsOffline';
 import { useVenueToday } from '../../../../hooks/useServerTime';
+import { useExitAfterSave } from '../../hooks/useExitAfterSave';
 import {
   createDefaultValues,
   entrySchema,
   toBlockInput,
   toCustomerBookingInput,
 } from '../entryForm';
-import { useLeaveAfterSave } from '../useLeaveAfterSave';
 import { ConflictSheet } from './ConflictSheet';
 import { CourtPicker } from './CourtPicker';
 import { BlockFields, CustomerFields } from './EntryFields';
@@ -31,7 +31,7 @@ export function EntryForm({ venue, range, header }) {
   const { t } = useTranslation('ownerSchedule');
   const isOffline = useIsOffline();
   const today = useVenueToday(venue.timeZone);
-  const { isSaved, leave } = useLeaveAfterSave();
+  const { isExiting, exitScreen } = useExitAfterSave();
   const [createBlock] = useCreateBlockMutation();
   const [createCustomerBooking] = useCreateCustomerBookingMutation();
   const [conflictProblem, setConflictProblem] = useState();
@@ -63,7 +63,7 @@ export function EntryForm({ venue, range, header }) {
     schema: entrySchema,
     defaultValues: createDefaultValues(range),
     sendRequest,
-    onSuccess: (_entry, values) => leave(t(`form.${values.kind}.saved`)),
+    onSuccess: (_entry, values) => exitScreen(t(`form.${values.kind}.saved`)),
   });
   const [kind, courtId] = useWatch({ control: form.control, name: ['kind', 'courtId'] });
   const { dirtyFields } = form.formState;
@@ -85,7 +85,7 @@ export function EntryForm({ venue, range, header }) {
           <Button
             label={t(`form.${kind}.submit`)}
             isBusy={isSubmitting}
-            isDisabled={isOffline || isSaved || conflictProblem !== undefined}
+            isDisabled={isOffline || isExiting || conflictProblem !== undefined}
             onPress={submit}
           />
         </>
@@ -117,7 +117,7 @@ export function EntryForm({ venue, range, header }) {
           onClose={() => setConflictProblem(undefined)}
         />
       )}
-      <UnsavedChangesGuard hasChanges={hasTypedText && !isSaved} />
+      <UnsavedChangesGuard hasChanges={hasTypedText && !isExiting} />
     </Screen>
   );
 }

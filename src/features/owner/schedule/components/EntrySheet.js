@@ -10,7 +10,7 @@ import { useIsOffline } from '../../../../hooks/useIsOffline';
 import { formatTime } from '../../../../utils/datetime';
 import { formatPhone } from '../../../../utils/identifiers';
 import { describeEntry, formatPeriod, getDisplayKind } from '../entryTexts';
-import { ContactButtons } from './ContactButtons';
+import { ContactButtons } from '../../components/ContactButtons';
 
 /** Runs the mutation of `useMutation`, and on success shows `message` and calls `onDone`. */
 function useRemoval(useMutation, message, onDone) {

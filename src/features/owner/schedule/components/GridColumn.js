@@ -6,7 +6,13 @@ import { GestureDetector } from 'react-native-gesture-handler';
 import { Touchable } from '../../../../components/Touchable';
 import { createStyles, spacing } from '../../../../theme';
 import { formatDateAndTimeRange, formatTime, formatTimeRange } from '../../../../utils/datetime';
-import { clipRange, getMinuteAt, listClosedRanges, listFreeSlots } from '../gridLayout';
+import {
+  clipRange,
+  containsMinute,
+  getMinuteAt,
+  listClosedRanges,
+  listFreeSlots,
+} from '../gridLayout';
 import { useRangeSelection } from '../useRangeSelection';
 import { EntryTile, TILE_RADIUS } from './EntryTile';
 import { GridText } from './GridText';
@@ -56,8 +62,7 @@ export const GridColumn = memo(function GridColumnView({
     onSelect: selectRange,
   });
   const nowMinute = getMinuteAt(column, nowMs);
-  const shownRange = clipRange(dayRange, visibleRange);
-  const isNowShown = shownRange.startMinute <= nowMinute && nowMinute < shownRange.endMinute;
+  const isNowShown = containsMinute(clipRange(dayRange, visibleRange), nowMinute);
 
   function renderFreeSlot(slot) {
     const period = formatDateAndTimeRange(slot.start, slot.end);

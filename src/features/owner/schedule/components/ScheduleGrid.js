@@ -8,7 +8,7 @@ import Animated, {
 
 import { createStyles, radii, spacing } from '../../../../theme';
 import { formatDate } from '../../../../utils/datetime';
-import { getMinuteAt, getVisibleRange, MINUTES_PER_HOUR } from '../gridLayout';
+import { containsMinute, getMinuteAt, getVisibleRange, MINUTES_PER_HOUR } from '../gridLayout';
 import { useGridMetrics } from '../useGridMetrics';
 import { GridColumn } from './GridColumn';
 import { GridText } from './GridText';
@@ -26,12 +26,14 @@ function formatHour(minute) {
   return `${String((minute / MINUTES_PER_HOUR) % HOURS_PER_DAY).padStart(2, '0')}:00`;
 }
 
-/** Returns the minute to show first: an hour before now or, without today, before the first entry. */
-function getInitialMinute(columns, today, nowMs) {
-  const todayColumn = columns.find(column => column.date === today);
+/** Returns the minute to show first: an hour before now or, on another day, before the first entry. */
+function getInitialMinute(columns, nowMs) {
+  const currentColumn = columns.find(column =>
+    containsMinute(column.dayRange, getMinuteAt(column, nowMs)),
+  );
   const entryMinutes = columns.flatMap(column => column.items.map(item => item.startMinute));
   const firstEntryMinute = entryMinutes.length > 0 ? Math.min(...entryMinutes) : 0;
-  const minute = todayColumn ? getMinuteAt(todayColumn, nowMs) : firstEntryMinute;
+  const minute = currentColumn ? getMinuteAt(currentColumn, nowMs) : firstEntryMinute;
   return (Math.floor(minute / MINUTES_PER_HOUR) - 1) * MINUTES_PER_HOUR;
 }
 
@@ -64,7 +66,7 @@ export function ScheduleGrid({ columns, isWeek, today, nowMs, ...columnProps }) 
   function scrollToInitialMinute() {
     if (!hasScrolledRef.current) {
       hasScrolledRef.current = true;
-      const y = Math.max(0, getOffset(getInitialMinute(columns, today, nowMs)));
+      const y = Math.max(0, getOffset(getInitialMinute(columns, nowMs)));
       verticalScrollRef.current.scrollTo({ y, animated: false });
     }
   }

@@ -7,9 +7,15 @@ import { ErrorNotice } from '../../../../components/Notice';
 import { ErrorState } from '../../../../components/QueryView';
 import { useIsOffline } from '../../../../hooks/useIsOffline';
 import { usePollingOptions } from '../../../../hooks/usePollingOptions';
-import { useVenueToday } from '../../../../hooks/useServerTime';
+import { useServerTime } from '../../../../hooks/useServerTime';
 import { spacing } from '../../../../theme';
-import { addDays, BOOKABLE_DAY_COUNT, parseVenueTime } from '../../../../utils/datetime';
+import {
+  addDays,
+  BOOKABLE_DAY_COUNT,
+  getVenueDate,
+  parseVenueTime,
+} from '../../../../utils/datetime';
+import { getOpeningDate } from '../openingDate';
 import { CourtPicker } from './CourtPicker';
 import { GridSkeleton } from './GridSkeleton';
 import { ScheduleBody } from './ScheduleBody';
@@ -30,12 +36,12 @@ function getStripFirstDate(date, today) {
 }
 
 /** The controls and grid of a venue that has courts. */
-export function VenueSchedule({ venue, isWeek }) {
-  const today = useVenueToday(venue.timeZone);
+export function VenueSchedule({ venue, isWeek, pickedDate, onPickDate }) {
+  const nowMs = useServerTime();
+  const today = getVenueDate(nowMs, venue.timeZone);
   const isOffline = useIsOffline();
-  const [pickedDate, setPickedDate] = useState();
   const [pickedCourtId, setPickedCourtId] = useState();
-  const date = pickedDate ?? today;
+  const date = pickedDate ?? getOpeningDate(venue, nowMs);
   const court = venue.courts.find(({ id }) => id === pickedCourtId) ?? venue.courts[0];
   const range = isWeek
     ? { date: getMonday(date), dayCount: DAYS_PER_WEEK, courtId: court.id }
@@ -69,13 +75,13 @@ export function VenueSchedule({ venue, isWeek }) {
 
   return (
     <>
-      <ScheduleToolbar venueId={venue.id} date={date} onPickDate={setPickedDate} />
+      <ScheduleToolbar venueId={venue.id} date={date} onPickDate={onPickDate} />
       {isWeek ? (
         <>
           <CourtPicker courts={venue.courts} courtId={court.id} onChange={setPickedCourtId} />
           <WeekPager
             firstDate={range.date}
-            onShift={dayCount => setPickedDate(addDays(date, dayCount))}
+            onShift={dayCount => onPickDate(addDays(date, dayCount))}
           />
         </>
       ) : (
@@ -84,7 +90,7 @@ export function VenueSchedule({ venue, isWeek }) {
           firstDate={getStripFirstDate(date, today)}
           dayCount={STRIP_DAY_COUNT}
           selectedDate={date}
-          onSelect={setPickedDate}
+          onSelect={onPickDate}
         />
       )}
       {renderGrid()}

@@ -9,9 +9,10 @@ import { ScreenHeader } from '../../../../components/ScreenHeader';
 import { useIsOffline } from '../../../../hooks/useIsOffline';
 import { usePollingOptions } from '../../../../hooks/usePollingOptions';
 import { formatAmount } from '../../../../utils/money';
+import { PlayerCard } from '../../components/PlayerCard';
 import { BalanceSheet } from '../components/BalanceSheet';
-import { AmountsCard, GameCard, PlayerCard } from '../components/BookingCards';
-import { PendingScreen } from '../components/PendingScreen';
+import { AmountsCard, GameCard } from '../components/BookingCards';
+import { PendingScreen } from '../../components/PendingScreen';
 
 function CancellationNotices({ booking }) {
   const { t } = useTranslation('ownerSchedule');
@@ -65,9 +66,19 @@ export function OwnerBookingDetailScreen({ navigation, route }) {
   return (
     <Screen header={header} offlineMessage={t('offlineMessage')} footer={footer}>
       {booking.status === 'cancelled' && <CancellationNotices booking={booking} />}
-      {booking.player && <PlayerCard player={booking.player} />}
+      {booking.player && <PlayerCard name={booking.player.name} phone={booking.player.phone} />}
       <GameCard booking={booking} />
       <AmountsCard booking={booking} />
+      {booking.monthlyPlanId && (
+        <Button
+          variant="secondary"
+          icon="repeat"
+          label={t('booking.openPlan')}
+          onPress={() =>
+            navigation.navigate('OwnerPlanDetail', { planId: booking.monthlyPlanId }, { pop: true })
+          }
+        />
+      )}
       {isCancellable && (
         <Button
           variant="danger"

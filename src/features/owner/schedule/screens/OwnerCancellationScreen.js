@@ -12,18 +12,18 @@ import { ListGroup } from '../../../../components/ListGroup';
 import { ErrorNotice, Notice } from '../../../../components/Notice';
 import { Screen } from '../../../../components/Screen';
 import { ScreenHeader } from '../../../../components/ScreenHeader';
-import { SwitchRow } from '../../../../components/SwitchRow';
 import { Text } from '../../../../components/Text';
 import { UnsavedChangesGuard } from '../../../../components/UnsavedChangesGuard';
 import { useApiForm } from '../../../../hooks/useApiForm';
 import { useIsOffline } from '../../../../hooks/useIsOffline';
 import { spacing } from '../../../../theme';
 import { formatAmount } from '../../../../utils/money';
-import { PendingScreen } from '../components/PendingScreen';
+import { PendingScreen } from '../../components/PendingScreen';
+import { SwitchField } from '../../components/SwitchField';
+import { useExitAfterSave } from '../../hooks/useExitAfterSave';
 import { ReasonField } from '../components/ReasonField';
 import { reasonSchema } from '../entryForm';
 import { formatPeriod } from '../entryTexts';
-import { useLeaveAfterSave } from '../useLeaveAfterSave';
 
 const cancellationSchema = object({ reason: reasonSchema, shouldBlock: boolean() });
 
@@ -62,12 +62,12 @@ export function OwnerCancellationScreen({ route }) {
   const id = route.params.bookingId;
   const query = useGetBookingQuery({ id });
   const [cancelBookingByOwner] = useCancelBookingByOwnerMutation();
-  const { isSaved, leave } = useLeaveAfterSave();
+  const { isExiting, exitScreen } = useExitAfterSave();
   const { form, submit, isSubmitting, requestError } = useApiForm({
     schema: cancellationSchema,
     defaultValues: { reason: '', shouldBlock: false },
     sendRequest: ownerCancellationInput => cancelBookingByOwner({ id, ownerCancellationInput }),
-    onSuccess: () => leave(t('cancellation.saved')),
+    onSuccess: () => exitScreen(t('cancellation.saved')),
   });
   const shouldBlock = useWatch({ control: form.control, name: 'shouldBlock' });
   const { isDirty } = form.formState;
@@ -88,7 +88,7 @@ export function OwnerCancellationScreen({ route }) {
             variant="danger"
             label={t('cancellation.submit', { amount: formatAmount(booking.paidCents) })}
             isBusy={isSubmitting}
-            isDisabled={isOffline || isSaved}
+            isDisabled={isOffline || isExiting}
             onPress={submit}
           />
         </>
@@ -97,15 +97,15 @@ export function OwnerCancellationScreen({ route }) {
       <RefundSummary booking={booking} />
       <ReasonField form={form} hint={t('cancellation.reasonHint')} />
       <ListGroup>
-        <SwitchRow
+        <SwitchField
+          control={form.control}
+          name="shouldBlock"
           icon="wrench-outline"
           title={t('cancellation.block')}
           subtitle={t(shouldBlock ? 'cancellation.blockOnHint' : 'cancellation.blockOffHint')}
-          isOn={shouldBlock}
-          onChange={isOn => form.setValue('shouldBlock', isOn)}
         />
       </ListGroup>
-      <UnsavedChangesGuard hasChanges={isDirty && !isSaved} />
+      <UnsavedChangesGuard hasChanges={isDirty && !isExiting} />
     </Screen>
   );
 }

@@ -10,6 +10,7 @@ import { TabHeader } from '../../../../components/ScreenHeader';
 import { SegmentedControl } from '../../../../components/SegmentedControl';
 import { VenueSelector } from '../../../../components/VenueSelector';
 import { useSelectedVenue } from '../../../../hooks/useSelectedVenue';
+import { NoVenuesState } from '../../components/NoVenuesState';
 import { GridSkeleton } from '../components/GridSkeleton';
 import { VenueSchedule } from '../components/VenueSchedule';
 
@@ -17,23 +18,26 @@ const VIEWS = ['day', 'week'];
 
 function NoCourts({ venue, navigation }) {
   const { t } = useTranslation('ownerSchedule');
-  const keyPrefix = venue ? 'noCourts' : 'noVenues';
-  const route = venue ? ['VenueChecklist', { venueId: venue.id }] : ['VenueEditor'];
+
   return (
     <>
       <VenueSelector variant="bodyStrong" />
       <EmptyState
         icon="calendar-clock-outline"
-        title={t(`${keyPrefix}.title`)}
-        message={t(`${keyPrefix}.message`)}
+        title={t('noCourts.title')}
+        message={t('noCourts.message')}
       >
-        <Button label={t(`${keyPrefix}.action`)} onPress={() => navigation.navigate(...route)} />
+        <Button
+          label={t('noCourts.action')}
+          onPress={() => navigation.navigate('CourtEditor', { venueId: venue.id })}
+        />
       </EmptyState>
     </>
   );
 }
 
-export function ScheduleScreen({ navigation }) {
+/** Route parameter: the `date` in view, by default the opening day in progress. */
+export function ScheduleScreen({ navigation, route }) {
   const { t } = useTranslation('ownerSchedule');
   const { query, venue } = useSelectedVenue();
   const [view, setView] = useState('day');
@@ -57,9 +61,17 @@ export function ScheduleScreen({ navigation }) {
         query={query}
         skeleton={<GridSkeleton />}
         isEmpty={() => !hasCourts}
-        empty={<NoCourts venue={venue} navigation={navigation} />}
+        empty={venue ? <NoCourts venue={venue} navigation={navigation} /> : <NoVenuesState />}
       >
-        {() => <VenueSchedule key={venue.id} venue={venue} isWeek={view === 'week'} />}
+        {() => (
+          <VenueSchedule
+            key={venue.id}
+            venue={venue}
+            isWeek={view === 'week'}
+            pickedDate={route.params?.date}
+            onPickDate={date => navigation.setParams({ date })}
+          />
+        )}
       </QueryView>
     </Screen>
   );

@@ -31,7 +31,7 @@ async function renderSchedule(response, venues = [createVenue()]) {
     'OwnerBookingDetail',
     'OwnerPlanDetail',
     'ClassRoster',
-    'VenueChecklist',
+    'CourtEditor',
   ];
   return { requests, ...(await renderScreen(ScheduleScreen, { routeNames })) };
 }
@@ -141,7 +141,7 @@ test('a venue without courts leads to its checklist', async () => {
   await user.press(await findButton('Cadastrar quadra'));
 
   expect(getCurrentRoute()).toMatchObject({
-    name: 'VenueChecklist',
+    name: 'CourtEditor',
     params: { venueId: 'venue-1' },
   });
 });

@@ -1,12 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { ListGroup } from '../../../../components/ListGroup';
 import { ListRow } from '../../../../components/ListRow';
 import { Section } from '../../../../components/Section';
 import { Text } from '../../../../components/Text';
-import { createStyles, radii, spacing } from '../../../../theme';
+import { StepBars } from '../../components/ProgressBar';
 import { ToneIcon } from '../../components/ToneIcon';
 import { listChecklistItems } from '../checklist';
 
@@ -19,7 +18,6 @@ const STATE_MARKS = {
 
 export function Checklist({ listing }) {
   const { t } = useTranslation('ownerVenues');
-  const styles = useStyles();
   const navigation = useNavigation();
   const items = listChecklistItems(listing);
   const doneCount = items.length - listing.missingRequirements.length;
@@ -38,13 +36,7 @@ export function Checklist({ listing }) {
         )
       }
     >
-      {!isLive && (
-        <View style={styles.progress}>
-          {items.map(({ requirement }, index) => (
-            <View key={requirement} style={[styles.step, index < doneCount && styles.doneStep]} />
-          ))}
-        </View>
-      )}
+      {!isLive && <StepBars stepCount={items.length} filledCount={doneCount} />}
       <ListGroup>
         {items.map(({ requirement, icon, state, subtitle, route }) => (
           <ListRow
@@ -59,9 +51,3 @@ export function Checklist({ listing }) {
     </Section>
   );
 }
-
-const useStyles = createStyles(({ colors }) => ({
-  progress: { flexDirection: 'row', gap: spacing.xs, marginVertical: spacing.xs },
-  step: { flex: 1, height: 6, borderRadius: radii.pill, backgroundColor: colors.border },
-  doneStep: { backgroundColor: colors.accent },
-}));

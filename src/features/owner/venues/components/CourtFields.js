@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { FormTextField } from '../../../../components/TextField';
 import { formatSports, formatSurface, SPORTS, SURFACES } from '../../../../utils/sports';
 import { MAX_COURT_NAME_LENGTH } from '../courtForm';
-import { ChipField } from './ChipField';
+import { ChipField } from '../../components/ChipField';
 
 /** The name, sports and surface of a court. */
 export function CourtFields({ control }) {

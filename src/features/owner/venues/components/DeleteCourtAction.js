@@ -5,7 +5,7 @@ import { useDeleteCourtMutation } from '../../../../api';
 import { ConfirmSheet } from '../../../../components/ConfirmSheet';
 import { IconButton } from '../../../../components/IconButton';
 import { useIsOffline } from '../../../../hooks/useIsOffline';
-import { CommitmentsSheet } from './CommitmentsSheet';
+import { CommitmentsSheet } from '../../components/CommitmentsSheet';
 
 export function DeleteCourtAction({ court, onDeleted }) {
   const { t } = useTranslation('ownerVenues');

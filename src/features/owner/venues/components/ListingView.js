@@ -1,8 +1,6 @@
 import { useGetListingQuery } from '../../../../api';
-import { QueryView } from '../../../../components/QueryView';
-import { Screen } from '../../../../components/Screen';
 import { ScreenHeader } from '../../../../components/ScreenHeader';
-import { CardSkeletons } from '../../../../components/Skeleton';
+import { PendingScreen } from '../../components/PendingScreen';
 
 /** Loads a venue's listing for `children`, and frames its loading and error states under `title`. */
 export function ListingView({ venueId, title, skeletonHeights, children }) {
@@ -11,8 +9,10 @@ export function ListingView({ venueId, title, skeletonHeights, children }) {
     return children(query.currentData);
   }
   return (
-    <Screen header={<ScreenHeader title={title} />}>
-      <QueryView query={query} skeleton={<CardSkeletons heights={skeletonHeights} />} />
-    </Screen>
+    <PendingScreen
+      query={query}
+      header={<ScreenHeader title={title} />}
+      skeletonHeights={skeletonHeights}
+    />
   );
 }

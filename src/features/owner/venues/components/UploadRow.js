@@ -1,17 +1,17 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { IconButton } from '../../../../components/IconButton';
 import { Photo } from '../../../../components/Photo';
 import { Text } from '../../../../components/Text';
 import { useAnnouncement } from '../../../../hooks/useAnnouncement';
-import { createStyles, radii, spacing } from '../../../../theme';
+import { spacing } from '../../../../theme';
 import { getErrorMessage } from '../../../../utils/errors';
+import { ProgressBar } from '../../components/ProgressBar';
 
 /** A photo that is being uploaded, or whose upload failed with `error`. */
 export function UploadRow({ upload: { photo, progress, error }, onRetry, onDiscard }) {
   const { t } = useTranslation('ownerVenues');
-  const styles = useStyles();
   const percent = Math.round(progress * 100);
   const errorMessage = error && getErrorMessage(error);
   // The server refuses the file itself with these statuses, so a retry would fail again.
@@ -42,18 +42,14 @@ export function UploadRow({ upload: { photo, progress, error }, onRetry, onDisca
           <Text variant="captionStrong">
             {t('photos.uploading')} · {percent}%
           </Text>
-          <View style={styles.track}>
-            <View style={[styles.bar, { width: `${percent}%` }]} />
-          </View>
+          <ProgressBar ratio={progress} />
         </View>
       )}
     </View>
   );
 }
 
-const useStyles = createStyles(({ colors }) => ({
+const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, paddingVertical: spacing.md },
   status: { flex: 1, gap: spacing.sm, marginLeft: spacing.xs },
-  track: { borderRadius: radii.pill, backgroundColor: colors.border },
-  bar: { height: 6, borderRadius: radii.pill, backgroundColor: colors.accent },
-}));
+});

@@ -1,26 +1,12 @@
-import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { ListGroup } from '../../../../components/ListGroup';
 import { ListRow } from '../../../../components/ListRow';
-import { SwitchRow } from '../../../../components/SwitchRow';
 import { FormTextField } from '../../../../components/TextField';
 import { AMENITY_ICONS } from '../../../../utils/amenities';
-import { ChipField } from './ChipField';
+import { ChipField } from '../../components/ChipField';
+import { SwitchField } from '../../components/SwitchField';
 import { PlaceField } from './PlaceField';
-
-function SwitchField({ control, name }) {
-  const { t } = useTranslation('ownerVenues');
-  const { field } = useController({ control, name });
-  return (
-    <SwitchRow
-      title={t(`venueEditor.${name}`)}
-      subtitle={t(`venueEditor.${name}Hint`)}
-      isOn={field.value}
-      onChange={field.onChange}
-    />
-  );
-}
 
 /** The details step of the venue editor. `onAdjustPin` adds a row that leads to the map. */
 export function VenueFields({ form, onAdjustPin }) {
@@ -66,8 +52,15 @@ export function VenueFields({ form, onAdjustPin }) {
         options={amenityOptions}
       />
       <ListGroup>
-        <SwitchField control={control} name="allowsDeposit" />
-        <SwitchField control={control} name="allowsMonthly" />
+        {['allowsDeposit', 'allowsMonthly'].map(name => (
+          <SwitchField
+            key={name}
+            control={control}
+            name={name}
+            title={t(`venueEditor.${name}`)}
+            subtitle={t(`venueEditor.${name}Hint`)}
+          />
+        ))}
       </ListGroup>
     </>
   );

@@ -2,6 +2,7 @@ import { useEffect, useEffectEvent, useState } from 'react';
 
 import { useCreateCourtMutation, useUpdateCourtMutation } from '../../../../api';
 import { useApiForm } from '../../../../hooks/useApiForm';
+import { useIdempotentRequest } from '../../hooks/useIdempotentRequest';
 import { courtSchema, suggestCourtName, toCourtInput, toCourtValues } from '../courtForm';
 
 const FIELD_NAMES_BY_TAB = {
@@ -18,7 +19,8 @@ export const COURT_TABS = Object.keys(FIELD_NAMES_BY_TAB);
  */
 export function useCourtForm({ venue, court, sourceCourt, onSaved }) {
   const [tab, setTab] = useState(COURT_TABS[0]);
-  const [createCourt, creation] = useCreateCourtMutation();
+  const [sendCreateRequest, creation] = useCreateCourtMutation();
+  const createCourt = useIdempotentRequest(sendCreateRequest);
   const [updateCourt, update] = useUpdateCourtMutation();
   const { error: saveError, reset: clearSaveError } = court ? update : creation;
   const copyCourt = (source, name) =>

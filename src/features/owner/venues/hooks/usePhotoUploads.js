@@ -1,3 +1,4 @@
+import { nanoid } from '@reduxjs/toolkit';
 import { useRef, useState } from 'react';
 
 import { useServices } from '../../../../services/ServicesContext';
@@ -5,7 +6,7 @@ import { useAddPhotoMutation } from '../listingApi';
 
 /**
  * Uploads photos one at a time, which keeps their order and gives each the whole connection. Each of
- * `uploads` is `{photo, progress, error}`, and stays listed until it succeeds or is discarded.
+ * `uploads` is `{photo, idempotencyKey, progress, error}`, listed until it succeeds or is discarded.
  */
 export function usePhotoUploads(venueId) {
   const { photos } = useServices();
@@ -23,11 +24,12 @@ export function usePhotoUploads(venueId) {
     setUploads(current => current.filter(upload => upload.photo !== photo));
   }
 
-  async function sendPhoto(photo) {
+  async function sendPhoto(photo, idempotencyKey) {
     const body = new FormData();
     body.append('photo', await photos.createFormPart(photo));
     const { error } = await addPhoto({
       id: venueId,
+      idempotencyKey,
       body,
       onUploadProgress: ({ progress = 0 }) => updateUpload(photo, { progress }),
     });
@@ -38,11 +40,11 @@ export function usePhotoUploads(venueId) {
     }
   }
 
-  /** Also retries a failed upload of `photo`. */
-  function startUpload(photo) {
+  /** Also retries a failed upload of `photo`, under its key: the server may have stored it. */
+  function startUpload(photo, idempotencyKey = nanoid()) {
     discardUpload(photo);
-    setUploads(current => [...current, { photo, progress: 0 }]);
-    queueRef.current = queueRef.current.then(() => sendPhoto(photo));
+    setUploads(current => [...current, { photo, idempotencyKey, progress: 0 }]);
+    queueRef.current = queueRef.current.then(() => sendPhoto(photo, idempotencyKey));
   }
 
   return { uploads, startUpload, discardUpload };

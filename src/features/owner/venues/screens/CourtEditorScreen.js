@@ -13,7 +13,7 @@ import { UnsavedChangesGuard } from '../../../../components/UnsavedChangesGuard'
 import { useIsOffline } from '../../../../hooks/useIsOffline';
 import { spacing } from '../../../../theme';
 import { formatWeekday } from '../../../../utils/datetime';
-import { CommitmentsSheet } from '../components/CommitmentsSheet';
+import { CommitmentsSheet } from '../../components/CommitmentsSheet';
 import { CopyCourtAction } from '../components/CopyCourtAction';
 import { CourtFields } from '../components/CourtFields';
 import { DeleteCourtAction } from '../components/DeleteCourtAction';
@@ -21,7 +21,7 @@ import { HoursFields } from '../components/HoursFields';
 import { ListingView } from '../components/ListingView';
 import { PriceFields } from '../components/PriceFields';
 import { COURT_TABS, useCourtForm } from '../hooks/useCourtForm';
-import { useExitAfterSave } from '../hooks/useExitAfterSave';
+import { useExitAfterSave } from '../../hooks/useExitAfterSave';
 
 /** Shows the first error of the fields that cannot take focus, and so may be scrolled out of view. */
 function FormErrorNotice({ errors, weekday }) {
@@ -42,17 +42,22 @@ function CourtForm({ venue, courtId, sourceCourtId }) {
   const navigation = useNavigation();
   const showToast = useShowToast();
   const isOffline = useIsOffline();
-  const { isExiting, exit } = useExitAfterSave();
+  const { isExiting, exitScreen } = useExitAfterSave();
   // The form keeps its court when a refetch no longer lists it, as after its deletion.
   const [court] = useState(venue.courts.find(({ id }) => id === courtId));
   const sourceCourt = venue.courts.find(({ id }) => id === sourceCourtId);
   const otherCourts = venue.courts.filter(({ id }) => id !== courtId);
 
-  function returnToCourts() {
-    exit(() => navigation.popTo('VenueCourts', { venueId: venue.id }));
+  function returnToCourts(messageKey) {
+    exitScreen(t(messageKey), () => navigation.popTo('VenueCourts', { venueId: venue.id }));
   }
 
-  const editor = useCourtForm({ venue, court, sourceCourt, onSaved: returnToCourts });
+  const editor = useCourtForm({
+    venue,
+    court,
+    sourceCourt,
+    onSaved: () => returnToCourts('courtEditor.saved'),
+  });
   const { form, tab, saveError, requestError } = editor;
   const { errors, isDirty } = form.formState;
   const isStepByStep = !court && !sourceCourt && tab !== COURT_TABS.at(-1);
@@ -66,7 +71,14 @@ function CourtForm({ venue, courtId, sourceCourtId }) {
     <>
       <ScreenHeader
         title={court?.name ?? t('courtEditor.createTitle')}
-        action={court && <DeleteCourtAction court={court} onDeleted={returnToCourts} />}
+        action={
+          court && (
+            <DeleteCourtAction
+              court={court}
+              onDeleted={() => returnToCourts('courtEditor.deleted')}
+            />
+          )
+        }
       />
       <SegmentedControl
         options={COURT_TABS.map(value => ({ value, label: t(`courtEditor.tabs.${value}`) }))}

@@ -2,8 +2,6 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { useListOwnerVenuesQuery } from '../../../../api';
-import { Button } from '../../../../components/Button';
-import { EmptyState } from '../../../../components/EmptyState';
 import { Icon } from '../../../../components/Icon';
 import { IconButton } from '../../../../components/IconButton';
 import { QueryView } from '../../../../components/QueryView';
@@ -12,6 +10,7 @@ import { TabHeader } from '../../../../components/ScreenHeader';
 import { CardSkeletons } from '../../../../components/Skeleton';
 import { Text } from '../../../../components/Text';
 import { spacing } from '../../../../theme';
+import { NoVenuesState } from '../../components/NoVenuesState';
 import { formatCourts } from '../checklist';
 import { OwnerVenueCard } from '../components/OwnerVenueCard';
 
@@ -26,11 +25,6 @@ export function OwnerVenuesScreen({ navigation }) {
       action={<IconButton icon="plus" label={t('list.add')} onPress={addVenue} />}
     />
   );
-  const empty = (
-    <EmptyState icon="stadium-outline" title={t('list.emptyTitle')} message={t('list.empty')}>
-      <Button label={t('list.addFirst')} onPress={addVenue} />
-    </EmptyState>
-  );
 
   return (
     <Screen header={header} offlineMessage={t('offline')}>
@@ -38,7 +32,7 @@ export function OwnerVenuesScreen({ navigation }) {
         query={query}
         skeleton={<CardSkeletons heights={[260, 260]} />}
         isEmpty={({ items }) => items.length === 0}
-        empty={empty}
+        empty={<NoVenuesState />}
       >
         {({ items }) =>
           items.map(venue => (

@@ -4,6 +4,7 @@ import { IconButton } from '../../../../components/IconButton';
 import { Screen } from '../../../../components/Screen';
 import { ScreenHeader } from '../../../../components/ScreenHeader';
 import { Checklist } from '../components/Checklist';
+import { DeleteDraftAction } from '../components/DeleteDraftAction';
 import { ListingView } from '../components/ListingView';
 import { OwnerVenueCard } from '../components/OwnerVenueCard';
 import { PauseAction, PublishAction } from '../components/PublishActions';
@@ -38,6 +39,7 @@ export function VenueChecklistScreen({ navigation, route }) {
         >
           <OwnerVenueCard venue={listing.venue} />
           <Checklist listing={listing} />
+          {listing.venue.status === 'draft' && <DeleteDraftAction venue={listing.venue} />}
         </Screen>
       )}
     </ListingView>

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { mockRoute } from '../../../../testing/mockApi';
 import { createListing } from '../../../../testing/ownerVenueFixtures';
@@ -56,4 +56,24 @@ test('pausing states its consequence, and then offers to resume', async () => {
   await user.press(getButton('Pausar'));
 
   expect(await screen.findByRole('button', { name: 'Voltar para o mapa' })).toBeEnabled();
+});
+
+test('deleting a draft asks first, and then leaves the checklist', async () => {
+  const requests = mockRoute('DELETE /owner/venues/:id', {});
+  const { user, getCurrentRoute } = await renderChecklist(
+    createListing({ venue: { status: 'draft' } }),
+  );
+
+  await user.press(getButton('Excluir rascunho'));
+  expect(requests).toEqual([]);
+  await user.press(getButton('Excluir'));
+
+  await waitFor(() => expect(getCurrentRoute().name).toBe('Home'));
+  expect(requests).toHaveLength(1);
+});
+
+test('a venue that was published offers no deletion', async () => {
+  await renderChecklist(createListing({ venue: { status: 'paused' } }));
+
+  expect(screen.queryByRole('button', { name: 'Excluir rascunho' })).not.toBeOnTheScreen();
 });

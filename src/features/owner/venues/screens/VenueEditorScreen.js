@@ -14,10 +14,11 @@ import { UnsavedChangesGuard } from '../../../../components/UnsavedChangesGuard'
 import { useApiForm } from '../../../../hooks/useApiForm';
 import { useIsOffline } from '../../../../hooks/useIsOffline';
 import { setOwnerMode } from '../../../../state/ownerSlice';
+import { useIdempotentRequest } from '../../hooks/useIdempotentRequest';
 import { ListingView } from '../components/ListingView';
 import { PinStep } from '../components/PinStep';
 import { VenueFields } from '../components/VenueFields';
-import { useExitAfterSave } from '../hooks/useExitAfterSave';
+import { useExitAfterSave } from '../../hooks/useExitAfterSave';
 import { useUpdateVenueMutation } from '../listingApi';
 import { formatPlace, toVenueInput, toVenueValues, venueSchema } from '../venueForm';
 
@@ -26,8 +27,9 @@ function VenueForm({ listing }) {
   const navigation = useNavigation();
   const dispatch = useDispatch();
   const isOffline = useIsOffline();
-  const { isExiting, exit } = useExitAfterSave();
-  const [createVenue] = useCreateVenueMutation();
+  const { isExiting, exitScreen } = useExitAfterSave();
+  const [sendCreateRequest] = useCreateVenueMutation();
+  const createVenue = useIdempotentRequest(sendCreateRequest);
   const [updateVenue] = useUpdateVenueMutation();
   const [isOnPinStep, setIsOnPinStep] = useState(false);
   const venue = listing?.venue;
@@ -43,10 +45,12 @@ function VenueForm({ listing }) {
 
   function handleSaved(savedListing) {
     if (venue) {
-      exit(() => navigation.goBack());
+      exitScreen(t('venueEditor.saved'));
     } else {
       dispatch(setOwnerMode(true));
-      exit(() => navigation.replace('VenueChecklist', { venueId: savedListing.venue.id }));
+      exitScreen(t('venueEditor.saved'), () =>
+        navigation.replace('VenueChecklist', { venueId: savedListing.venue.id }),
+      );
     }
   }
 

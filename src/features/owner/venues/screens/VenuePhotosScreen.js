@@ -40,7 +40,7 @@ function PhotoManager({ listing }) {
             <UploadRow
               key={upload.photo.uri}
               upload={upload}
-              onRetry={() => startUpload(upload.photo)}
+              onRetry={() => startUpload(upload.photo, upload.idempotencyKey)}
               onDiscard={() => discardUpload(upload.photo)}
             />
           ))}

@@ -43,6 +43,21 @@ test('a failed upload can be retried', async () => {
   expect(screen.queryByRole('alert')).not.toBeOnTheScreen();
 });
 
+test('a retried upload keeps its Idempotency-Key', async () => {
+  const { user } = await renderPhotos(0);
+  const requests = mockRoute('POST /owner/venues/:id/photos', () =>
+    createProblemResponse(503, 'service_unavailable'),
+  );
+  await user.press(getButton('Câmera'));
+
+  await user.press(await screen.findByRole('button', { name: 'Enviar de novo' }));
+
+  await screen.findByRole('button', { name: 'Enviar de novo' });
+  const [firstKey, secondKey] = requests.map(request => request.headers['idempotency-key']);
+  expect(firstKey).toEqual(expect.any(String));
+  expect(secondKey).toBe(firstKey);
+});
+
 test('an oversized photo shows the limit and offers no retry', async () => {
   const { user } = await renderPhotos(1);
   mockRoute('POST /owner/venues/:id/photos', () => createProblemResponse(413, 'photo_too_large'));

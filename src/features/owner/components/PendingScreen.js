@@ -1,6 +1,6 @@
-import { QueryView } from '../../../../components/QueryView';
-import { Screen } from '../../../../components/Screen';
-import { CardSkeletons } from '../../../../components/Skeleton';
+import { QueryView } from '../../../components/QueryView';
+import { Screen } from '../../../components/Screen';
+import { CardSkeletons } from '../../../components/Skeleton';
 
 /** The loading or error screen of a `query` that has no data yet. */
 export function PendingScreen({ query, header, skeletonHeights }) {

@@ -1,9 +1,9 @@
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { Chip } from '../../../../components/Chip';
-import { ChipRow } from '../../../../components/ChipRow';
-import { Field } from '../../../../components/Field';
+import { Chip } from '../../../components/Chip';
+import { ChipRow } from '../../../components/ChipRow';
+import { Field } from '../../../components/Field';
 
 /**
  * A form field of wrapping chips. Its value is one of the `options`' values, or an array of them

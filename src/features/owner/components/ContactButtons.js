@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Button } from '../../../../components/Button';
-import { useShowToast } from '../../../../components/Toast';
-import { useServices } from '../../../../services/ServicesContext';
-import { spacing } from '../../../../theme';
+import { Button } from '../../../components/Button';
+import { useShowToast } from '../../../components/Toast';
+import { useServices } from '../../../services/ServicesContext';
+import { spacing } from '../../../theme';
 
 /** Calls `phone`, an area code and number, or opens its WhatsApp conversation. */
 export function ContactButtons({ phone }) {

@@ -1,12 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '../../../../components/Button';
-import { ListGroup } from '../../../../components/ListGroup';
-import { ListRow } from '../../../../components/ListRow';
-import { Sheet } from '../../../../components/Sheet';
-import { formatDateAndTimeRange } from '../../../../utils/datetime';
-import { ENTRY_ROUTES } from '../../entryRoutes';
+import { Button } from '../../../components/Button';
+import { ListGroup } from '../../../components/ListGroup';
+import { ListRow } from '../../../components/ListRow';
+import { Sheet } from '../../../components/Sheet';
+import { formatDateAndTimeRange } from '../../../utils/datetime';
+import { ENTRY_ROUTES } from '../entryRoutes';
 
 const MAX_LISTED_COUNT = 6;
 
