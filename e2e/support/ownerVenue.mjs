@@ -22,6 +22,10 @@ export function getPicturePath(name) {
 export async function startNewVenue(page) {
   await getTab(page, /Perfil|Profile/).click();
   await getButton(page, /Tem uma quadra|Own a court/).click();
+  await fillVenueDetails(page);
+}
+
+export async function fillVenueDetails(page) {
   await getTextField(page, /Nome da arena|Venue name/).fill(NEW_VENUE_NAME);
   await getTextField(page, /Rua e número|Street and number/).fill('Rua dos Pinheiros, 1200');
   await getTextField(page, /Bairro ou cidade|District or city/).fill('pinheiros, sao paulo');
