@@ -85,7 +85,7 @@ test('owner', async ({ openApp }) => {
   await getButton(page, /Editar turma|Edit class/).click();
   await expect(getRadio(page, 'Rafael Moura')).toBeVisible();
   await capture(page, 'class-editor');
-  await page.getByRole('switch').scrollIntoViewIfNeeded();
+  await getRadio(page, /^(Foto|Photo) 1$/).scrollIntoViewIfNeeded();
   await capture(page, 'class-editor-price');
   await goBack(page);
   await goBack(page);

@@ -3063,6 +3063,8 @@ components:
         level: { $ref: '#/components/schemas/ClassLevel' }
         capacity: { type: integer, minimum: 1, maximum: 60 }
         monthlyPriceCents: { $ref: '#/components/schemas/PriceCents' }
+        photoIndex:
+          { type: integer, minimum: 0, maximum: 9, default: 0, description: Among the venue's photos. }
         trialOffered: { type: boolean }
     ClassGroup:
       type: object
@@ -3080,6 +3082,7 @@ components:
         - enrolledCount
         - monthlyPriceCents
         - trialOffered
+        - photoIndex
         - isEnded
         - teacher
         - venue
@@ -3100,6 +3103,7 @@ components:
           description: The players with a paid seat, a live hold or a trial to come.
         monthlyPriceCents: { type: integer }
         trialOffered: { type: boolean }
+        photoIndex: { type: integer, description: The venue's photo that `venue` shows. }
         isEnded: { type: boolean }
         teacher: { $ref: '#/components/schemas/Teacher' }
         venue: { $ref: '#/components/schemas/VenueSummary' }

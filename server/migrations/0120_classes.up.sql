@@ -22,6 +22,7 @@ CREATE TABLE classes (
     capacity            integer NOT NULL CHECK (capacity > 0),
     monthly_price_cents integer NOT NULL CHECK (monthly_price_cents > 0),
     is_trial_offered    boolean NOT NULL,
+    photo_id            uuid,
     ended_at            timestamptz,
     created_at          timestamptz NOT NULL
 );

@@ -43,6 +43,7 @@ export function createClassGroup(overrides) {
     enrolledCount: 3,
     monthlyPriceCents: 24000,
     trialOffered: true,
+    photoIndex: 0,
     isEnded: false,
     teacher,
     venue,

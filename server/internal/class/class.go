@@ -3,6 +3,7 @@ package class
 
 import (
 	"context"
+	"slices"
 	"time"
 
 	"github.com/google/uuid"
@@ -37,6 +38,8 @@ type Details struct {
 	Capacity          int
 	MonthlyPriceCents int
 	IsTrialOffered    bool
+	// PhotoIndex selects one of the venue's photos. It is stored as Class.PhotoID, which survives a reordering.
+	PhotoIndex int `gorm:"-"`
 }
 
 func (d Details) hasSameSchedule(other Details) bool {
@@ -50,6 +53,7 @@ type Class struct {
 	ID      uuid.UUID
 	VenueID uuid.UUID
 	Details
+	PhotoID *uuid.UUID
 	// EarlierSessionStarts are the recent meetings that were held before the class was last rescheduled.
 	EarlierSessionStarts []time.Time `gorm:"serializer:json"`
 	EndedAt              *time.Time
@@ -61,6 +65,22 @@ type Class struct {
 	Reservation schedule.WeeklyReservation `gorm:"foreignKey:SourceID"`
 	// EnrolledCount is filled by fillEnrolledCounts.
 	EnrolledCount int `gorm:"-"`
+}
+
+// FindPhotoIndex returns the index of the class's photo among the venue's, or 0 if it is not among them.
+func (c Class) FindPhotoIndex() int {
+	if c.PhotoID == nil {
+		return 0
+	}
+	return max(0, slices.Index(c.Court.Venue.PhotoIDs, *c.PhotoID))
+}
+
+// selectPhoto applies PhotoIndex to a class with its Court.
+func (c *Class) selectPhoto() {
+	c.PhotoID = nil
+	if photoIDs := c.Court.Venue.PhotoIDs; c.PhotoIndex < len(photoIDs) {
+		c.PhotoID = &photoIDs[c.PhotoIndex]
+	}
 }
 
 func (c Class) checkRunning() error {

@@ -50,6 +50,7 @@ func (s *Service) Insert(tx *database.Tx, class *Class) error {
 	if err := s.reserveCourt(tx, class); err != nil {
 		return err
 	}
+	class.selectPhoto()
 	s.publishChange(tx, *class)
 	return tx.Omit(clause.Associations).Create(class).Error
 }
@@ -80,6 +81,7 @@ func (s *Service) UpdateClass(ctx context.Context, ownerID, classID uuid.UUID, d
 				return err
 			}
 		}
+		class.selectPhoto()
 		s.publishChange(tx, class)
 		if err := tx.Omit(clause.Associations).Save(&class).Error; err != nil {
 			return err

@@ -11,6 +11,7 @@ import (
 
 	"temquadra/server/dev/apitest"
 	"temquadra/server/internal/httpapi/openapi"
+	"temquadra/server/internal/venue"
 )
 
 func TestConflictRefusesAClassAndListsEachCommitmentOnce(t *testing.T) {
@@ -110,6 +111,22 @@ func TestBlockOverAClassDateSkipsItAndRestoresItsTrial(t *testing.T) {
 	assert.Contains(t, f.getLastNotificationBody(player), "There is no class on 03/03 19:00.")
 	assert.Equal(t, apitest.MarchDate(10), player.GetClass(f.class).NextSessions[0].Date)
 	player.RequestTrial(f.class, apitest.MarchDate(31)).RequireSuccess()
+}
+
+func TestClassKeepsItsPhotoUntilTheVenueRemovesIt(t *testing.T) {
+	f := startWithClass(t)
+	coverID, photoID := uuid.New(), uuid.New()
+	setPhotos := func(photoIDs ...uuid.UUID) {
+		require.NoError(t, f.App.DB.Model(&venue.Venue{ID: f.class.VenueID}).Updates(venue.Venue{PhotoIDs: photoIDs}).Error)
+	}
+	setPhotos(coverID, photoID)
+	f.requestUpdate(func(input *openapi.ClassInput) { input.PhotoIndex = new(1) }).RequireSuccess()
+
+	setPhotos(coverID, uuid.New(), photoID)
+	assert.Contains(t, *f.owner.GetClass(f.class).ClassGroup.Venue.PhotoURL, photoID.String())
+
+	setPhotos(coverID)
+	assert.Contains(t, *f.owner.GetClass(f.class).ClassGroup.Venue.PhotoURL, coverID.String())
 }
 
 func TestTeacherKeepsWhatARunningClassNeeds(t *testing.T) {

@@ -99,11 +99,15 @@ func newClassDetails(input *openapi.ClassInput) class.Details {
 		Capacity:          input.Capacity,
 		MonthlyPriceCents: input.MonthlyPriceCents,
 		IsTrialOffered:    input.TrialOffered,
+		PhotoIndex:        getValue(input.PhotoIndex),
 	}
 }
 
 // toClassGroup needs a class with its details.
 func (s *Server) toClassGroup(source *class.Class) openapi.ClassGroup {
+	classVenue, photoIndex := *source.Court.Venue, source.FindPhotoIndex()
+	// A venue's summary shows its first photo.
+	classVenue.PhotoIDs = classVenue.PhotoIDs[photoIndex:]
 	return openapi.ClassGroup{
 		ID:                source.ID,
 		VenueID:           source.VenueID,
@@ -118,9 +122,10 @@ func (s *Server) toClassGroup(source *class.Class) openapi.ClassGroup {
 		EnrolledCount:     source.EnrolledCount,
 		MonthlyPriceCents: source.MonthlyPriceCents,
 		TrialOffered:      source.IsTrialOffered,
+		PhotoIndex:        photoIndex,
 		IsEnded:           source.EndedAt != nil,
 		Teacher:           toTeacher(source.Teacher),
-		Venue:             s.toVenueSummary(source.Court.Venue),
+		Venue:             s.toVenueSummary(&classVenue),
 		Court:             toCourtSummary(source.Court),
 	}
 }

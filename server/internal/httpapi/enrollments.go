@@ -22,12 +22,12 @@ func (s *Server) GetEnrollmentQuote(ctx context.Context, request openapi.GetEnro
 	if err != nil {
 		return nil, err
 	}
-	classVenue := quote.Class.Court.Venue
+	classGroup := s.toClassGroup(&quote.Class)
 	response := openapi.GetEnrollmentQuote200JSONResponse{
-		ClassGroup:     s.toClassGroup(&quote.Class),
-		Venue:          s.toVenueSummary(classVenue),
+		ClassGroup:     classGroup,
+		Venue:          classGroup.Venue,
 		FirstSession:   toClassSession(quote.FirstSession),
-		RenewalDate:    classVenue.GetDateAt(quote.Cycle.RenewsAt),
+		RenewalDate:    quote.Class.Court.Venue.GetDateAt(quote.Cycle.RenewsAt),
 		TotalCents:     quote.Cycle.AmountCents,
 		PaymentOptions: []openapi.PaymentOption{toPaymentOption(booking.PayFull, quote.Cycle.AmountCents)},
 	}

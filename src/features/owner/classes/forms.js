@@ -34,6 +34,7 @@ export const classSchema = object({
     .max(MAX_CAPACITY, CAPACITY_MESSAGE),
   monthlyPriceCents: priceSchema,
   trialOffered: boolean(),
+  photoIndex: number(),
 });
 
 export function listVenueSports({ courts }) {
@@ -75,6 +76,7 @@ export function createClassValues(classGroup, venue) {
     capacity: '8',
     monthlyPriceCents: '',
     trialOffered: true,
+    photoIndex: 0,
   };
 }
 

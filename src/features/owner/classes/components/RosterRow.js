@@ -7,7 +7,7 @@ import { Badge } from '../../../../components/Badge';
 import { Button } from '../../../../components/Button';
 import { ListRow } from '../../../../components/ListRow';
 import { Sheet } from '../../../../components/Sheet';
-import { formatShortDate } from '../../../../utils/datetime';
+import { formatDate, formatShortDate } from '../../../../utils/datetime';
 import { getEnrollmentState } from '../../../../utils/enrollments';
 import { formatPhone } from '../../../../utils/identifiers';
 import { ContactButtons } from '../../components/ContactButtons';
@@ -20,7 +20,7 @@ export function RosterRow({ entry }) {
   const [isOpen, setIsOpen] = useState(false);
   const { playerName, playerPhone } = entry;
   const state = getEnrollmentState(entry);
-  const date = formatShortDate(entry.date);
+  const date = state === 'trial' ? formatShortDate(entry.date) : formatDate(entry.date, 'll');
   const close = () => setIsOpen(false);
 
   return (

@@ -18,6 +18,7 @@ import { useIsOffline } from '../../../../hooks/useIsOffline';
 import { CommitmentsSheet } from '../../components/CommitmentsSheet';
 import { PendingScreen } from '../../components/PendingScreen';
 import { useExitAfterSave } from '../../hooks/useExitAfterSave';
+import { PhotoField } from '../components/PhotoField';
 import { ScheduleAndPriceFields } from '../components/ScheduleAndPriceFields';
 import { SportFields } from '../components/SportFields';
 import { classSchema, createClassValues } from '../forms';
@@ -72,6 +73,8 @@ function ClassForm({ header, venue, teachers, classGroup }) {
     sendRequest: saveClass,
     onSuccess: () => exitScreen(t('editor.saved')),
   });
+  const { submitCount, errors, isDirty } = form.formState;
+  const hasRefusedFields = submitCount > 0 && Object.keys(errors).length > 0;
 
   async function saveClass(classInput) {
     const result = await (classGroup
@@ -88,6 +91,14 @@ function ClassForm({ header, venue, teachers, classGroup }) {
       footer={
         <>
           <ErrorNotice error={requestError} />
+          {/* The field with the error may be scrolled out of view. */}
+          {hasRefusedFields && (
+            <Notice
+              tone="danger"
+              icon="alert-circle-outline"
+              message={t('editor.errors.summary')}
+            />
+          )}
           <Button
             label={t('editor.save')}
             isBusy={isSubmitting}
@@ -100,6 +111,7 @@ function ClassForm({ header, venue, teachers, classGroup }) {
       {classGroup?.enrolledCount > 0 && <Notice tone="info" message={t('editor.playersNotice')} />}
       <SportFields form={form} venue={venue} teachers={teachers} />
       <ScheduleAndPriceFields control={form.control} />
+      {venue.photos.length > 1 && <PhotoField control={form.control} photoUrls={venue.photos} />}
       {conflicts && (
         <CommitmentsSheet
           title={t('editor.conflictTitle')}
@@ -108,7 +120,7 @@ function ClassForm({ header, venue, teachers, classGroup }) {
           onClose={() => setConflicts(undefined)}
         />
       )}
-      <UnsavedChangesGuard hasChanges={form.formState.isDirty && !isExiting} />
+      <UnsavedChangesGuard hasChanges={isDirty && !isExiting} />
     </Screen>
   );
 }

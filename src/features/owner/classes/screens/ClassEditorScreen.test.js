@@ -12,7 +12,7 @@ const COURTS = [
 ];
 
 async function renderEditor(classGroup) {
-  mockRoute('GET /venues/:id', createVenue({ courts: COURTS }));
+  mockRoute('GET /venues/:id', createVenue({ courts: COURTS, photos: ['cover.jpg', 'sand.jpg'] }));
   mockRoute('GET /venues/:id/teachers', [createTeacher()]);
   const view = await renderScreen(ClassEditorScreen, {
     params: { venueId: 'venue-1', classGroup },
@@ -27,6 +27,7 @@ test("creates a class with the sport's only teacher and court", async () => {
 
   await user.press(screen.getByRole('radio', { name: 'Quarta-feira' }));
   await user.press(screen.getByRole('radio', { name: '1 h 30' }));
+  await user.press(screen.getByRole('radio', { name: 'Foto 2' }));
   await user.paste(screen.getByLabelText('Mensalidade'), 'R$ 129,95');
   await save();
 
@@ -42,6 +43,7 @@ test("creates a class with the sport's only teacher and court", async () => {
     capacity: 8,
     monthlyPriceCents: 12995,
     trialOffered: true,
+    photoIndex: 1,
   });
 });
 
