@@ -27,12 +27,14 @@ test.use({ serverName: 'owner-venues' });
 
 test('acceptance check 2: a new owner publishes a venue, and a nearby player sees its pin', async ({
   openApp,
+  createApi,
   control,
 }) => {
   test.slow();
   const email = createUniqueEmail();
   const page = await openApp({ email });
-  await createVenue(page);
+  // The seed has no venue there, so the pin cannot join a cluster.
+  await createVenue(page, 'Campinas - SP');
 
   await getButton(page, /^Fotos/).click();
   await pickPhotos(page, PICTURE_PATH);
@@ -62,7 +64,12 @@ test('acceptance check 2: a new owner publishes a venue, and a nearby player see
   await getButton(page, 'Publicar arena').click();
   await expect(getButton(page, 'Pausar arena')).toBeVisible();
 
-  const playerPage = await openApp({ email: createUniqueEmail() });
+  const api = await createApi(email);
+  const [{ lat, lng }] = (await api.get('/owner/venues')).items;
+  const playerPage = await openApp({
+    email: createUniqueEmail(),
+    location: { lat: lat - 0.01, lng },
+  });
   const pinName = new RegExp(`^No mapa: ${NEW_VENUE_NAME}, a partir de R\\$\\s129,95`);
   await expect(getButton(playerPage, pinName)).toBeVisible();
 });

@@ -1,4 +1,5 @@
 import { getButton, getRadio, test } from '../support/booking.mjs';
+import { captureRequestStates } from '../support/captureStates.mjs';
 import { createDraftOwner, openOwnerTab } from '../support/dashboard.mjs';
 import { capture, expect, OWNER_EMAIL, setOffline } from '../support/index.mjs';
 import {
@@ -28,19 +29,6 @@ async function captureSheet(page, name) {
 async function closeSheet(page) {
   await page.getByRole('dialog').getByRole('button').last().click();
   await expect(page.getByRole('dialog')).toBeHidden();
-}
-
-/** Captures the loading and error states of the request to `url` that `openScreen` causes. */
-async function capturePendingStates(page, name, url, openScreen) {
-  let resolveRoute;
-  const pendingRoute = new Promise(resolve => (resolveRoute = resolve));
-  await page.route(url, route => resolveRoute(route));
-  await openScreen();
-  await expect(page.getByRole('progressbar')).toBeVisible();
-  await capture(page, `${name}-loading`);
-  await (await pendingRoute).fulfill({ status: 500 });
-  await expect(getButton(page, /Try again|Tentar de novo/)).toBeVisible();
-  await capture(page, `${name}-error`);
 }
 
 test('day, week and entries', async ({ openApp, createApi, control }) => {
@@ -136,14 +124,14 @@ test('booking, cancellation and conflict', async ({ openApp, createApi, control,
 test('schedule loading, then error', async ({ openApp }) => {
   const page = await openSchedule(openApp);
   await expect(getAddButton(page)).toBeVisible();
-  await capturePendingStates(page, 'schedule', SCHEDULE_URL, () =>
+  await captureRequestStates(page, SCHEDULE_URL, 'schedule', () =>
     page.getByRole('tab', { name: /Week|Semana/ }).click(),
   );
 });
 
 test('booking loading, then error', async ({ openApp }) => {
   const page = await openSchedule(openApp);
-  await capturePendingStates(page, 'owner-booking', BOOKING_URL, () =>
+  await captureRequestStates(page, BOOKING_URL, 'owner-booking', () =>
     getButton(page, /, (Paid|Pago), /)
       .first()
       .click(),

@@ -7,6 +7,8 @@ import { getSystemSheet } from './device.mjs';
 
 export const NEW_VENUE_NAME = 'Areia do Largo';
 
+const DEFAULT_PLACE = 'Pinheiros, São Paulo - SP';
+
 export const getTab = (page, name) => page.getByRole('tab', { name });
 export const getTextField = (page, name) => page.getByRole('textbox', { name });
 export const getBasePriceField = page => getTextField(page, /Preço padrão|Default price/);
@@ -19,26 +21,26 @@ export function getPicturePath(name) {
 }
 
 /** From a player's tabs, opens the venue editor and types the details up to the place suggestions. */
-export async function startNewVenue(page) {
+export async function startNewVenue(page, place) {
   await getTab(page, /Perfil|Profile/).click();
   await getButton(page, /Tem uma quadra|Own a court/).click();
-  await fillVenueDetails(page);
+  await fillVenueDetails(page, place);
 }
 
-export async function fillVenueDetails(page) {
+export async function fillVenueDetails(page, place = DEFAULT_PLACE) {
   await getTextField(page, /Nome da arena|Venue name/).fill(NEW_VENUE_NAME);
   await getTextField(page, /Rua e número|Street and number/).fill('Rua dos Pinheiros, 1200');
-  await getTextField(page, /Bairro ou cidade|District or city/).fill('pinheiros, sao paulo');
+  await getTextField(page, /Bairro ou cidade|District or city/).fill(place.toLowerCase());
 }
 
-export const getPlaceSuggestion = page => getButton(page, 'Pinheiros, São Paulo - SP').first();
+export const getPlaceSuggestion = (page, place = DEFAULT_PLACE) => getButton(page, place).first();
 export const openPinStep = page => getButton(page, /Marcar no mapa|Place on the map/).click();
 export const confirmPin = page => getButton(page, /Confirmar pino|Confirm pin/).click();
 
 /** Takes a player without venues to the checklist of a new one. */
-export async function createVenue(page) {
-  await startNewVenue(page);
-  await getPlaceSuggestion(page).click();
+export async function createVenue(page, place) {
+  await startNewVenue(page, place);
+  await getPlaceSuggestion(page, place).click();
   await openPinStep(page);
   await confirmPin(page);
   await expect(page.getByText(/^1 (de|of) 4$/)).toBeVisible();
