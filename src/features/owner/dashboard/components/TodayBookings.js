@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Badge } from '../../../../components/Badge';
 import { Button } from '../../../../components/Button';
@@ -9,7 +9,9 @@ import { ListGroup } from '../../../../components/ListGroup';
 import { ListRow } from '../../../../components/ListRow';
 import { Section } from '../../../../components/Section';
 import { Text } from '../../../../components/Text';
+import { Touchable } from '../../../../components/Touchable';
 import { useServerTime } from '../../../../hooks/useServerTime';
+import { spacing } from '../../../../theme';
 import { formatTime, parseVenueTime } from '../../../../utils/datetime';
 import { ENTRY_ROUTES } from '../../entryRoutes';
 import { EntrySheet } from '../../schedule/components/EntrySheet';
@@ -24,17 +26,24 @@ function BookingRow({ booking, onPress }) {
   const hourCount = parseVenueTime(end).diff(start, 'hours', true);
 
   return (
-    <ListRow
-      leading={
-        <Text variant="subheading" style={styles.time}>
-          {formatTime(start)}
-        </Text>
-      }
-      title={title}
-      subtitle={`${court.name} · ${t('today.duration', { hourCount })}`}
-      trailing={<Badge label={status} icon={icon} tone={tone} style={styles.badge} />}
-      onPress={onPress}
-    />
+    <Touchable onPress={onPress} style={styles.row}>
+      <Text variant="subheading" style={styles.time}>
+        {formatTime(start)}
+      </Text>
+      <View style={styles.summary}>
+        <View style={styles.texts}>
+          <Text variant="bodyStrong" numberOfLines={2}>
+            {title}
+          </Text>
+          <Text
+            variant="caption"
+            color="textMuted"
+            numberOfLines={2}
+          >{`${court.name} · ${t('today.duration', { hourCount })}`}</Text>
+        </View>
+        <Badge label={status} icon={icon} tone={tone} />
+      </View>
+    </Touchable>
   );
 }
 
@@ -105,6 +114,15 @@ export function TodayBookings({ bookings, onOpenSchedule }) {
 }
 
 const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingVertical: spacing.md },
   time: { minWidth: 52 },
-  badge: { maxWidth: '42%' },
+  // The badge moves below the texts when it would leave them less than their basis.
+  summary: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    gap: spacing.xs,
+  },
+  texts: { flexGrow: 1, flexShrink: 1, flexBasis: 112 },
 });

@@ -26,7 +26,9 @@ export function OwnerVenueCard({ venue, children, ...cardProps }) {
         />
       </Photo>
       <View style={styles.texts}>
-        <Text variant="headline">{venue.name}</Text>
+        <Text variant="headline" numberOfLines={2}>
+          {venue.name}
+        </Text>
         <Text variant="caption" color="textMuted">
           {venue.address} · {venue.city}
         </Text>
