@@ -9,23 +9,28 @@ import { Touchable } from './Touchable';
 // A banner is fixed above the content, which larger text would push off the screen.
 const MAX_FONT_SCALE = 1.4;
 
-/** A dark strip for a condition that affects the whole screen. */
+/**
+ * A dark strip for a condition that affects the whole screen. Only its action takes touches, so that
+ * as a toast it never blocks the back button under it.
+ */
 export function Banner({ icon, title, message, actionLabel, onAction, style }) {
   const styles = useStyles();
   const textProps = { color: 'onStrong', maxFontSizeMultiplier: MAX_FONT_SCALE };
   useAnnouncement([title, message].filter(Boolean).join(' '));
 
   return (
-    <View role="alert" style={[styles.banner, style]}>
-      <Icon name={icon} size={19} color="onStrong" />
-      <Text variant="caption" {...textProps} style={styles.message}>
-        {title ? (
-          <Text variant="captionStrong" {...textProps}>
-            {title}{' '}
-          </Text>
-        ) : null}
-        {message}
-      </Text>
+    <View role="alert" pointerEvents="box-none" style={[styles.banner, style]}>
+      <View pointerEvents="none" style={styles.content}>
+        <Icon name={icon} size={19} color="onStrong" />
+        <Text variant="caption" {...textProps} style={styles.message}>
+          {title ? (
+            <Text variant="captionStrong" {...textProps}>
+              {title}{' '}
+            </Text>
+          ) : null}
+          {message}
+        </Text>
+      </View>
       {onAction && (
         <Touchable onPress={onAction} style={styles.action}>
           <Text variant="captionStrong" {...textProps} style={styles.actionLabel}>
@@ -49,6 +54,7 @@ const useStyles = createStyles(({ colors }) => ({
     borderColor: colors.strongBorder,
     backgroundColor: colors.strong,
   },
+  content: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   message: { flex: 1, paddingVertical: spacing.sm },
   action: {
     minHeight: sizes.touchTarget,

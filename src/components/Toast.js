@@ -41,7 +41,7 @@ export function ToastProvider({ children }) {
       {toast && (
         <Animated.View
           entering={FadeIn.duration(durations.short)}
-          pointerEvents={toast.onAction ? 'auto' : 'none'}
+          pointerEvents="box-none"
           style={[styles.container, { top: insets.top + spacing.sm }]}
         >
           <Banner
