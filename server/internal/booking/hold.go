@@ -28,11 +28,15 @@ type HoldRequest struct {
 
 // CreateHold holds a range in one transaction, starts its payment and returns the booking.
 func (s *Service) CreateHold(ctx context.Context, request HoldRequest) (Booking, error) {
+	var hold Booking
 	bookingID, err := s.Checkout.Run(ctx, checkout.Purchase{
 		Request: request.Request,
 		Details: request,
 		Subject: s,
-		Hold:    func(tx *database.Tx) (payment.Payment, error) { return s.holdRange(tx, request) },
+		Hold: func(tx *database.Tx) (_ payment.Payment, err error) {
+			hold, err = s.holdRange(tx, request)
+			return hold.Payment, err
+		},
 	})
 	if apperror.HasCode(err, "slot_taken") {
 		return Booking{}, s.newSlotTakenError(ctx, request)
@@ -40,43 +44,64 @@ func (s *Service) CreateHold(ctx context.Context, request HoldRequest) (Booking,
 	if err != nil {
 		return Booking{}, err
 	}
-	return s.GetBooking(ctx, request.PlayerID, bookingID)
+
+	// A repeated key holds nothing, and a wallet's charge has already settled the booking.
+	if hold.ID == uuid.Nil || request.Method == payment.MethodWallet {
+		return s.GetBooking(ctx, request.PlayerID, bookingID)
+	}
+	hold.Payment, err = payment.Find(s.DB.WithContext(ctx), hold.PaymentID)
+	return hold, err
 }
 
 // holdRange resumes the player's identical hold, or replaces their overlapping ones with a new hold.
-func (s *Service) holdRange(tx *database.Tx, request HoldRequest) (payment.Payment, error) {
+// The result has its Court and Payment.
+func (s *Service) holdRange(tx *database.Tx, request HoldRequest) (Booking, error) {
 	court, err := venue.LockVisibleCourt(tx, request.PlayerID, request.CourtID)
 	if err != nil {
-		return payment.Payment{}, err
+		return Booking{}, err
 	}
+	conflicts, err := s.Schedule.ListConflicts(tx, court, request.Period)
+	if err != nil {
+		return Booking{}, err
+	}
+	if len(conflicts) == 0 {
+		return s.insertHold(tx, court, request, conflicts)
+	}
+
 	ownHolds, err := s.ListOverlappingHolds(tx, request.PlayerID, court, request.Period)
 	if err != nil {
-		return payment.Payment{}, err
+		return Booking{}, err
 	}
 	for _, ownHold := range ownHolds {
-		ownPayment, err := payment.Find(tx.DB, ownHold.PaymentID)
-		if err != nil || request.isSameHold(ownHold, ownPayment) {
-			return ownPayment, err
+		if ownHold.Payment, err = payment.Find(tx.DB, ownHold.PaymentID); err != nil || request.isSameHold(ownHold) {
+			return ownHold, err
 		}
 		if err := s.CancelHold(tx, ownHold, CauseReplaced); err != nil {
-			return payment.Payment{}, err
+			return Booking{}, err
 		}
 	}
 	if err := s.ReplacePlanHolds(tx, request.PlayerID, court, request.Period); err != nil {
-		return payment.Payment{}, err
+		return Booking{}, err
 	}
-	return s.insertHold(tx, court, request)
+	if conflicts, err = s.Schedule.ListConflicts(tx, court, request.Period); err != nil {
+		return Booking{}, err
+	}
+	return s.insertHold(tx, court, request, conflicts)
 }
 
-func (r HoldRequest) isSameHold(hold Booking, holdPayment payment.Payment) bool {
+func (r HoldRequest) isSameHold(hold Booking) bool {
 	return hold.Period().Equal(r.Period) && hold.PayMode == r.PayMode &&
-		hold.TotalCents == r.ExpectedTotalCents && r.IsSamePayment(holdPayment)
+		hold.TotalCents == r.ExpectedTotalCents && r.IsSamePayment(hold.Payment)
 }
 
-func (s *Service) insertHold(tx *database.Tx, court venue.Court, request HoldRequest) (payment.Payment, error) {
+// insertHold takes the conflicts of the request's range, read under the court's lock.
+func (s *Service) insertHold(tx *database.Tx, court venue.Court, request HoldRequest, conflicts []schedule.Occupancy) (Booking, error) {
 	run, err := s.priceRequest(court, request)
 	if err != nil {
-		return payment.Payment{}, err
+		return Booking{}, err
+	}
+	if len(conflicts) > 0 {
+		return Booking{}, schedule.NewSlotTakenError(run.Period())
 	}
 	bookingID, period, totalCents := database.NewID(), run.Period(), run.TotalCents()
 	dueNowCents := request.PayMode.CalculateDueNowCents(totalCents)
@@ -91,17 +116,17 @@ func (s *Service) insertHold(tx *database.Tx, court venue.Court, request HoldReq
 		IsHold:      true,
 	})
 	if err != nil {
-		return payment.Payment{}, err
+		return Booking{}, err
 	}
-	err = s.Schedule.Reserve(tx, court, schedule.Occupancy{
+	err = s.Schedule.ReserveFreeRange(tx, court, schedule.Occupancy{
 		Kind: schedule.KindHold, SourceID: bookingID, Start: period.Start, End: period.End, ExpiresAt: &pendingPayment.ExpiresAt,
 	})
 	if err != nil {
-		return payment.Payment{}, err
+		return Booking{}, err
 	}
 
 	s.Live.PublishToUser(tx, request.PlayerID, "bookings")
-	return pendingPayment, Insert(tx, &Booking{
+	hold := Booking{
 		ID:            bookingID,
 		CourtID:       court.ID,
 		VenueID:       court.VenueID,
@@ -115,7 +140,11 @@ func (s *Service) insertHold(tx *database.Tx, court venue.Court, request HoldReq
 		PayMode:       request.PayMode,
 		Status:        StatusHeld,
 		HoldExpiresAt: pendingPayment.ExpiresAt,
-	})
+		Court:         court,
+		Payment:       pendingPayment,
+	}
+	err = Insert(tx, &hold)
+	return hold, err
 }
 
 // priceRequest returns the slots of a request that the venue accepts at the total that the player saw.

@@ -6,6 +6,7 @@ import (
 	"context"
 	"encoding/json"
 	"log/slog"
+	"time"
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
@@ -16,6 +17,8 @@ import (
 const (
 	channelName      = "live_changes"
 	publishQueueSize = 4096
+	// Each NOTIFY is a commit of its own, so under load one is sent per interval.
+	minBatchInterval = 10 * time.Millisecond
 )
 
 // topic is an audience: the viewers of a venue, or the devices of a user.
@@ -79,6 +82,7 @@ func (p *Publisher) Run(ctx context.Context) {
 			if err := p.sendBatch(ctx, batch); err != nil && ctx.Err() == nil {
 				p.logger.Warn("live changes dropped", "changeCount", len(batch), "error", err)
 			}
+			time.Sleep(minBatchInterval)
 		}
 	}
 }

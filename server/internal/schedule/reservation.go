@@ -66,32 +66,38 @@ func (s *Service) Reserve(tx *database.Tx, court venue.Court, occupancy Occupanc
 	if len(conflicts) > 0 {
 		return NewSlotTakenError(occupancy.Period())
 	}
-	if err := s.deleteExpiredReservations(tx, court); err != nil {
-		return err
-	}
-
-	var rows []Reservation
-	for _, part := range occupancy.Period().Split(maxReservationDuration) {
-		rows = append(rows, Reservation{
-			SourceID: occupancy.SourceID, CourtID: court.ID, Kind: occupancy.Kind,
-			StartsAt: part.Start, EndsAt: part.End, ExpiresAt: occupancy.ExpiresAt,
-		})
-	}
-	s.Venues.PublishSlotsChange(tx, court)
-	err = tx.Create(&rows).Error
-	if database.IsExclusionViolation(err) {
-		return NewSlotTakenError(occupancy.Period())
-	}
-	return err
+	return s.ReserveFreeRange(tx, court, occupancy)
 }
 
-// deleteExpiredReservations runs before every insert: the exclusion constraint cannot read the
-// clock, and an instance whose clock lags must not confirm a hold that another has sold over.
+// ReserveFreeRange is Reserve for a range in which ListConflicts found nothing under the same lock.
+func (s *Service) ReserveFreeRange(tx *database.Tx, court venue.Court, occupancy Occupancy) error {
+	s.Venues.PublishSlotsChange(tx, court)
+	now := s.Clock.Now()
+	for _, part := range occupancy.Period().Split(maxReservationDuration) {
+		// Selecting from the deleted rows makes the deletion finish before the insert is checked.
+		err := tx.Exec(withExpiredDeleted+`
+			INSERT INTO court_reservations (source_id, court_id, kind, starts_at, ends_at, expires_at)
+			SELECT ?, ?, ?, ?, ?, ? FROM (SELECT count(*) FROM expired_dated) AS deletion`,
+			court.ID, now, court.ID, now, occupancy.SourceID, court.ID, occupancy.Kind, part.Start, part.End, occupancy.ExpiresAt).Error
+		if database.IsExclusionViolation(err) {
+			return NewSlotTakenError(occupancy.Period())
+		}
+		if err != nil {
+			return err
+		}
+	}
+	return nil
+}
+
+// withExpiredDeleted precedes every insert: the exclusion constraint cannot read the clock, and an
+// instance whose clock lags must not confirm a hold that another has sold over.
+const withExpiredDeleted = `
+	WITH expired_weekly AS (DELETE FROM weekly_reservations WHERE court_id = ? AND expires_at <= ?),
+	     expired_dated AS (DELETE FROM court_reservations WHERE court_id = ? AND expires_at <= ? RETURNING 1)`
+
 func (s *Service) deleteExpiredReservations(tx *database.Tx, court venue.Court) error {
-	return tx.Exec(`
-		WITH expired_weekly AS (DELETE FROM weekly_reservations WHERE court_id = @court AND expires_at <= @now)
-		DELETE FROM court_reservations WHERE court_id = @court AND expires_at <= @now`,
-		map[string]any{"court": court.ID, "now": s.Clock.Now()}).Error
+	now := s.Clock.Now()
+	return tx.Exec(withExpiredDeleted+" SELECT", court.ID, now, court.ID, now).Error
 }
 
 // ConfirmHold turns the unexpired hold of sourceID into a booking, and reports whether there was one.
