@@ -11,7 +11,7 @@ import {
   submitCardPage,
   VENUE_NAME,
 } from '../support/booking.mjs';
-import { captureInViewport } from '../support/captureStates.mjs';
+import { captureInViewport, captureVisible } from '../support/captureStates.mjs';
 import { getClassCard, getSheetButton, test } from '../support/classes.mjs';
 import { capture, createUniqueEmail, expect, OWNER_EMAIL } from '../support/index.mjs';
 import { openPlan, openPlanList, selectWednesdayEvening } from '../support/plans.mjs';
@@ -110,7 +110,7 @@ longNameTest(
     );
     await getButton(page, /Ver minhas reservas|See my bookings/).click();
     await openPlanList(page);
-    await captureInViewport(page, getButton(page, /Plano ativo|Active plan/), 'journey-plans');
+    await captureVisible(page, getButton(page, /Plano ativo|Active plan/), 'journey-plans');
     await openPlan(page);
     await getButton(page, /^(Qua|Wed), .*, (Pago|Paid)$/)
       .nth(1)

@@ -16,7 +16,9 @@ export function VenueSummary({ venue, subtitle, schedule, photoSize = 68 }) {
     <View accessible style={styles.summary}>
       <Photo url={venue.thumbnailUrl} size={photoSize} />
       <View style={styles.texts}>
-        <Text variant="subheading">{venue.name}</Text>
+        <Text variant="subheading" numberOfLines={3}>
+          {venue.name}
+        </Text>
         <Text variant="caption" color="textMuted">
           {subtitle}
         </Text>

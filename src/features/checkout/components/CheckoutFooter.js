@@ -41,6 +41,7 @@ export function CheckoutFooter({
       )}
       {!isErrorRedundant && <ErrorNotice error={error} />}
       <DetailRow
+        maxFontSizeMultiplier={1.3}
         label={priceBreakdown}
         value={t('checkout.total', { amount: formatAmount(totalCents) })}
       />
