@@ -116,11 +116,10 @@ longNameTest(
       .nth(1)
       .click();
     await getButton(page, /^(Cancelar reserva|Cancel booking)$/).click();
-    await captureInViewport(
-      page,
-      getButton(page, /Manter reserva|Keep booking/),
-      'journey-date-cancellation',
-    );
+    // At large text this sheet is taller than the screen.
+    const keepButton = getButton(page, /Manter reserva|Keep booking/);
+    await keepButton.scrollIntoViewIfNeeded();
+    await captureInViewport(page, keepButton, 'journey-date-cancellation');
     await confirmSheet(page, /^(Cancelar reserva|Cancel booking)$/);
     await getButton(page, BACK).click();
     await expect(getButton(page, /, (Cancelado|Cancelled)$/)).toBeVisible();
