@@ -35,6 +35,11 @@ export function AmountCard({ icon, tone, playerName, amount, details, bookingId 
 const styles = StyleSheet.create({
   card: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, padding: spacing.md },
   texts: { flex: 1 },
-  heading: { flexDirection: 'row', gap: spacing.sm },
-  name: { flex: 1 },
+  heading: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: spacing.sm,
+  },
+  name: { flexShrink: 1 },
 });

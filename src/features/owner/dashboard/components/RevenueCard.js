@@ -27,7 +27,13 @@ export function RevenueCard({ dashboard }) {
         <Text variant="caption" color="onStrongMuted">
           {t('revenue.title', { month: parseVenueTime(date).format('MMMM') })}
         </Text>
-        <Text variant="display" color="onStrong" numberOfLines={1} adjustsFontSizeToFit>
+        <Text
+          variant="display"
+          color="onStrong"
+          numberOfLines={1}
+          adjustsFontSizeToFit
+          maxFontSizeMultiplier={1.3}
+        >
           {formatPrice(revenueCents)}
         </Text>
       </View>

@@ -10,7 +10,13 @@ export function StatCard({ label, value, caption, valueColor, onPress }) {
       <Text variant="caption" color="textMuted">
         {label}
       </Text>
-      <Text variant="headline" color={valueColor} numberOfLines={1} adjustsFontSizeToFit>
+      <Text
+        variant="headline"
+        color={valueColor}
+        numberOfLines={1}
+        adjustsFontSizeToFit
+        maxFontSizeMultiplier={1.3}
+      >
         {value}
       </Text>
       <Text variant="caption" color="textMuted">
