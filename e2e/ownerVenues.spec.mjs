@@ -109,7 +109,9 @@ test('a non-image, an oversized image and an eleventh photo are refused, and the
   await expect(getButton(page, 'Foto 9')).toBeVisible({ timeout: 60_000 });
 
   await pickPhotos(page, { name: 'a.jpg', mimeType: 'image/jpeg', buffer: Buffer.from('text') });
-  await expect(page.getByRole('alert')).toContainText('Não conseguimos abrir esse arquivo');
+  await expect(
+    page.getByRole('alert').filter({ hasText: 'Não conseguimos abrir esse arquivo' }),
+  ).toBeVisible();
 
   // The device resizes every photo, so the request is enlarged after it leaves the app.
   const enlargeUpload = route => {
@@ -119,7 +121,7 @@ test('a non-image, an oversized image and an eleventh photo are refused, and the
   };
   await page.route(/\/photos$/, enlargeUpload, { times: 1 });
   await pickPhotos(page, PICTURE_PATH);
-  await expect(page.getByRole('alert')).toContainText('A foto passa de 5 MB');
+  await expect(page.getByRole('alert').filter({ hasText: 'A foto passa de 5 MB' })).toBeVisible();
 
   await pickPhotos(page, PICTURE_PATH);
   await expect(getButton(page, 'Foto 10')).toBeVisible();
@@ -152,7 +154,7 @@ test('a zero price and overlapping hours are refused, and the form keeps its con
   await saveCourt(page);
   await expect(page.getByText(/Segunda-feira: Há horários.* sobrepostos/)).toBeVisible();
   await getButton(page, 'Remover intervalo das 11:00').click();
-  await expect(page.getByRole('alert')).toBeHidden();
+  await expect(page.getByText(/sobrepostos/)).toBeHidden();
 
   await getTab(page, /^Quadra$/).click();
   await expect(getTextField(page, 'Nome da quadra')).toHaveValue('Areia 1');
