@@ -3064,7 +3064,11 @@ components:
         capacity: { type: integer, minimum: 1, maximum: 60 }
         monthlyPriceCents: { $ref: '#/components/schemas/PriceCents' }
         photoIndex:
-          { type: integer, minimum: 0, maximum: 9, default: 0, description: Among the venue's photos. }
+          type: integer
+          minimum: 0
+          maximum: 9
+          default: 0
+          description: Among the venue's photos.
         trialOffered: { type: boolean }
     ClassGroup:
       type: object
