@@ -53,7 +53,7 @@ func (s *Service) Authenticate(ctx context.Context, token string) (Session, erro
 
 	// Every request runs this query, so it skips GORM's query builder.
 	var session Session
-	err = s.DB.WithContext(ctx).Raw("SELECT id, user_id FROM sessions WHERE id = ?", claims.ID).Row().
+	err = s.DB.ConnPool.QueryRowContext(ctx, "SELECT id, user_id FROM sessions WHERE id = $1", claims.ID).
 		Scan(&session.ID, &session.UserID)
 	if errors.Is(err, sql.ErrNoRows) {
 		return Session{}, apperror.New(apperror.Unauthenticated, "unauthenticated", "the bearer token is revoked")

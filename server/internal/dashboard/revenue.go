@@ -11,14 +11,15 @@ import (
 )
 
 // A refund lowers the day of what it refunds, whenever it is made. Money collected on site for a
-// cancelled booking is the owner's to return, so it does not count.
+// cancelled booking is the owner's to return, so it does not count. Only a booking that ended unplayed
+// can have refunds, which spares the others a lookup.
 const dailyRevenueQuery = `
 SELECT date, sum(revenue_cents) AS revenue_cents, sum(on_site_cents) AS on_site_cents
 FROM (
     SELECT date,
-           paid_cents - (
+           paid_cents - CASE WHEN status IN ('confirmed', 'completed') THEN 0 ELSE (
                SELECT coalesce(sum(amount_cents), 0) FROM refunds WHERE subject_id = bookings.id AND NOT is_surplus
-           ) AS revenue_cents,
+           ) END AS revenue_cents,
            CASE WHEN status = 'cancelled' THEN 0 ELSE paid_on_site_cents END AS on_site_cents
     FROM bookings
     WHERE venue_id = @venueID AND date >= @firstDate AND date < @endDate AND paid_cents > 0

@@ -52,7 +52,7 @@ type reservations struct {
 func listReservationArguments(courtIDs any, window timerange.Range, now time.Time) []any {
 	return []any{
 		courtIDs, now, window.Start.Add(-maxReservationDuration), window.End, window.Start,
-		courtIDs, now, timerange.DateOf(window.Start).AddDays(-weeklyLookbackDayCount),
+		courtIDs, now, window.Start.AddDate(0, 0, -weeklyLookbackDayCount),
 	}
 }
 
