@@ -6,6 +6,9 @@ import { spawnDevServer, stopProcess, waitUntilServing } from '../../scripts/dev
 import { databaseUrl } from '../../scripts/environment.mjs';
 import { probePorts } from '../../scripts/ports.mjs';
 
+// A Monday before the courts open. The seed and every test are then the same on any real date.
+const START_TIME = '2027-01-11T05:00:00-03:00';
+
 function createDatabaseUrl(databaseName) {
   const url = new URL(databaseUrl);
   url.pathname = `/${databaseName}`;
@@ -36,7 +39,7 @@ export async function startTestServer() {
     databaseUrl: createDatabaseUrl(databaseName),
     apiPort,
     controlPort,
-    env: { STATE_DIRECTORY: stateDirectory },
+    env: { STATE_DIRECTORY: stateDirectory, START_TIME },
     stdio: ['ignore', logDescriptor, logDescriptor],
   });
   closeSync(logDescriptor);

@@ -12,11 +12,13 @@ import (
 	"os/signal"
 	"path/filepath"
 	"syscall"
+	"time"
 
 	"golang.org/x/sync/errgroup"
 
 	"temquadra/server/dev/control"
 	"temquadra/server/dev/devdb"
+	"temquadra/server/dev/fakeclock"
 	"temquadra/server/dev/fakes"
 	"temquadra/server/dev/seed"
 	"temquadra/server/internal/app"
@@ -51,7 +53,7 @@ func runDevServer() (err error) {
 		return err
 	}
 
-	clock, err := control.LoadClock(stateDirectory)
+	clock, err := createClock(stateDirectory)
 	if err != nil {
 		return err
 	}
@@ -89,6 +91,19 @@ func listenOnLoopback(ctx context.Context, portVariable, defaultPort string) (ne
 		return nil, fmt.Errorf("cannot listen on port %s; free it or set %s: %w", port, portVariable, err)
 	}
 	return listener, nil
+}
+
+// createClock starts at START_TIME if that is set, and otherwise where the last run left off.
+func createClock(stateDirectory string) (*fakeclock.Clock, error) {
+	startTimeText := os.Getenv("START_TIME")
+	if startTimeText == "" {
+		return control.LoadClock(stateDirectory)
+	}
+	startTime, err := time.Parse(time.RFC3339, startTimeText)
+	if err != nil {
+		return nil, fmt.Errorf("START_TIME %q is not an RFC 3339 time", startTimeText)
+	}
+	return fakeclock.NewRunning(time.Until(startTime)), nil
 }
 
 // createStateDirectory gives each database its own fake state, because their rows refer to each other.
