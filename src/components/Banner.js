@@ -11,7 +11,7 @@ const MAX_FONT_SCALE = 1.4;
 
 /**
  * A dark strip for a condition that affects the whole screen. Only its action takes touches, so that
- * as a toast it never blocks the header under it.
+ * as a toast it never blocks the back button under it.
  */
 export function Banner({ icon, title, message, actionLabel, onAction, style }) {
   const styles = useStyles();
@@ -22,7 +22,7 @@ export function Banner({ icon, title, message, actionLabel, onAction, style }) {
     <View role="alert" pointerEvents="box-none" style={[styles.banner, style]}>
       <View pointerEvents="none" style={styles.content}>
         <Icon name={icon} size={19} color="onStrong" />
-        <Text variant="caption" numberOfLines={4} {...textProps} style={styles.message}>
+        <Text variant="caption" {...textProps} style={styles.message}>
           {title ? (
             <Text variant="captionStrong" {...textProps}>
               {title}{' '}

@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { durations, shadows, sizes, spacing } from '../theme';
+import { durations, shadows, spacing } from '../theme';
 import { Banner } from './Banner';
 
 const TOAST_DURATION_MS = 5000;
@@ -59,11 +59,6 @@ export function ToastProvider({ children }) {
 }
 
 const styles = StyleSheet.create({
-  // The left inset keeps a screen's back button in view.
-  container: {
-    position: 'absolute',
-    left: spacing.gutter + sizes.touchTarget + spacing.sm,
-    right: spacing.gutter,
-  },
+  container: { position: 'absolute', left: spacing.gutter, right: spacing.gutter },
   banner: { boxShadow: shadows.raised },
 });
