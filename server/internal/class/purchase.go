@@ -140,6 +140,16 @@ func (s *Service) Release(tx *database.Tx, billing subscription.Subscription) er
 	return nil
 }
 
+// Resume implements subscription.Product. A cancelling enrolment still has its seat.
+func (s *Service) Resume(tx *database.Tx, billing subscription.Subscription) (priceCents int, err error) {
+	enrollment, err := s.findEnrollmentWithClass(tx.DB, billing.ID)
+	if err != nil {
+		return 0, err
+	}
+	s.publishChange(tx, enrollment.Class)
+	return enrollment.Class.MonthlyPriceCents, enrollment.Class.checkSellsTo(billing.PlayerID)
+}
+
 // Describe implements subscription.Product.
 func (s *Service) Describe(db *gorm.DB, billing subscription.Subscription) (subscription.Description, error) {
 	enrollment, err := s.findEnrollmentWithClass(db, billing.ID)
