@@ -117,6 +117,9 @@ func (s *Service) applyCharge(tx *database.Tx, payment *Payment, subject Subject
 	if charge.Status != ChargePaid {
 		return nil
 	}
+	if err := discardCardOfDeletedPlayer(tx, payment.PlayerID, &charge); err != nil {
+		return err
+	}
 	if payment.ChargeRef == "" && charge.PaidCents == payment.AmountCents {
 		return s.markPaid(tx, payment, subject, charge)
 	}
@@ -128,10 +131,7 @@ func (s *Service) applyCharge(tx *database.Tx, payment *Payment, subject Subject
 }
 
 func (s *Service) markPaid(tx *database.Tx, payment *Payment, subject Subject, charge Charge) error {
-	changes := Payment{Status: StatusPaid, ChargeRef: charge.Ref, PaidAt: new(s.Clock.Now())}
-	if !payment.IsVoid {
-		changes.SavedCard = charge.Card
-	}
+	changes := Payment{Status: StatusPaid, ChargeRef: charge.Ref, PaidAt: new(s.Clock.Now()), SavedCard: charge.Card}
 	if err := tx.Model(payment).Updates(changes).Error; err != nil {
 		return err
 	}
