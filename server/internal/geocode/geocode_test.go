@@ -54,6 +54,14 @@ func TestStateSelectsAmongNamesakes(t *testing.T) {
 	}, false)
 }
 
+func TestSeatsThatGeoNamesMisfilesAreCities(t *testing.T) {
+	assertFirstSuggestions(t, map[string]string{
+		"Primavera do Leste":      "Primavera do Leste/MT",
+		"Venda Nova do Imigrante": "Venda Nova do Imigrante/ES",
+		"Fernando de Noronha":     "Fernando de Noronha/PE",
+	}, false)
+}
+
 func TestAddressResolvesToItsDistrictOrCity(t *testing.T) {
 	assertFirstSuggestions(t, map[string]string{
 		"Rua Harmonia, 820, São Paulo":                                        "São Paulo/SP",
