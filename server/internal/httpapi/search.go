@@ -24,7 +24,7 @@ func (s *Server) SearchVenues(ctx context.Context, request openapi.SearchVenuesR
 		return nil, err
 	}
 	return openapi.SearchVenues200JSONResponse{
-		Items:      convertAll(page.Results, s.toSearchResult),
+		Items:      convertAll(page.Matches, s.toSearchResult),
 		TotalCount: page.TotalCount,
 		NextCursor: omitZero(page.NextCursor),
 	}, nil
@@ -56,7 +56,7 @@ func toSearchQuery(params openapi.ListVenuePinsParams) search.Query {
 	}
 }
 
-func (s *Server) toSearchResult(result search.Result) openapi.VenueSearchResult {
+func (s *Server) toSearchResult(result search.Match) openapi.VenueSearchResult {
 	return openapi.VenueSearchResult{
 		ID:            result.ID,
 		Name:          result.Name,

@@ -31,10 +31,15 @@ func (r Run) TotalCents() int {
 	return totalCents
 }
 
+// IsFree reports whether BuildSlots would leave every slot free among occupancies.
+func (r Run) IsFree(occupancies []Occupancy) bool {
+	return getSlotState(r.Period(), occupancies) == SlotFree
+}
+
 // ListFreeRuns returns every run of slotCount consecutive free slots among the slots of date, in start order.
 func ListFreeRuns(date timerange.Date, slots []Slot, slotCount int) []Run {
 	isTaken := func(slot Slot) bool { return slot.State != SlotFree }
-	var runs []Run
+	runs := make([]Run, 0, len(slots))
 	for index := 0; index+slotCount <= len(slots); index++ {
 		run := Run{Date: date, Slots: slots[index : index+slotCount]}
 		isConsecutive := run.Period().Duration() == time.Duration(slotCount)*time.Hour

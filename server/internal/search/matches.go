@@ -1,7 +1,6 @@
 package search
 
 import (
-	"cmp"
 	"slices"
 	"strconv"
 	"strings"
@@ -70,45 +69,11 @@ func listMatchesByLowestPrice(db *gorm.DB, query Query, afterKey sortKey, limit 
 	return matches, err
 }
 
-// listMatchesWithFreeHours serves a query with a date. Only package schedule can tell whether an
-// hour is free and what it costs, so SQL narrows the venues by distance and sport alone.
-func (s *Service) listMatchesWithFreeHours(db *gorm.DB, query Query, afterKey sortKey, limit int, now time.Time) ([]Match, error) {
-	var candidates []Match
-	if err := joinCheapestCourt(db, selectVenuesInRadius(db, query), query.Sport).Find(&candidates).Error; err != nil {
-		return nil, err
-	}
-	courts, err := listCourts(db, candidates, query.Sport, query.listWeekdays(now))
-	if err != nil {
-		return nil, err
-	}
-	offersByVenue, err := s.findCheapestOfferByVenue(db, query, courts, now)
-	if err != nil {
-		return nil, err
-	}
-
-	var matches []Match
-	for _, match := range candidates {
-		offer, hasOffer := offersByVenue[match.ID]
-		if !hasOffer {
-			continue
-		}
-		match.PriceCents, match.Sport = getHourlyPriceCents(offer.Run), cmp.Or(query.Sport, offer.Court.Sports[0])
-		match.TotalCount = len(offersByVenue)
-		if query.getSortKey(&match).compare(afterKey) > 0 {
-			matches = append(matches, match)
-		}
-	}
-	slices.SortFunc(matches, func(a, b Match) int { return query.getSortKey(&a).compare(query.getSortKey(&b)) })
-	return matches[:min(limit, len(matches))], nil
-}
-
 // listCourts returns the courts of matches, oldest first and each with its Venue. An empty sport keeps them all.
 // They have the opening hours of weekdays only, because decoding the hours is most of a search's work.
 func listCourts(db *gorm.DB, matches []Match, sport string, weekdays []time.Weekday) (courts []venue.Court, err error) {
-	venueIDs := make(database.UUIDArray, len(matches))
 	venuesByID := make(map[uuid.UUID]*venue.Venue, len(matches))
 	for index := range matches {
-		venueIDs[index] = matches[index].ID
 		venuesByID[matches[index].ID] = &matches[index].Venue
 	}
 	var otherWeekdayKeys []string
@@ -119,9 +84,23 @@ func listCourts(db *gorm.DB, matches []Match, sport string, weekdays []time.Week
 	}
 	err = db.Select("id, venue_id, sports, opening_hours - string_to_array(?, ',') AS opening_hours, base_price_cents, price_rules",
 		strings.Join(otherWeekdayKeys, ",")).
-		Scopes(filterBySport(sport)).Order("id").Find(&courts, "venue_id = ANY(?)", venueIDs).Error
+		Scopes(filterBySport(sport)).Order("id").Find(&courts, "venue_id = ANY(?)", listVenueIDs(matches)).Error
 	for index := range courts {
 		courts[index].Venue = venuesByID[courts[index].VenueID]
 	}
 	return courts, err
+}
+
+// listCourtSports returns the courts of matches, oldest first, with only their VenueID and Sports.
+func listCourtSports(db *gorm.DB, matches []Match) (courts []venue.Court, err error) {
+	err = db.Select("venue_id, sports").Order("id").Find(&courts, "venue_id = ANY(?)", listVenueIDs(matches)).Error
+	return courts, err
+}
+
+func listVenueIDs(matches []Match) database.UUIDArray {
+	venueIDs := make(database.UUIDArray, len(matches))
+	for index := range matches {
+		venueIDs[index] = matches[index].ID
+	}
+	return venueIDs
 }

@@ -34,15 +34,6 @@ func (q Query) matchesStartTime(run schedule.Run) bool {
 	return q.StartTime == nil || int(*q.StartTime) == hour*timerange.MinutesPerHour+minute
 }
 
-// listRunsOnDate returns the free runs of court on q.Date that are in the price range.
-func (q Query) listRunsOnDate(court *venue.Court, occupancies []schedule.Occupancy, now time.Time) []schedule.Run {
-	if q.Date.After(schedule.GetLastBookableDate(court.Venue, now)) {
-		return nil
-	}
-	runs := schedule.ListFreeRuns(*q.Date, schedule.BuildSlots(*court, *q.Date, occupancies, now), q.HourCount)
-	return slices.DeleteFunc(runs, func(run schedule.Run) bool { return !q.acceptsPrice(getHourlyPriceCents(run)) })
-}
-
 // listUpcomingRuns returns the first free runs of court that end within window.
 func (q Query) listUpcomingRuns(court *venue.Court, occupancies []schedule.Occupancy, window timerange.Range) []schedule.Run {
 	var runs []schedule.Run
@@ -54,63 +45,9 @@ func (q Query) listUpcomingRuns(court *venue.Court, occupancies []schedule.Occup
 	return slices.DeleteFunc(runs, func(run schedule.Run) bool { return run.Period().End.After(window.End) })
 }
 
-// getOpenWindow returns the smallest range around the runs that would match q if courts were empty.
-// Loading occupancy for it, and not for the whole date, spares most rows of a search by time.
-func (q Query) getOpenWindow(courts []venue.Court, now time.Time) (window timerange.Range) {
-	for index := range courts {
-		for _, run := range q.listRunsOnDate(&courts[index], nil, now) {
-			if q.matchesStartTime(run) {
-				window = extendRange(window, run.Period())
-			}
-		}
-	}
-	return window
-}
-
-// extendRange returns the smallest range that holds both. A zero window is empty.
-func extendRange(window, period timerange.Range) timerange.Range {
-	if window.Start.IsZero() || period.Start.Before(window.Start) {
-		window.Start = period.Start
-	}
-	if period.End.After(window.End) {
-		window.End = period.End
-	}
-	return window
-}
-
-// findCheapestOfferByVenue has an entry for each venue of courts that is free when query asks.
-func (s *Service) findCheapestOfferByVenue(db *gorm.DB, query Query, courts []venue.Court, now time.Time) (map[uuid.UUID]Offer, error) {
-	window := query.getOpenWindow(courts, now)
-	if window.Start.IsZero() {
-		return nil, nil
-	}
-	occupanciesByCourt, err := s.Schedule.ListOccupanciesByCourt(db, courts, window)
-	if err != nil {
-		return nil, err
-	}
-
-	offersByVenue := map[uuid.UUID]Offer{}
-	for index := range courts {
-		court := &courts[index]
-		for _, run := range query.listRunsOnDate(court, occupanciesByCourt[court.ID], now) {
-			cheapest, hasOffer := offersByVenue[court.VenueID]
-			if query.matchesStartTime(run) && (!hasOffer || run.TotalCents() < cheapest.TotalCents()) {
-				offersByVenue[court.VenueID] = Offer{Run: run, Court: court}
-			}
-		}
-	}
-	return offersByVenue, nil
-}
-
-// listNextOffersByVenue returns the first offers of each venue of courts: on query.Date, or else from now.
-func (s *Service) listNextOffersByVenue(db *gorm.DB, query Query, courts []venue.Court, now time.Time) (map[uuid.UUID][]Offer, error) {
+// listUpcomingOffersByVenue returns the first offers of each venue of courts, from now on.
+func (s *Service) listUpcomingOffersByVenue(db *gorm.DB, query Query, courts []venue.Court, now time.Time) (map[uuid.UUID][]Offer, error) {
 	window := query.getUpcomingWindow(now)
-	if query.Date != nil {
-		window = timerange.Range{}
-		for _, court := range courts {
-			window = extendRange(window, schedule.GetDatesWindow(*query.Date, *query.Date, court.Venue.Location()))
-		}
-	}
 	occupanciesByCourt, err := s.Schedule.ListOccupanciesByCourt(db, courts, window)
 	if err != nil {
 		return nil, err
@@ -119,13 +56,7 @@ func (s *Service) listNextOffersByVenue(db *gorm.DB, query Query, courts []venue
 	offersByVenue := map[uuid.UUID][]Offer{}
 	for index := range courts {
 		court := &courts[index]
-		var runs []schedule.Run
-		if query.Date == nil {
-			runs = query.listUpcomingRuns(court, occupanciesByCourt[court.ID], window)
-		} else {
-			runs = query.listRunsOnDate(court, occupanciesByCourt[court.ID], now)
-		}
-		for _, run := range runs {
+		for _, run := range query.listUpcomingRuns(court, occupanciesByCourt[court.ID], window) {
 			offersByVenue[court.VenueID] = append(offersByVenue[court.VenueID], Offer{Run: run, Court: court})
 		}
 	}

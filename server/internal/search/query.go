@@ -77,11 +77,8 @@ func (q Query) getUpcomingWindow(now time.Time) timerange.Range {
 	return timerange.Range{Start: now, End: now.Add(offerHorizon + time.Duration(q.HourCount)*time.Hour)}
 }
 
-// listWeekdays returns the weekdays whose slots q can offer, in any Brazilian time zone.
-func (q Query) listWeekdays(now time.Time) []time.Weekday {
-	if q.Date != nil {
-		return []time.Weekday{q.Date.Weekday()}
-	}
+// listUpcomingWeekdays returns the weekdays of getUpcomingWindow, in any Brazilian time zone.
+func (q Query) listUpcomingWeekdays(now time.Time) []time.Weekday {
 	var weekdays []time.Weekday
 	lastDate := getLatestDateAt(q.getUpcomingWindow(now).End)
 	for date := getEarliestDateAt(now); !date.After(lastDate); date = date.AddDays(1) {

@@ -29,19 +29,14 @@ type Match struct {
 	Sport string
 	// TotalCount is the number of matches on all pages.
 	TotalCount int
-}
-
-// Result is a match with what its card shows.
-type Result struct {
-	Match
-	// Sports are those of all the venue's courts, starting with Match.Sport.
-	Sports     []string
-	NextOffers []Offer
+	// Sports are those of all the venue's courts, starting with Sport. Pins have none.
+	Sports     []string `gorm:"-"`
+	NextOffers []Offer  `gorm:"-"`
 }
 
 // Page is a part of the results. NextCursor is empty on the last page.
 type Page struct {
-	Results    []Result
+	Matches    []Match
 	TotalCount int
 	NextCursor string
 }
@@ -70,7 +65,12 @@ func (s *Service) SearchVenues(ctx context.Context, query Query, cursor string) 
 		matches = matches[:pageSize]
 		page.NextCursor = query.getSortKey(&matches[pageSize-1]).formatCursor()
 	}
-	page.Results, err = s.buildResults(db, query, matches, now)
+	page.Matches = matches
+	if query.Date == nil {
+		return page, s.addSportsAndUpcomingOffers(db, query, matches, now)
+	}
+	courts, err := listCourtSports(db, matches)
+	addSports(matches, courts)
 	return page, err
 }
 
@@ -87,14 +87,27 @@ func (s *Service) listMatches(db *gorm.DB, query Query, afterKey sortKey, limit 
 	if query.Date == nil {
 		return listMatchesByLowestPrice(db, query, afterKey, limit)
 	}
-	return s.listMatchesWithFreeHours(db, query, afterKey, limit, now)
+	return s.listMatchesOnDate(db, query, afterKey, limit, now)
 }
 
-func (s *Service) buildResults(db *gorm.DB, query Query, matches []Match, now time.Time) ([]Result, error) {
-	courts, err := listCourts(db, matches, "", query.listWeekdays(now))
+func (s *Service) addSportsAndUpcomingOffers(db *gorm.DB, query Query, matches []Match, now time.Time) error {
+	courts, err := listCourts(db, matches, "", query.listUpcomingWeekdays(now))
 	if err != nil {
-		return nil, err
+		return err
 	}
+	addSports(matches, courts)
+
+	courts = slices.DeleteFunc(courts, func(court venue.Court) bool {
+		return query.Sport != "" && !slices.Contains(court.Sports, query.Sport)
+	})
+	offersByVenue, err := s.listUpcomingOffersByVenue(db, query, courts, now)
+	for index := range matches {
+		matches[index].NextOffers = offersByVenue[matches[index].ID]
+	}
+	return err
+}
+
+func addSports(matches []Match, courts []venue.Court) {
 	sportsByVenue := map[uuid.UUID][]string{}
 	for _, match := range matches {
 		sportsByVenue[match.ID] = []string{match.Sport}
@@ -106,17 +119,7 @@ func (s *Service) buildResults(db *gorm.DB, query Query, matches []Match, now ti
 			}
 		}
 	}
-
-	courts = slices.DeleteFunc(courts, func(court venue.Court) bool {
-		return query.Sport != "" && !slices.Contains(court.Sports, query.Sport)
-	})
-	offersByVenue, err := s.listNextOffersByVenue(db, query, courts, now)
-	if err != nil {
-		return nil, err
+	for index := range matches {
+		matches[index].Sports = sportsByVenue[matches[index].ID]
 	}
-	results := make([]Result, len(matches))
-	for index, match := range matches {
-		results[index] = Result{Match: match, Sports: sportsByVenue[match.ID], NextOffers: offersByVenue[match.ID]}
-	}
-	return results, nil
 }
