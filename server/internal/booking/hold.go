@@ -29,7 +29,7 @@ type HoldRequest struct {
 // CreateHold holds a range in one transaction, starts its payment and returns the booking.
 func (s *Service) CreateHold(ctx context.Context, request HoldRequest) (Booking, error) {
 	var hold Booking
-	bookingID, err := s.Checkout.Run(ctx, checkout.Purchase{
+	heldPayment, err := s.Checkout.Run(ctx, checkout.Purchase{
 		Request: request.Request,
 		Details: request,
 		Subject: s,
@@ -47,10 +47,10 @@ func (s *Service) CreateHold(ctx context.Context, request HoldRequest) (Booking,
 
 	// A repeated key holds nothing, and a wallet's charge has already settled the booking.
 	if hold.ID == uuid.Nil || request.Method == payment.MethodWallet {
-		return s.GetBooking(ctx, request.PlayerID, bookingID)
+		return s.GetBooking(ctx, request.PlayerID, heldPayment.SubjectID)
 	}
-	hold.Payment, err = payment.Find(s.DB.WithContext(ctx), hold.PaymentID)
-	return hold, err
+	hold.Payment = heldPayment
+	return hold, nil
 }
 
 // holdRange resumes the player's identical hold, or replaces their overlapping ones with a new hold.

@@ -62,15 +62,15 @@ type Purchase struct {
 	Hold func(tx *database.Tx) (payment.Payment, error)
 }
 
-// Run commits the purchase's hold, then starts its charge, and returns the ID of what is bought.
-func (s *Service) Run(ctx context.Context, purchase Purchase) (subjectID uuid.UUID, err error) {
+// Run commits the purchase's hold, then starts its charge, and returns its payment. A wallet's charge
+// may have changed the stored status since.
+func (s *Service) Run(ctx context.Context, purchase Purchase) (heldPayment payment.Payment, err error) {
 	request := purchase.Request
 	if (request.Method == payment.MethodWallet) != (request.Wallet != nil) {
-		return uuid.Nil, apperror.NewInvalidField("wallet", "invalid_request", "wallet must be given exactly when method is wallet")
+		return payment.Payment{}, apperror.NewInvalidField("wallet", "invalid_request", "wallet must be given exactly when method is wallet")
 	}
 
 	var player account.User
-	var heldPayment payment.Payment
 	err = database.Transact(ctx, s.DB, func(tx *database.Tx) error {
 		if player, err = LockPlayer(tx, request.PlayerID); err != nil {
 			return err
@@ -79,13 +79,13 @@ func (s *Service) Run(ctx context.Context, purchase Purchase) (subjectID uuid.UU
 		return err
 	})
 	if err != nil {
-		return uuid.Nil, err
+		return payment.Payment{}, err
 	}
 
 	if heldPayment.NeedsCharge(s.Clock.Now()) {
-		err = s.Payments.StartCharge(ctx, heldPayment, purchase.Subject, NewPayer(player), request.Wallet)
+		err = s.Payments.StartCharge(ctx, &heldPayment, purchase.Subject, NewPayer(player), request.Wallet)
 	}
-	return heldPayment.SubjectID, err
+	return heldPayment, err
 }
 
 // LockPlayer locks and returns a user whose profile is complete.

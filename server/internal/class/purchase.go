@@ -45,7 +45,7 @@ func (s *Service) newQuote(class Class, playerID uuid.UUID) (Quote, error) {
 
 // CreateHold holds a seat in one transaction, starts its payment and returns the enrolment.
 func (s *Service) CreateHold(ctx context.Context, request HoldRequest) (Enrollment, error) {
-	enrollmentID, err := s.Checkout.Run(ctx, checkout.Purchase{
+	heldPayment, err := s.Checkout.Run(ctx, checkout.Purchase{
 		Request: request.Request,
 		Details: request,
 		Subject: s.Subscriptions,
@@ -54,7 +54,7 @@ func (s *Service) CreateHold(ctx context.Context, request HoldRequest) (Enrollme
 	if err != nil {
 		return Enrollment{}, err
 	}
-	return s.GetEnrollment(ctx, request.PlayerID, enrollmentID)
+	return s.GetEnrollment(ctx, request.PlayerID, heldPayment.SubjectID)
 }
 
 // holdSeat resumes the player's identical hold, or replaces their other one with a new hold.

@@ -39,3 +39,9 @@ func Transact(ctx context.Context, db *gorm.DB, work func(tx *Tx) error) error {
 	}
 	return nil
 }
+
+// CommitAsynchronously is a scope for an update outside a transaction whose result can be derived
+// again. It does not wait for the disk, so a crash of PostgreSQL within the next second may undo it.
+func CommitAsynchronously(db *gorm.DB) *gorm.DB {
+	return db.Where("set_config('synchronous_commit', 'off', true) IS NOT NULL")
+}

@@ -22,9 +22,9 @@ func (p Payment) NeedsCharge(now time.Time) bool {
 	return p.ProviderRef == "" && p.GetStatusAt(now) == StatusPending
 }
 
-// StartCharge asks the partner to collect a committed payment. A refusal fails the payment. After any
-// other error it stays pending, and calling again cannot charge twice.
-func (s *Service) StartCharge(ctx context.Context, payment Payment, subject Subject, payer Payer, wallet *WalletToken) error {
+// StartCharge asks the partner to collect a committed payment, and adds its answer to payment. A refusal
+// fails the payment. After any other error it stays pending, and calling again cannot charge twice.
+func (s *Service) StartCharge(ctx context.Context, payment *Payment, subject Subject, payer Payer, wallet *WalletToken) error {
 	// The result must be stored even if the client disconnects; the gateway has its own timeout.
 	ctx = context.WithoutCancel(ctx)
 	checkout, err := s.Gateway.CreateCharge(ctx, ChargeRequest{
@@ -40,7 +40,7 @@ func (s *Service) StartCharge(ctx context.Context, payment Payment, subject Subj
 		SavedCard:    payment.SavedCard,
 	})
 	if errors.Is(err, ErrRefused) {
-		if endErr := s.endPending(ctx, payment, subject, StatusFailed); endErr != nil {
+		if endErr := s.endPending(ctx, *payment, subject, StatusFailed); endErr != nil {
 			return endErr
 		}
 		return apperror.New(apperror.PaymentRefused, "payment_refused", "the payment partner refused to create the charge").
@@ -51,14 +51,15 @@ func (s *Service) StartCharge(ctx context.Context, payment Payment, subject Subj
 			"the payment partner did not answer; repeat the request with the same Idempotency-Key").WithCause(err)
 	}
 
-	err = s.DB.WithContext(ctx).Model(&Payment{ID: payment.ID}).
+	// If a database crash loses this write, the payment needs a charge again, and the retry gets the same answer.
+	err = s.DB.WithContext(ctx).Model(payment).Scopes(database.CommitAsynchronously).
 		Updates(Payment{ProviderRef: checkout.ProviderRef, PixCode: checkout.PixCode, CardPageURL: checkout.CardPageURL}).Error
 	if err != nil {
 		return err
 	}
 	if wallet != nil || payment.SavedCard != nil {
 		// These charges are already decided. If the result cannot be read now, the webhook or the poll brings it.
-		if err := s.Synchronize(ctx, payment, subject); err != nil {
+		if err := s.Synchronize(ctx, *payment, subject); err != nil {
 			s.Logger.WarnContext(ctx, "reading a new charge failed", "paymentId", payment.ID, "error", err)
 		}
 	}

@@ -26,7 +26,7 @@ type HoldRequest struct {
 
 // CreateHold holds every date of a plan or none, starts the payment of its first cycle and returns it.
 func (s *Service) CreateHold(ctx context.Context, request HoldRequest) (Plan, error) {
-	planID, err := s.Checkout.Run(ctx, checkout.Purchase{
+	heldPayment, err := s.Checkout.Run(ctx, checkout.Purchase{
 		Request: request.Request,
 		Details: request,
 		Subject: s.Subscriptions,
@@ -35,7 +35,7 @@ func (s *Service) CreateHold(ctx context.Context, request HoldRequest) (Plan, er
 	if err != nil {
 		return Plan{}, err
 	}
-	return s.GetPlan(ctx, request.PlayerID, planID)
+	return s.GetPlan(ctx, request.PlayerID, heldPayment.SubjectID)
 }
 
 // HoldWeeklyTime resumes the player's identical hold, or replaces their overlapping ones with a new

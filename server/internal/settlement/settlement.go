@@ -91,7 +91,7 @@ func (s *Service) restartCharge(ctx context.Context, duePayment payment.Payment)
 	if err != nil {
 		return err
 	}
-	return s.Payments.StartCharge(ctx, duePayment, s.Subjects[duePayment.SubjectKind], checkout.NewPayer(player), nil)
+	return s.Payments.StartCharge(ctx, &duePayment, s.Subjects[duePayment.SubjectKind], checkout.NewPayer(player), nil)
 }
 
 // ExpirePayments ends the payments whose time has run out, and with them their holds.

@@ -103,7 +103,7 @@ func (s *Service) chargeSavedCard(ctx context.Context, cardPayment payment.Payme
 	if err != nil {
 		return err
 	}
-	err = s.Payments.StartCharge(ctx, cardPayment, s, checkout.NewPayer(player), nil)
+	err = s.Payments.StartCharge(ctx, &cardPayment, s, checkout.NewPayer(player), nil)
 	if apperror.HasCode(err, "payment_refused") {
 		return nil
 	}
