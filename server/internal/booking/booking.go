@@ -135,8 +135,8 @@ type Service struct {
 	Payments      *payment.Service
 	Notifications *notification.Service
 	Live          *realtime.Publisher
-	// ReplacePlanHolds ends the player's unpaid plans that overlap period on a locked court.
-	ReplacePlanHolds func(tx *database.Tx, playerID uuid.UUID, court venue.Court, period timerange.Range) error
+	// ReplacePlanHolds ends the player's unpaid plans that overlap any of periods on a locked court.
+	ReplacePlanHolds func(tx *database.Tx, playerID uuid.UUID, court venue.Court, periods ...timerange.Range) error
 }
 
 // PreloadDetails is a query scope that fills a booking's Court, Court.Venue, Payment and Refunds.

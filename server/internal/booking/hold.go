@@ -182,11 +182,11 @@ func (s *Service) ListHolds(ctx context.Context, playerID uuid.UUID) ([]Booking,
 	return holds, err
 }
 
-// ListOverlappingHolds returns a player's live holds that overlap period on a locked court.
-func (s *Service) ListOverlappingHolds(tx *database.Tx, playerID uuid.UUID, court venue.Court, period timerange.Range) ([]Booking, error) {
+// ListOverlappingHolds returns a player's live holds that overlap any of periods on a locked court.
+func (s *Service) ListOverlappingHolds(tx *database.Tx, playerID uuid.UUID, court venue.Court, periods ...timerange.Range) ([]Booking, error) {
 	var holds []Booking
-	err := s.filterLiveHolds(tx.DB, playerID).
-		Find(&holds, "court_id = ? AND starts_at < ? AND ends_at > ?", court.ID, period.End, period.Start).Error
+	err := s.filterLiveHolds(tx.DB, playerID).Find(&holds, "court_id = ?", court.ID).Error
+	holds = slices.DeleteFunc(holds, func(hold Booking) bool { return !slices.ContainsFunc(periods, hold.Period().Overlaps) })
 	for index := range holds {
 		holds[index].Court = court
 	}

@@ -78,31 +78,33 @@ func (p Plan) getSelection() Selection {
 // replaceOwnHolds ends the player's holds, of bookings or plans, that overlap a date of quote. The
 // fifth date is on sale too, and every plan that starts within the date strip has begun by the sixth.
 func (s *Service) replaceOwnHolds(tx *database.Tx, playerID uuid.UUID, quote Quote) error {
+	var periods []timerange.Range
 	for _, game := range append(quote.ListGames(), quote.listCycleGames(1, 0, GameReserved, quote.Court.Venue.Location())[:2]...) {
-		bookingHolds, err := s.Bookings.ListOverlappingHolds(tx, playerID, quote.Court, game.Range)
-		if err != nil {
-			return err
-		}
-		for _, hold := range bookingHolds {
-			if err := s.Bookings.CancelHold(tx, hold, booking.CauseReplaced); err != nil {
-				return err
-			}
-		}
-		if err := s.ReplaceOverlappingHolds(tx, playerID, quote.Court, game.Range); err != nil {
+		periods = append(periods, game.Range)
+	}
+	bookingHolds, err := s.Bookings.ListOverlappingHolds(tx, playerID, quote.Court, periods...)
+	if err != nil {
+		return err
+	}
+	for _, hold := range bookingHolds {
+		if err := s.Bookings.CancelHold(tx, hold, booking.CauseReplaced); err != nil {
 			return err
 		}
 	}
-	return nil
+	return s.ReplaceOverlappingHolds(tx, playerID, quote.Court, periods...)
 }
 
-// ReplaceOverlappingHolds ends the player's unpaid plans that overlap period on a locked court.
-func (s *Service) ReplaceOverlappingHolds(tx *database.Tx, playerID uuid.UUID, court venue.Court, period timerange.Range) error {
+// ReplaceOverlappingHolds ends the player's unpaid plans that overlap any of periods on a locked court.
+func (s *Service) ReplaceOverlappingHolds(tx *database.Tx, playerID uuid.UUID, court venue.Court, periods ...timerange.Range) error {
 	holds, err := s.listHolds(tx.Where("court_id = ?", court.ID), playerID)
 	if err != nil {
 		return err
 	}
 	for _, hold := range holds {
-		if len(hold.newReservation(hold.ID, 0).ListDates(period, hold.Location())) == 0 {
+		overlapsHold := func(period timerange.Range) bool {
+			return len(hold.newReservation(hold.ID, 0).ListDates(period, hold.Location())) > 0
+		}
+		if !slices.ContainsFunc(periods, overlapsHold) {
 			continue
 		}
 		if err := s.Subscriptions.End(tx, hold.Subscription, subscription.CauseReplaced); err != nil {
