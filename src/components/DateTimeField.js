@@ -1,12 +1,12 @@
 import { useState } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Keyboard } from 'react-native';
+import { Keyboard, StyleSheet } from 'react-native';
 
 import { useServices } from '../services/ServicesContext';
-import { createStyles, fonts, radii, sizes, spacing } from '../theme';
+import { fonts } from '../theme';
 import { formatShortDate } from '../utils/datetime';
-import { Field } from './Field';
+import { Field, useFieldBoxStyle } from './Field';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -22,8 +22,17 @@ const MODE_ICONS = { date: 'calendar-blank-outline', time: 'clock-outline' };
  * @param {string} [props.minimumDate]
  * @param {string} [props.maximumDate]
  */
-export function DateTimeInput({ mode, label, value, isInvalid, onChange, style, ...dateLimits }) {
-  const styles = useStyles();
+export function DateTimeInput({
+  mode,
+  label,
+  value,
+  hasIcon = true,
+  isInvalid,
+  onChange,
+  style,
+  ...dateLimits
+}) {
+  const boxStyle = useFieldBoxStyle({ isInvalid });
   const { DateTimePicker } = useServices();
   const [isOpen, setIsOpen] = useState(false);
   const valueText = mode === 'date' ? formatShortDate(value) : value;
@@ -43,9 +52,9 @@ export function DateTimeInput({ mode, label, value, isInvalid, onChange, style, 
       <Touchable
         aria-label={`${label}: ${valueText}`}
         onPress={openPicker}
-        style={[styles.box, isInvalid && styles.invalid, style]}
+        style={[boxStyle, style]}
       >
-        <Icon name={MODE_ICONS[mode]} size={20} color="textMuted" />
+        {hasIcon && <Icon name={MODE_ICONS[mode]} size={20} color="textMuted" />}
         <Text variant="subheading" style={styles.value}>
           {valueText}
         </Text>
@@ -87,18 +96,6 @@ export function FormDateTimeField({ control, name, ...fieldProps }) {
   );
 }
 
-const useStyles = createStyles(({ colors }) => ({
-  box: {
-    minHeight: sizes.field,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.sm,
-    paddingHorizontal: spacing.md,
-    borderRadius: radii.tile,
-    borderWidth: 1.5,
-    borderColor: colors.border,
-    backgroundColor: colors.surface,
-  },
-  invalid: { borderColor: colors.danger },
+const styles = StyleSheet.create({
   value: { flexShrink: 1, fontFamily: fonts.medium },
-}));
+});

@@ -3,8 +3,8 @@ import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { TextInput, View } from 'react-native';
 
-import { createStyles, fonts, radii, sizes, spacing, useTheme } from '../theme';
-import { Field } from './Field';
+import { createStyles, fonts, spacing, useTheme } from '../theme';
+import { Field, useFieldBoxStyle } from './Field';
 import { Icon } from './Icon';
 import { Text } from './Text';
 
@@ -21,6 +21,7 @@ export function TextField({
   const styles = useStyles();
   const { colors, isDark } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
+  const boxStyle = useFieldBoxStyle({ isFocused, isInvalid: Boolean(errorMessage) });
 
   function handleBlur() {
     setIsFocused(false);
@@ -29,7 +30,7 @@ export function TextField({
 
   return (
     <Field label={label} hint={hint} errorMessage={errorMessage} style={style}>
-      <View style={[styles.box, isFocused && styles.focused, errorMessage && styles.invalid]}>
+      <View style={boxStyle}>
         {icon && <Icon name={icon} size={20} color="textMuted" />}
         {prefix && <Text color="textMuted">{prefix}</Text>}
         <TextInput
@@ -67,19 +68,6 @@ export function FormTextField({ control, name, formatText = text => text, ...fie
 }
 
 const useStyles = createStyles(({ colors }) => ({
-  box: {
-    minHeight: sizes.field,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.sm,
-    paddingHorizontal: 14,
-    borderRadius: radii.tile,
-    borderWidth: 1.5,
-    borderColor: colors.border,
-    backgroundColor: colors.surface,
-  },
-  focused: { borderColor: colors.text },
-  invalid: { borderColor: colors.danger },
   input: {
     flex: 1,
     minWidth: 0,
