@@ -880,7 +880,12 @@ paths:
       tags: [bookings]
       x-owner-only: true
       summary: Returns a venue's revenue this month and what is due at its courts.
-      parameters: [{ $ref: '#/components/parameters/Id' }]
+      parameters:
+        - { $ref: '#/components/parameters/Id' }
+        - name: date
+          in: query
+          description: The day to report on. The default is today in venue time.
+          schema: { $ref: '#/components/schemas/CalendarDate' }
       responses:
         '200':
           description: The figures.

@@ -18,21 +18,24 @@ type Service struct {
 	Clock clock.Clock
 }
 
-// Summary is a venue's figures on Date, which is today in venue time.
+// Summary is a venue's figures for the month of Date.
 type Summary struct {
 	Date            timerange.Date
 	Revenue         MonthRevenue
 	PendingBalances BalanceTotal
 }
 
-// GetSummary returns the current figures of a venue of ownerID.
-func (s *Service) GetSummary(ctx context.Context, ownerID, venueID uuid.UUID) (summary Summary, err error) {
+// GetSummary returns the figures of a venue of ownerID on date or, if date is nil, today in venue time.
+func (s *Service) GetSummary(ctx context.Context, ownerID, venueID uuid.UUID, date *timerange.Date) (summary Summary, err error) {
 	db := s.DB.WithContext(ctx)
 	ownedVenue, err := venue.FindOwnedVenue(db, ownerID, venueID)
 	if err != nil {
 		return summary, err
 	}
 	summary.Date = ownedVenue.GetDateAt(s.Clock.Now())
+	if date != nil {
+		summary.Date = *date
+	}
 	if summary.Revenue, err = sumMonthRevenue(db, ownedVenue, summary.Date); err != nil {
 		return summary, err
 	}

@@ -107,6 +107,19 @@ func TestRevenueAcrossAMonthBoundaryEqualsHandComputedSumsAndThePartnersLedger(t
 	assert.Equal(t, ledgerCents, listedCents)
 }
 
+func TestDateSelectsThePreviousMonthWhileItsLastDayIsStillOpen(t *testing.T) {
+	env := apitest.Start(t)
+	owner, court := env.CreateCourt()
+	env.Clock.Set(apitest.March(31, "10:00"))
+	env.CreatePlayer().Book(court, apitest.March(32, "00:00"), 1)
+	env.Clock.Set(apitest.March(32, "00:30"))
+
+	dashboard := apitest.Decode[openapi.Dashboard](owner.Get(fmt.Sprintf("/venues/%s/dashboard?date=2027-03-31", court.VenueID)))
+
+	assert.Equal(t, apitest.MarchDate(31), dashboard.Date)
+	assert.Equal(t, map[int]int{31: 10000}, getRevenueByDay(dashboard))
+}
+
 func TestEnrollmentRefundLowersTheDayOfItsPayment(t *testing.T) {
 	env := apitest.Start(t)
 	owner, court := env.CreateCourt()

@@ -50,8 +50,8 @@ type MonthRevenue struct {
 	Days         []DayRevenue
 }
 
-func sumMonthRevenue(db *gorm.DB, ownedVenue venue.Venue, today timerange.Date) (MonthRevenue, error) {
-	year, month, _ := today.At(0, time.UTC).Date()
+func sumMonthRevenue(db *gorm.DB, ownedVenue venue.Venue, date timerange.Date) (MonthRevenue, error) {
+	year, month, _ := date.At(0, time.UTC).Date()
 	startTime := time.Date(year, month, 1, 0, 0, 0, 0, ownedVenue.Location())
 	endTime := startTime.AddDate(0, 1, 0)
 	firstDate, endDate := timerange.DateOf(startTime), timerange.DateOf(endTime)

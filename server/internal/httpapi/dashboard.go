@@ -8,7 +8,7 @@ import (
 )
 
 func (s *Server) GetDashboard(ctx context.Context, request openapi.GetDashboardRequestObject) (openapi.GetDashboardResponseObject, error) {
-	summary, err := s.Dashboard.GetSummary(ctx, getUserID(ctx), request.ID)
+	summary, err := s.Dashboard.GetSummary(ctx, getUserID(ctx), request.ID, request.Params.Date)
 	if err != nil {
 		return nil, err
 	}

@@ -101,8 +101,8 @@ func (s *Service) listBlockConflicts(tx *database.Tx, court venue.Court, period 
 // checkBlockConflicts refuses a block over a hold, another block, or a commitment that is not confirmed.
 func checkBlockConflicts(conflicts []Entry, confirmedSourceIDs []uuid.UUID) error {
 	isCancellable := func(entry Entry) bool { return entry.ExpiresAt == nil && entry.Kind != schedule.KindBlock }
-	if obstacles := slices.DeleteFunc(slices.Clone(conflicts), isCancellable); len(obstacles) > 0 {
-		return newConflictError("block_conflict", obstacles, false)
+	if uncancellableEntries := slices.DeleteFunc(slices.Clone(conflicts), isCancellable); len(uncancellableEntries) > 0 {
+		return newConflictError("block_conflict", uncancellableEntries, false)
 	}
 	for _, conflict := range conflicts {
 		isUnpaidPlanDate := conflict.Kind == schedule.KindPlan && conflict.EntryPayment == nil

@@ -144,13 +144,13 @@ func (s *Service) reserveWeeklyCustomer(tx *database.Tx, court venue.Court, rese
 		reservation.SkippedDates = append(reservation.SkippedDates, conflict.Date)
 	}
 
-	var endlessCount int64
-	err = tx.Model(&schedule.WeeklyReservation{}).Where("source_id IN ? AND last_date IS NULL", sourceIDs).Count(&endlessCount).Error
+	var openEndedCount int64
+	err = tx.Model(&schedule.WeeklyReservation{}).Where("source_id IN ? AND last_date IS NULL", sourceIDs).Count(&openEndedCount).Error
 	if err != nil {
 		return err
 	}
-	if endlessCount > 0 || !isConfirmed {
-		return s.newCustomerConflictError(tx, occupancies, endlessCount == 0)
+	if openEndedCount > 0 || !isConfirmed {
+		return s.newCustomerConflictError(tx, occupancies, openEndedCount == 0)
 	}
 	return s.Schedule.ReserveWeekly(tx, court, reservation)
 }

@@ -1,6 +1,6 @@
 const BOOKING_KINDS = ['booking', 'plan', 'customer'];
 
-const sum = numbers => numbers.reduce((total, number) => total + number, 0);
+const sumNumbers = numbers => numbers.reduce((total, number) => total + number, 0);
 
 function calculateOverlapMs(first, second) {
   const startMs = Math.max(Date.parse(first.start), Date.parse(second.start));
@@ -25,7 +25,7 @@ export function listBookings(schedule) {
 export function calculateOccupancyPercent(schedule) {
   const days = schedule.courts.map(court => court.days[0]);
   const sumOpenTimeMs = selectPeriods =>
-    sum(
+    sumNumbers(
       days.flatMap(day =>
         selectPeriods(day).flatMap(period =>
           day.openSlots.map(slot => calculateOverlapMs(slot, period)),

@@ -26,7 +26,7 @@ export function DashboardSkeleton() {
 function useDashboardQuery(venueId, today) {
   const pollingOptions = usePollingOptions();
   const queries = [
-    useGetDashboardQuery({ id: venueId }, pollingOptions),
+    useGetDashboardQuery({ id: venueId, date: today }, pollingOptions),
     useGetScheduleQuery({ id: venueId, date: today }, pollingOptions),
   ];
   const [dashboard, schedule] = queries.map(query => query.currentData);
@@ -44,7 +44,7 @@ function Figures({ venueId, dashboard, schedule }) {
   const { pendingBalanceCents, pendingBalanceCount } = dashboard;
   const bookings = listBookings(schedule);
   const percent = calculateOccupancyPercent(schedule);
-  const openSchedule = () => navigation.navigate('Schedule', { date: dashboard.date });
+  const openSchedule = () => navigation.navigate('Schedule', { date: undefined });
 
   return (
     <View style={styles.figures}>

@@ -7,16 +7,18 @@ import { Screen } from '../../../../components/Screen';
 import { Text } from '../../../../components/Text';
 import { VenueSelector } from '../../../../components/VenueSelector';
 import { useSelectedVenue } from '../../../../hooks/useSelectedVenue';
-import { useVenueToday } from '../../../../hooks/useServerTime';
+import { useServerTime } from '../../../../hooks/useServerTime';
 import { spacing } from '../../../../theme';
-import { DEFAULT_TIME_ZONE, formatLongDate } from '../../../../utils/datetime';
+import { DEFAULT_TIME_ZONE, formatLongDate, getVenueDate } from '../../../../utils/datetime';
 import { NoVenuesState } from '../../components/NoVenuesState';
+import { getOpeningDate } from '../../schedule/openingDate';
 import { DashboardSkeleton, VenueDashboard } from '../components/VenueDashboard';
 
 export function DashboardScreen() {
   const { t } = useTranslation('ownerDashboard');
   const { query, venue } = useSelectedVenue();
-  const today = useVenueToday(venue?.timeZone ?? DEFAULT_TIME_ZONE);
+  const nowMs = useServerTime();
+  const today = venue ? getOpeningDate(venue, nowMs) : getVenueDate(nowMs, DEFAULT_TIME_ZONE);
 
   return (
     <Screen

@@ -5,9 +5,9 @@ import {
   createDaySchedule,
   createEntry,
 } from '../../../../testing/dashboardFixtures';
-import { createProblemResponse, mockRoute } from '../../../../testing/mockApi';
+import { createJsonResponse, createProblemResponse, mockRoute } from '../../../../testing/mockApi';
 import { renderScreen } from '../../../../testing/renderScreen';
-import { createVenue } from '../../../../testing/venueFixtures';
+import { createHourRange, createVenue, MONDAY, TUESDAY } from '../../../../testing/venueFixtures';
 import { DashboardScreen } from './DashboardScreen';
 
 const SCHEDULE = createDaySchedule([
@@ -66,6 +66,26 @@ test('shows bookings that have ended only with the whole day', async () => {
   expect(screen.getByText('Seu Jorge')).toBeOnTheScreen();
 });
 
+test('after midnight, today is the day that opened and lists the game in progress', async () => {
+  const lateGame = createEntry('customer', 0, 1, {
+    name: 'Turma da Madrugada',
+    ...createHourRange(23, 25, MONDAY),
+  });
+  const mockLateRoute = (route, body) =>
+    mockRoute(route, () => createJsonResponse(body, { serverTime: `${TUESDAY}T00:30:00-03:00` }));
+  mockLateRoute('GET /owner/venues', { items: [createVenue()] });
+  mockLateRoute('GET /notifications/unread', { count: 0, items: [] });
+  const dashboardRequests = mockLateRoute('GET /venues/:id/dashboard', createDashboard());
+  const scheduleRequests = mockLateRoute('GET /venues/:id/schedule', createDaySchedule([lateGame]));
+
+  await renderScreen(DashboardScreen);
+
+  expect(await screen.findByText('Turma da Madrugada')).toBeOnTheScreen();
+  expect(screen.getByText('Segunda-feira, 1 de março')).toBeOnTheScreen();
+  expect(dashboardRequests.at(-1).query).toEqual({ date: MONDAY });
+  expect(scheduleRequests.at(-1).query).toEqual({ date: MONDAY });
+});
+
 test("opens a customer's booking in its sheet", async () => {
   const { user } = await renderDashboard();
   await user.press(await screen.findByRole('button', { name: 'Ver o dia todo (2)' }));
@@ -79,7 +99,7 @@ test.each([
   ['OwnerBookingDetail', /Bruno Lima/, { bookingId: 'booking-1' }],
   ['OwnerPendingBalances', /A receber na quadra/, { venueId: 'venue-1' }],
   ['OwnerTransactions', 'Pagamentos', { venueId: 'venue-1' }],
-  ['Schedule', 'Ver agenda', { date: createDashboard().date }],
+  ['Schedule', 'Ver agenda', { date: undefined }],
   ['OwnerClasses', 'Aulas', { venueId: 'venue-1' }],
 ])('opens %s', async (expectedName, buttonName, expectedParams) => {
   const { user, getCurrentRoute } = await renderDashboard();

@@ -12,7 +12,6 @@ import { spacing } from '../../../../theme';
 import {
   addDays,
   BOOKABLE_DAY_COUNT,
-  getVenueDate,
   parseVenueTime,
 } from '../../../../utils/datetime';
 import { getOpeningDate } from '../openingDate';
@@ -37,11 +36,12 @@ function getStripFirstDate(date, today) {
 
 /** The controls and grid of a venue that has courts. */
 export function VenueSchedule({ venue, isWeek, pickedDate, onPickDate }) {
-  const nowMs = useServerTime();
-  const today = getVenueDate(nowMs, venue.timeZone);
+  const today = getOpeningDate(venue, useServerTime());
   const isOffline = useIsOffline();
   const [pickedCourtId, setPickedCourtId] = useState();
-  const date = pickedDate ?? getOpeningDate(venue, nowMs);
+  const date = pickedDate ?? today;
+  // Today is not stored as a date, so that the grid moves on when the next day opens.
+  const pickDate = newDate => onPickDate(newDate === today ? undefined : newDate);
   const court = venue.courts.find(({ id }) => id === pickedCourtId) ?? venue.courts[0];
   const range = isWeek
     ? { date: getMonday(date), dayCount: DAYS_PER_WEEK, courtId: court.id }
@@ -75,13 +75,13 @@ export function VenueSchedule({ venue, isWeek, pickedDate, onPickDate }) {
 
   return (
     <>
-      <ScheduleToolbar venueId={venue.id} date={date} onPickDate={onPickDate} />
+      <ScheduleToolbar venueId={venue.id} date={date} onPickDate={pickDate} />
       {isWeek ? (
         <>
           <CourtPicker courts={venue.courts} courtId={court.id} onChange={setPickedCourtId} />
           <WeekPager
             firstDate={range.date}
-            onShift={dayCount => onPickDate(addDays(date, dayCount))}
+            onShift={dayCount => pickDate(addDays(date, dayCount))}
           />
         </>
       ) : (
@@ -90,7 +90,7 @@ export function VenueSchedule({ venue, isWeek, pickedDate, onPickDate }) {
           firstDate={getStripFirstDate(date, today)}
           dayCount={STRIP_DAY_COUNT}
           selectedDate={date}
-          onSelect={onPickDate}
+          onSelect={pickDate}
         />
       )}
       {renderGrid()}

@@ -1,6 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { createProblemResponse, mockRoute } from '../../../../testing/mockApi';
+import { createJsonResponse, createProblemResponse, mockRoute } from '../../../../testing/mockApi';
 import { renderScreen } from '../../../../testing/renderScreen';
 import {
   createBookingEntry,
@@ -12,6 +12,7 @@ import {
   createHourTime,
   createVenue,
   MONDAY,
+  TUESDAY,
 } from '../../../../testing/venueFixtures';
 import { ScheduleScreen } from './ScheduleScreen';
 
@@ -82,6 +83,28 @@ test('the add button opens the form on the first free slot', async () => {
   });
 });
 
+test('after midnight, the day that opened is selected and named today', async () => {
+  const mockLateRoute = (route, body) =>
+    mockRoute(route, () => createJsonResponse(body, { serverTime: `${TUESDAY}T00:30:00-03:00` }));
+  mockLateRoute('GET /owner/venues', { items: [createVenue()] });
+  mockLateRoute(SCHEDULE_ROUTE, createSchedule());
+
+  await renderScreen(ScheduleScreen);
+
+  await findButton(/^Livre, Society 1, .*00:00 – 01:00/);
+  expect(screen.queryByRole('button', { name: /23:00 – 00:00/ })).toBeNull();
+  expect(screen.getByRole('radio', { name: 'Hoje, Segunda-feira, 1 de março' })).toBeChecked();
+});
+
+test('returning to today stores no date, so the grid follows the next day', async () => {
+  const { user, getCurrentRoute } = await renderSchedule(createSchedule());
+  await user.press(await screen.findByRole('radio', { name: /^Quinta-feira, 4 de março/ }));
+
+  await user.press(screen.getByRole('radio', { name: /^Hoje/ }));
+
+  expect(getCurrentRoute().params).toEqual({ date: undefined });
+});
+
 test('the week view requests seven days of the chosen court from Monday', async () => {
   const { user, requests } = await renderSchedule(createSchedule());
   await user.press(await screen.findByRole('radio', { name: /^Quinta-feira, 4 de março/ }));
@@ -133,7 +156,7 @@ test('a failed load can be retried', async () => {
   expect(await screen.findByText('Troca da rede')).toBeOnTheScreen();
 });
 
-test('a venue without courts leads to its checklist', async () => {
+test('a venue without courts leads to the court editor', async () => {
   const { user, getCurrentRoute } = await renderSchedule(createSchedule(), [
     createVenue({ courts: [] }),
   ]);
