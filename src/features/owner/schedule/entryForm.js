@@ -52,9 +52,29 @@ export function createDefaultValues({ courtId, start, end }) {
   };
 }
 
-/** Returns the end date that keeps a block's length when it starts on `newStartDate`. */
-export function shiftEndDate({ startDate, endDate }, newStartDate) {
-  return addDays(newStartDate, parseVenueTime(endDate).diff(parseVenueTime(startDate), 'days'));
+/** An end time that is not after the start time falls on the next day. */
+function getImpliedEndDate({ startDate, start, end }) {
+  return addDays(startDate, end <= start ? 1 : 0);
+}
+
+/**
+ * Returns the `endDate` and `end` after `change`, which sets one date or time of `values`. They
+ * follow the start, except for those among `touchedFields`, which the owner picked.
+ */
+export function adjustEnd(values, change, touchedFields) {
+  const period = { ...values, ...change };
+  const parseTime = (date, time) => parseVenueTime(`${date}T${time}Z`);
+  const shiftedEnd = parseTime(values.endDate, values.end).add(
+    parseTime(period.startDate, period.start).diff(parseTime(values.startDate, values.start)),
+  );
+  if (change.startDate) {
+    return { endDate: shiftedEnd.format('YYYY-MM-DD'), end: period.end };
+  }
+  if (change.endDate || touchedFields.endDate) {
+    return { endDate: period.endDate, end: period.end };
+  }
+  const end = change.start && !touchedFields.end ? shiftedEnd.format('HH:mm') : period.end;
+  return { endDate: getImpliedEndDate({ ...period, end }), end };
 }
 
 export function toBlockInput({ startDate, start, endDate, end, reason }, timeZone) {
@@ -65,11 +85,10 @@ export function toBlockInput({ startDate, start, endDate, end, reason }, timeZon
   };
 }
 
-/** An end time before the start time falls on the next day. */
 export function toCustomerBookingInput({ startDate, start, end, name, phone, isWeekly }, timeZone) {
   return {
     start: createVenueTime(startDate, start, timeZone),
-    end: createVenueTime(addDays(startDate, end < start ? 1 : 0), end, timeZone),
+    end: createVenueTime(getImpliedEndDate({ startDate, start, end }), end, timeZone),
     name,
     phone,
     isWeekly,

@@ -1,39 +1,43 @@
-import { useWatch } from 'react-hook-form';
+import { useFormState, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { DateTimeField, FormDateTimeField } from '../../../../components/DateTimeField';
+import { FormDateTimeField } from '../../../../components/DateTimeField';
 import { ListGroup } from '../../../../components/ListGroup';
 import { Notice } from '../../../../components/Notice';
 import { FormTextField } from '../../../../components/TextField';
 import { spacing } from '../../../../theme';
 import { formatPhone } from '../../../../utils/identifiers';
 import { SwitchField } from '../../components/SwitchField';
-import { MAX_NAME_LENGTH, shiftEndDate } from '../entryForm';
+import { adjustEnd, MAX_NAME_LENGTH } from '../entryForm';
 import { ReasonField } from './ReasonField';
 
-function StartDateField({ form, ...fieldProps }) {
-  const startDate = useWatch({ control: form.control, name: 'startDate' });
+/** One of the dates and times of the entry. Changing it also adjusts the end. */
+function PeriodField({ form, name, ...fieldProps }) {
+  const { t } = useTranslation('ownerSchedule');
+  const { touchedFields } = useFormState({ control: form.control });
 
-  function setStartDate(date) {
-    form.setValue('endDate', shiftEndDate(form.getValues(), date));
-    form.setValue('startDate', date, { shouldDirty: true });
+  function setField(value) {
+    const { endDate, end } = adjustEnd(form.getValues(), { [name]: value }, touchedFields);
+    form.setValue(name, value, { shouldTouch: true });
+    form.setValue('endDate', endDate);
+    form.setValue('end', end);
+    form.clearErrors(['start', 'end']);
   }
 
-  return <DateTimeField mode="date" value={startDate} onChange={setStartDate} {...fieldProps} />;
-}
-
-function TimeField({ form, name }) {
-  const { t } = useTranslation('ownerSchedule');
   return (
     <FormDateTimeField
       control={form.control}
       name={name}
-      mode="time"
       label={t(`form.${name}`)}
-      style={styles.timeField}
+      onChange={setField}
+      {...fieldProps}
     />
   );
+}
+
+function TimeField(fieldProps) {
+  return <PeriodField mode="time" style={styles.timeField} {...fieldProps} />;
 }
 
 export function BlockFields({ form, today }) {
@@ -42,20 +46,14 @@ export function BlockFields({ form, today }) {
   return (
     <>
       <View style={styles.row}>
-        <StartDateField
-          form={form}
-          label={t('form.startDate')}
+        <PeriodField form={form} name="startDate" mode="date"
           minimumDate={today}
           style={styles.dateField}
         />
         <TimeField form={form} name="start" />
       </View>
       <View style={styles.row}>
-        <FormDateTimeField
-          control={form.control}
-          name="endDate"
-          mode="date"
-          label={t('form.endDate')}
+        <PeriodField form={form} name="endDate" mode="date"
           minimumDate={startDate}
           style={styles.dateField}
         />
@@ -71,7 +69,7 @@ export function CustomerFields({ form, today }) {
 
   return (
     <>
-      <StartDateField form={form} label={t('form.date')} minimumDate={today} />
+      <PeriodField form={form} name="startDate" mode="date" label={t('form.date')} minimumDate={today} />
       <View style={styles.row}>
         <TimeField form={form} name="start" />
         <TimeField form={form} name="end" />

@@ -9,8 +9,8 @@ import { useShowToast } from '../../../../components/Toast';
 import { useIsOffline } from '../../../../hooks/useIsOffline';
 import { formatTime } from '../../../../utils/datetime';
 import { formatPhone } from '../../../../utils/identifiers';
-import { describeEntry, formatPeriod, getDisplayKind } from '../entryTexts';
 import { ContactButtons } from '../../components/ContactButtons';
+import { describeEntry, formatPeriod, getDisplayKind } from '../entryTexts';
 
 /** Runs the mutation of `useMutation`, and on success shows `message` and calls `onDone`. */
 function useRemoval(useMutation, message, onDone) {

@@ -2,8 +2,8 @@ import { useTranslation } from 'react-i18next';
 
 import { useGetVenueQuery } from '../../../../api';
 import { ScreenHeader } from '../../../../components/ScreenHeader';
-import { EntryForm } from '../components/EntryForm';
 import { PendingScreen } from '../../components/PendingScreen';
+import { EntryForm } from '../components/EntryForm';
 
 /** Route parameters: `venueId`, and the `courtId`, `start` and `end` that the form starts with. */
 export function EntryFormScreen({ route }) {

@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { createProblemResponse, mockRoute } from '../../../../testing/mockApi';
 import { renderScreen } from '../../../../testing/renderScreen';
@@ -50,6 +50,23 @@ test('blocks the chosen range and closes', async () => {
     params: { id: 'court-2' },
     body: { ...RANGE, reason: 'Chuva' },
   });
+});
+
+test('an end picked past midnight is on the next day, and stays when the start changes', async () => {
+  const requests = mockRoute(BLOCK_ROUTE, {});
+  const { user } = await renderForm(createHourRange(17, 18, MONDAY));
+  async function pickTime(label, time) {
+    await user.press(await findButton(label));
+    fireEvent(screen.getByTestId('date-time-picker'), 'confirm', time);
+  }
+
+  await pickTime(/^Fim: /, '01:00');
+  await pickTime(/^Início: /, '20:00');
+  await user.press(screen.getByRole('radio', { name: 'Chuva' }));
+  await user.press(await findButton('Bloquear horário'));
+
+  await screen.findByText('Horário bloqueado.');
+  expect(requests[0].body).toMatchObject(createHourRange(20, 25, MONDAY));
 });
 
 test('a block needs a reason', async () => {

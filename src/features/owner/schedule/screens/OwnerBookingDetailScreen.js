@@ -9,10 +9,10 @@ import { ScreenHeader } from '../../../../components/ScreenHeader';
 import { useIsOffline } from '../../../../hooks/useIsOffline';
 import { usePollingOptions } from '../../../../hooks/usePollingOptions';
 import { formatAmount } from '../../../../utils/money';
+import { PendingScreen } from '../../components/PendingScreen';
 import { PlayerCard } from '../../components/PlayerCard';
 import { BalanceSheet } from '../components/BalanceSheet';
 import { AmountsCard, GameCard } from '../components/BookingCards';
-import { PendingScreen } from '../../components/PendingScreen';
 
 function CancellationNotices({ booking }) {
   const { t } = useTranslation('ownerSchedule');
