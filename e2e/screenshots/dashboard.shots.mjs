@@ -1,53 +1,62 @@
-import { getButton } from '../support/booking.mjs';
-import { createDraftOwner, switchToOwnerMode } from '../support/dashboard.mjs';
+import moment from 'moment-timezone';
+import { getButton, getTab } from '../support/booking.mjs';
+import { captureRequestStates, captureVisible } from '../support/captureStates.mjs';
+import { createDraftOwner, openOwnerTab, switchToOwnerMode } from '../support/dashboard.mjs';
 import { capture, expect, OWNER_EMAIL, setOffline, test } from '../support/index.mjs';
 
-async function captureLists(page, suffix, expectedText) {
-  for (const [name, buttonName] of [
-    ['balances', /A receber na quadra|Due at the court/],
-    ['transactions', /Pagamentos|Payments/],
-  ]) {
-    await getButton(page, buttonName).click();
-    await expect(page.getByText(expectedText).first()).toBeVisible();
-    await capture(page, `dashboard-${name}${suffix}`);
-    await getButton(page, /Voltar|Back/).click();
-  }
-}
+const DASHBOARD_TAB = /Painel|Dashboard/;
+const LISTS = [
+  { name: 'balances', label: /A receber na quadra|Due at the court/, url: /\/pending-balances/ },
+  { name: 'transactions', label: /Pagamentos|Payments/, url: /\/transactions/ },
+];
 
-test('loading, error, figures, lists and offline', async ({ openApp }) => {
+test.use({ serverName: 'dashboard' });
+
+const getOfflineBanner = page => page.getByText('Offline.').filter({ visible: true });
+const pressBack = page => getButton(page, /^(Voltar|Back)$/).click();
+
+test('figures and lists, with their loading, error and offline states', async ({
+  openApp,
+  control,
+}) => {
+  const { now } = await control.getClock();
+  await control.setClock(moment.tz(now, 'America/Sao_Paulo').hour(17).minute(42).format());
   const page = await openApp({ email: OWNER_EMAIL });
-  let resolveRoute;
-  const pendingRoute = new Promise(resolve => (resolveRoute = resolve));
-  await page.route(/\/venues\/.+\/dashboard/, route => resolveRoute(route), { times: 1 });
-  await switchToOwnerMode(page);
-  await page.getByRole('tab', { name: /Painel|Dashboard/ }).click();
-  await expect(getButton(page, /Pagamentos|Payments/)).toBeAttached();
-  await capture(page, 'dashboard-loading');
-
-  await (await pendingRoute).fulfill({ status: 503 });
-  const retryButton = getButton(page, /Tentar de novo|Try again/);
-  await expect(retryButton).toBeVisible();
-  await capture(page, 'dashboard-error');
-
-  await retryButton.click();
-  await expect(page.getByRole('slider')).toBeVisible();
-  await capture(page, 'dashboard');
-
-  await captureLists(page, '', /Abra uma para|Open one to|O que entrou|What came in/);
+  await captureRequestStates(page, /\/venues\/.+\/dashboard/, 'dashboard', async () => {
+    await switchToOwnerMode(page);
+    await getTab(page, DASHBOARD_TAB).click();
+    await expect(getButton(page, LISTS[1].label)).toBeAttached();
+  });
+  await captureVisible(page, page.getByRole('slider'), 'dashboard');
   await setOffline(page, true);
-  await expect(page.getByText('Offline.').first()).toBeVisible();
-  await capture(page, 'dashboard-offline');
+  await captureVisible(page, getOfflineBanner(page), 'dashboard-offline');
+  await setOffline(page, false);
+  await expect(getOfflineBanner(page)).toBeHidden();
+  await getButton(page, LISTS[1].label).scrollIntoViewIfNeeded();
+  await capture(page, 'dashboard-today');
+
+  for (const { name, label, url } of LISTS) {
+    await captureRequestStates(page, url, `dashboard-${name}`, () =>
+      getButton(page, label).click(),
+    );
+    const description = page.getByText(/Abra uma para|Open one to|O que entrou|What came in/);
+    await captureVisible(page, description, `dashboard-${name}`);
+    await setOffline(page, true);
+    await captureVisible(page, getOfflineBanner(page), `dashboard-${name}-offline`);
+    await setOffline(page, false);
+    await expect(getOfflineBanner(page)).toBeHidden();
+    await pressBack(page);
+  }
 });
 
 test('draft venue', async ({ openApp, createApi }) => {
-  const page = await openApp({ email: await createDraftOwner(createApi) });
-  await switchToOwnerMode(page);
-  await page.getByRole('tab', { name: /Painel|Dashboard/ }).click();
-  await expect(page.getByRole('slider')).toBeVisible();
-  await capture(page, 'dashboard-draft');
-  await captureLists(
-    page,
-    '-empty',
-    /Nada a receber|Nothing to collect|Nenhum pagamento|No payments/,
-  );
+  const page = await openOwnerTab(openApp, await createDraftOwner(createApi), DASHBOARD_TAB);
+  await captureVisible(page, page.getByRole('slider'), 'dashboard-draft');
+
+  for (const { name, label } of LISTS) {
+    await getButton(page, label).click();
+    const title = page.getByText(/Nada a receber|Nothing to collect|Nenhum pagamento|No payments/);
+    await captureVisible(page, title, `dashboard-${name}-empty`);
+    await pressBack(page);
+  }
 });

@@ -1,5 +1,9 @@
 import { getButton, getRadio, test } from '../support/booking.mjs';
-import { captureRequestStates } from '../support/captureStates.mjs';
+import {
+  captureInViewport,
+  captureRequestStates,
+  captureVisible,
+} from '../support/captureStates.mjs';
 import { createDraftOwner, openOwnerTab } from '../support/dashboard.mjs';
 import { capture, expect, OWNER_EMAIL, setOffline } from '../support/index.mjs';
 import {
@@ -15,6 +19,7 @@ import { COURT_INPUT } from '../support/scheduleOwner.mjs';
 import { createDayActions, getNextWeekday, MONDAY } from '../support/venue.mjs';
 
 const SCHEDULE_URL = /\/schedule\?/;
+const VENUE_URL = /\/venues\/[\w-]+$/;
 const BOOKING_URL = /\/bookings\/[\w-]+$/;
 
 test.use({ serverName: 'schedule' });
@@ -22,12 +27,27 @@ test.use({ serverName: 'schedule' });
 const getAddButton = page => getButton(page, /Block or book a time|Bloquear ou reservar um/);
 
 async function captureSheet(page, name) {
-  await expect(page.getByRole('dialog').getByRole('button').last()).toBeInViewport({ ratio: 1 });
+  await captureInViewport(page, page.getByRole('dialog').getByRole('button').last(), name);
+}
+
+/** Captures the screen once being offline has disabled `button`, then reconnects. */
+async function captureOffline(page, button, name) {
+  await setOffline(page, true);
+  await expect(button).toBeDisabled();
   await capture(page, name);
+  await setOffline(page, false);
+  await expect(button).toBeEnabled();
 }
 
 async function closeSheet(page) {
   await page.getByRole('dialog').getByRole('button').last().click();
+  await expect(page.getByRole('dialog')).toBeHidden();
+}
+
+async function discardForm(page) {
+  await closeSheet(page);
+  await getButton(page, /^(Back|Voltar)$/).click();
+  await getButton(page, /^(Discard|Descartar)$/).click();
   await expect(page.getByRole('dialog')).toBeHidden();
 }
 
@@ -62,27 +82,37 @@ test('day, week and entries', async ({ openApp, createApi, control }) => {
   await getCell(page, 'Blocked|Bloqueio', firstCourt.name, '17:00').click();
   await captureSheet(page, 'schedule-block');
   await closeSheet(page);
+  await getCell(page, 'Held|Em pagamento', firstCourt.name, '19:00').click();
+  await captureSheet(page, 'schedule-hold');
+  await closeSheet(page);
   await getButton(page, /^Pelada do Seu Jorge/).click();
   await captureSheet(page, 'schedule-customer');
   await closeSheet(page);
 
   await dragOverFreeCells(page, firstCourt.name, '20:00', '21:00');
   await capture(page, 'schedule-drag');
-  await page.mouse.up();
-  await expect(getRadio(page, /Rain|Chuva/)).toBeVisible();
-  await capture(page, 'schedule-form-block');
+  await captureRequestStates(page, VENUE_URL, 'schedule-form', () => page.mouse.up());
+  await captureVisible(page, getRadio(page, /Rain|Chuva/), 'schedule-form-block');
   await page.getByRole('tab', { name: /Off-app|por fora/ }).click();
   await capture(page, 'schedule-form-customer');
-  await getButton(page, /^(Back|Voltar)$/).click();
+  const saveButton = getButton(page, /Save booking|Salvar reserva/);
+  await captureOffline(page, saveButton, 'schedule-form-offline');
+  await saveButton.click();
+  await page.getByRole('alert').scrollIntoViewIfNeeded();
+  await capture(page, 'schedule-form-invalid');
+  await page.getByRole('textbox').first().fill('Turma do Zé');
+  await pickEndTime(page, '23:00');
+  await getRadio(page, 'Society 2').click();
+  await saveButton.click();
+  await captureSheet(page, 'schedule-taken');
+  await discardForm(page);
 
   await page.getByRole('tab', { name: /Week|Semana/ }).click();
   await getRadio(page, 'Society 2').click();
   await expect(getButton(page, /^Time da Padaria/)).toBeAttached();
   await capture(page, 'schedule-week');
 
-  await setOffline(page, true);
-  await expect(getAddButton(page)).toBeDisabled();
-  await capture(page, 'schedule-offline');
+  await captureOffline(page, getAddButton(page), 'schedule-offline');
 });
 
 test('booking, cancellation and conflict', async ({ openApp, createApi, control, court }) => {
@@ -94,29 +124,33 @@ test('booking, cancellation and conflict', async ({ openApp, createApi, control,
   await getRadio(page, /Rain|Chuva/).click();
   await getButton(page, /Block this time|Bloquear horário/).click();
   await captureSheet(page, 'schedule-conflict');
-  await closeSheet(page);
-  await getButton(page, /^(Back|Voltar)$/).click();
-  await getButton(page, /^(Discard|Descartar)$/).click();
-  await expect(page.getByRole('dialog')).toBeHidden();
+  await discardForm(page);
   await capture(page, 'schedule-scrolled');
 
   await searchBooking(page, 'AAAAAA');
   await expect(page.getByRole('alert')).toBeVisible();
   await capture(page, 'schedule-search');
+  await captureOffline(page, getButton(page, /^(Search|Buscar)$/), 'schedule-search-offline');
   await page.getByRole('textbox').fill(booking.code);
   await page.getByRole('textbox').press('Enter');
   const balanceButton = getButton(page, /Mark balance paid|Marcar saldo/);
   await expect(balanceButton).toBeVisible();
   await capture(page, 'owner-booking');
+  await captureOffline(page, balanceButton, 'owner-booking-offline');
   await balanceButton.click();
   await captureSheet(page, 'owner-booking-balance');
   await getButton(page, /Yes, I received|Sim, recebi/).click();
-  await expect(balanceButton).toBeHidden();
+  const toast = page.getByText(/Balance marked as paid|Saldo marcado como pago/);
+  await expect(toast).toBeVisible();
+  await expect(toast).toBeHidden();
+  await capture(page, 'owner-booking-paid');
 
   await getButton(page, /Cancel booking|Cancelar reserva/).click();
   await getRadio(page, /Rain|Chuva/).click();
+  const refundButton = getButton(page, /Cancel and refund|Cancelar e devolver/);
+  await captureOffline(page, refundButton, 'owner-booking-cancellation-offline');
   await capture(page, 'owner-booking-cancellation');
-  await getButton(page, /Cancel and refund|Cancelar e devolver/).click();
+  await refundButton.click();
   await expect(page.getByText(/^(Cancelled|Cancelada)$/)).toBeVisible();
   await capture(page, 'owner-booking-cancelled');
 });

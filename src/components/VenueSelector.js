@@ -14,10 +14,10 @@ import { Text } from './Text';
 import { Touchable } from './Touchable';
 
 /**
- * The name of the owner's selected venue, in the text style `variant`. With several venues it is a
+ * The name of the owner's selected venue, as a `Text` with `textProps`. With several venues it is a
  * button that switches between them.
  */
-export function VenueSelector({ variant = 'headline', style }) {
+export function VenueSelector(textProps) {
   const { t } = useTranslation('ownerSchedule');
   const dispatch = useDispatch();
   const { venues, venue } = useSelectedVenue();
@@ -31,23 +31,28 @@ export function VenueSelector({ variant = 'headline', style }) {
   if (!venue) {
     return null;
   }
+  const nameText = (
+    <Text
+      variant="bodyStrong"
+      numberOfLines={2}
+      maxFontSizeMultiplier={1.4}
+      style={styles.name}
+      {...textProps}
+    >
+      {venue.name}
+    </Text>
+  );
   if (venues.length === 1) {
-    return (
-      <Text variant={variant} numberOfLines={1} style={style}>
-        {venue.name}
-      </Text>
-    );
+    return nameText;
   }
   return (
     <>
       <Touchable
         aria-label={t('venueSelector.label', { name: venue.name })}
         onPress={() => setIsOpen(true)}
-        style={[styles.button, style]}
+        style={styles.button}
       >
-        <Text variant={variant} numberOfLines={1} style={styles.name}>
-          {venue.name}
-        </Text>
+        {nameText}
         <Icon name="chevron-down" />
       </Touchable>
       {isOpen && (

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Badge } from '../../../../components/Badge';
 import { Button } from '../../../../components/Button';
@@ -18,9 +18,12 @@ import { EntrySheet } from '../../schedule/components/EntrySheet';
 import { describeEntry } from '../../schedule/entryTexts';
 
 const COLLAPSED_ROW_COUNT = 3;
+/** The badge moves below the texts when it would leave them less than this width. */
+const MIN_TEXTS_WIDTH = 112;
 
 function BookingRow({ booking, onPress }) {
   const { t } = useTranslation('ownerDashboard');
+  const { fontScale } = useWindowDimensions();
   const { title, status, icon, tone } = describeEntry(booking);
   const { court, start, end } = booking;
   const hourCount = parseVenueTime(end).diff(start, 'hours', true);
@@ -31,7 +34,7 @@ function BookingRow({ booking, onPress }) {
         {formatTime(start)}
       </Text>
       <View style={styles.summary}>
-        <View style={styles.texts}>
+        <View style={[styles.texts, { flexBasis: MIN_TEXTS_WIDTH * fontScale }]}>
           <Text variant="bodyStrong" numberOfLines={2}>
             {title}
           </Text>
@@ -116,7 +119,6 @@ export function TodayBookings({ bookings, onOpenSchedule }) {
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingVertical: spacing.md },
   time: { minWidth: 52 },
-  // The badge moves below the texts when it would leave them less than their basis.
   summary: {
     flex: 1,
     flexDirection: 'row',
@@ -124,5 +126,5 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.xs,
   },
-  texts: { flexGrow: 1, flexShrink: 1, flexBasis: 112 },
+  texts: { flexGrow: 1, flexShrink: 1 },
 });

@@ -6,10 +6,10 @@ import { useGetDashboardQuery, useGetScheduleQuery } from '../../../../api';
 import { useLiveVenue } from '../../../../api/live';
 import { ErrorNotice } from '../../../../components/Notice';
 import { QueryView } from '../../../../components/QueryView';
-import { CardSkeletons } from '../../../../components/Skeleton';
+import { Skeleton, SkeletonGroup } from '../../../../components/Skeleton';
 import { useIsOffline } from '../../../../hooks/useIsOffline';
 import { usePollingOptions } from '../../../../hooks/usePollingOptions';
-import { spacing } from '../../../../theme';
+import { radii, spacing } from '../../../../theme';
 import { formatPrice } from '../../../../utils/money';
 import { calculateOccupancyPercent, listBookings } from '../daySummary';
 import { RevenueCard } from './RevenueCard';
@@ -19,7 +19,17 @@ import { TodayBookings } from './TodayBookings';
 import { VenueStatusCard } from './VenueStatusCard';
 
 export function DashboardSkeleton() {
-  return <CardSkeletons heights={[200, 92, 200]} />;
+  return (
+    <SkeletonGroup>
+      <Skeleton height={256} radius={radii.card} />
+      <View style={styles.stats}>
+        <Skeleton height={92} radius={radii.card} style={styles.statSkeleton} />
+        <Skeleton height={92} radius={radii.card} style={styles.statSkeleton} />
+      </View>
+      <Skeleton width={72} height={24} />
+      <Skeleton height={200} radius={radii.card} />
+    </SkeletonGroup>
+  );
 }
 
 /** Returns the venue's figures and its schedule for `today` as one query result. */
@@ -93,4 +103,5 @@ export function VenueDashboard({ venue, today }) {
 const styles = StyleSheet.create({
   figures: { gap: spacing.md },
   stats: { flexDirection: 'row', gap: spacing.sm },
+  statSkeleton: { flex: 1 },
 });

@@ -14,6 +14,8 @@ import { NoVenuesState } from '../../components/NoVenuesState';
 import { getOpeningDate } from '../../schedule/openingDate';
 import { DashboardSkeleton, VenueDashboard } from '../components/VenueDashboard';
 
+const HEADER_TEXT_PROPS = { numberOfLines: 1, maxFontSizeMultiplier: 1.4 };
+
 export function DashboardScreen() {
   const { t } = useTranslation('ownerDashboard');
   const { query, venue } = useSelectedVenue();
@@ -25,13 +27,13 @@ export function DashboardScreen() {
       header={
         <View style={styles.header}>
           <View style={styles.title}>
-            <Text variant="caption" color="textMuted" numberOfLines={1}>
+            <Text variant="caption" color="textMuted" {...HEADER_TEXT_PROPS}>
               {formatLongDate(today)}
             </Text>
             {venue ? (
-              <VenueSelector />
+              <VenueSelector variant="headline" {...HEADER_TEXT_PROPS} />
             ) : (
-              <Text role="heading" variant="headline">
+              <Text role="heading" variant="headline" {...HEADER_TEXT_PROPS}>
                 {t('title')}
               </Text>
             )}

@@ -26,3 +26,14 @@ test("shows a pending refund of a deleted account's enrolment as a negative amou
   expect(screen.getByText('Conta excluída')).toBeOnTheScreen();
   expect(screen.getByText(/Reembolso em andamento · Seg, 1 mar 09:30/)).toBeOnTheScreen();
 });
+
+test('an empty list leads to the schedule', async () => {
+  mockRoute('GET /venues/:id/transactions', { items: [] });
+  const { user, getCurrentRoute } = await renderScreen(TransactionsScreen, {
+    params: { venueId: 'venue-1' },
+  });
+
+  await user.press(await screen.findByRole('button', { name: 'Ver agenda' }));
+
+  expect(getCurrentRoute()).toMatchObject({ name: 'Home', params: { screen: 'Schedule' } });
+});

@@ -32,11 +32,7 @@ export function GameCard({ booking }) {
       />
       <Divider />
       <View style={styles.row}>
-        <View
-          accessible
-          accessibilityLabel={`${t('booking.code')}: ${[...code].join(' ')}`}
-          style={styles.texts}
-        >
+        <View accessible accessibilityLabel={`${t('booking.code')}: ${[...code].join(' ')}`}>
           <Text variant="overline" color="textMuted">
             {t('booking.code')}
           </Text>
@@ -88,7 +84,12 @@ export function AmountsCard({ booking }) {
 
 const styles = StyleSheet.create({
   card: { gap: spacing.md },
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  texts: { flex: 1 },
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: spacing.sm,
+  },
   code: { letterSpacing: 3 },
 });

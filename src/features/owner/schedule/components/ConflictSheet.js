@@ -38,7 +38,11 @@ function BlockConsequences({ conflicts }) {
   const hasKind = kind => conflicts.some(entry => entry.kind === kind);
   const [refundCents, paidOnSiteCents] = [sumCents('paidCents'), sumCents('paidOnSiteCents')];
   const sentences = [
-    refundCents > 0 && t('conflict.refund', { amount: formatAmount(refundCents) }),
+    refundCents > 0 &&
+      t('conflict.refund', {
+        count: conflicts.filter(entry => entry.paidCents > 0).length,
+        amount: formatAmount(refundCents),
+      }),
     paidOnSiteCents > 0 && t('booking.returnOnSite', { amount: formatAmount(paidOnSiteCents) }),
     (hasKind('plan') || hasKind('class')) && t('conflict.skippedDates'),
     hasKind('customer') && t('conflict.tellCustomers'),

@@ -1,6 +1,6 @@
 import { useFormState, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { FormDateTimeField } from '../../../../components/DateTimeField';
 import { ListGroup } from '../../../../components/ListGroup';
@@ -12,9 +12,13 @@ import { SwitchField } from '../../components/SwitchField';
 import { adjustEnd, MAX_NAME_LENGTH } from '../entryForm';
 import { ReasonField } from './ReasonField';
 
+/** The share of its row that a field takes. Large text puts a date and a time on separate rows. */
+const FIELD_WIDTHS_BY_MODE = { date: 126, time: 84 };
+
 /** One of the dates and times of the entry. Changing it also adjusts the end. */
-function PeriodField({ form, name, ...fieldProps }) {
+function PeriodField({ form, name, mode, ...fieldProps }) {
   const { t } = useTranslation('ownerSchedule');
+  const width = FIELD_WIDTHS_BY_MODE[mode] * useWindowDimensions().fontScale;
   const { touchedFields } = useFormState({ control: form.control });
 
   function setField(value) {
@@ -30,14 +34,12 @@ function PeriodField({ form, name, ...fieldProps }) {
       control={form.control}
       name={name}
       label={t(`form.${name}`)}
+      mode={mode}
       onChange={setField}
+      style={{ flexBasis: width, flexGrow: width }}
       {...fieldProps}
     />
   );
-}
-
-function TimeField(fieldProps) {
-  return <PeriodField mode="time" style={styles.timeField} {...fieldProps} />;
 }
 
 export function BlockFields({ form, today }) {
@@ -46,18 +48,12 @@ export function BlockFields({ form, today }) {
   return (
     <>
       <View style={styles.row}>
-        <PeriodField form={form} name="startDate" mode="date"
-          minimumDate={today}
-          style={styles.dateField}
-        />
-        <TimeField form={form} name="start" />
+        <PeriodField form={form} name="startDate" mode="date" minimumDate={today} />
+        <PeriodField form={form} name="start" mode="time" />
       </View>
       <View style={styles.row}>
-        <PeriodField form={form} name="endDate" mode="date"
-          minimumDate={startDate}
-          style={styles.dateField}
-        />
-        <TimeField form={form} name="end" />
+        <PeriodField form={form} name="endDate" mode="date" minimumDate={startDate} />
+        <PeriodField form={form} name="end" mode="time" />
       </View>
       <ReasonField form={form} hint={t('form.reasonHint')} />
     </>
@@ -69,10 +65,18 @@ export function CustomerFields({ form, today }) {
 
   return (
     <>
-      <PeriodField form={form} name="startDate" mode="date" label={t('form.date')} minimumDate={today} />
       <View style={styles.row}>
-        <TimeField form={form} name="start" />
-        <TimeField form={form} name="end" />
+        <PeriodField
+          form={form}
+          name="startDate"
+          mode="date"
+          label={t('form.date')}
+          minimumDate={today}
+        />
+      </View>
+      <View style={styles.row}>
+        <PeriodField form={form} name="start" mode="time" />
+        <PeriodField form={form} name="end" mode="time" />
       </View>
       <FormTextField
         control={form.control}
@@ -111,7 +115,5 @@ export function CustomerFields({ form, today }) {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: spacing.sm },
-  dateField: { flex: 3 },
-  timeField: { flex: 2 },
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
 });

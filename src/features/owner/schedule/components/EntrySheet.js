@@ -106,7 +106,7 @@ export function EntrySheet({ entry, court, onClose }) {
   return (
     <Sheet
       title={describeEntry(entry).title}
-      message={`${court.name} · ${formatPeriod(entry)}`}
+      message={`${court.name}\n${formatPeriod(entry)}`}
       onClose={onClose}
     >
       <Details entry={entry} onClose={onClose} />

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Chip } from '../../../../components/Chip';
 import { ChipRow } from '../../../../components/ChipRow';
+import { Text } from '../../../../components/Text';
 import { FormTextField } from '../../../../components/TextField';
 import { spacing } from '../../../../theme';
 import { MAX_REASON_LENGTH } from '../entryForm';
@@ -20,7 +21,6 @@ export function ReasonField({ form, hint }) {
         control={form.control}
         name="reason"
         label={t('reason.label')}
-        hint={hint}
         maxLength={MAX_REASON_LENGTH}
         enterKeyHint="done"
       />
@@ -36,6 +36,9 @@ export function ReasonField({ form, hint }) {
           />
         ))}
       </ChipRow>
+      <Text variant="caption" color="textMuted">
+        {hint}
+      </Text>
     </View>
   );
 }

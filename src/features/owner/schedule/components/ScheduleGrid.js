@@ -80,7 +80,7 @@ export function ScheduleGrid({ columns, isWeek, today, nowMs, ...columnProps }) 
               {isWeek ? (
                 <DayHeading date={date} isToday={date === today} />
               ) : (
-                <GridText variant="captionStrong" isStrong align="center" numberOfLines={2}>
+                <GridText variant="captionStrong" isStrong align="center" numberOfLines={3}>
                   {court.name}
                 </GridText>
               )}

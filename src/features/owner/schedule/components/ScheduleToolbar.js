@@ -7,6 +7,7 @@ import { useLiveVenue } from '../../../../api/live';
 import { IconButton } from '../../../../components/IconButton';
 import { LiveBadge } from '../../../../components/LiveBadge';
 import { VenueSelector } from '../../../../components/VenueSelector';
+import { useIsOffline } from '../../../../hooks/useIsOffline';
 import { useServices } from '../../../../services/ServicesContext';
 import { spacing } from '../../../../theme';
 
@@ -15,6 +16,7 @@ export function ScheduleToolbar({ venueId, date, onPickDate }) {
   const { t } = useTranslation('ownerSchedule');
   const navigation = useNavigation();
   const { DateTimePicker } = useServices();
+  const isOffline = useIsOffline();
   const liveStatus = useLiveVenue(venueId);
   const [isPickerOpen, setIsPickerOpen] = useState(false);
 
@@ -26,9 +28,9 @@ export function ScheduleToolbar({ venueId, date, onPickDate }) {
   return (
     <View style={styles.toolbar}>
       <View style={styles.venue}>
-        <VenueSelector variant="bodyStrong" />
+        <VenueSelector />
       </View>
-      <LiveBadge status={liveStatus} />
+      {!isOffline && <LiveBadge status={liveStatus} />}
       <IconButton
         icon="calendar-blank-outline"
         label={t('toolbar.pickDate')}

@@ -9,11 +9,7 @@ import { useIsOffline } from '../../../../hooks/useIsOffline';
 import { usePollingOptions } from '../../../../hooks/usePollingOptions';
 import { useServerTime } from '../../../../hooks/useServerTime';
 import { spacing } from '../../../../theme';
-import {
-  addDays,
-  BOOKABLE_DAY_COUNT,
-  parseVenueTime,
-} from '../../../../utils/datetime';
+import { addDays, BOOKABLE_DAY_COUNT, parseVenueTime } from '../../../../utils/datetime';
 import { getOpeningDate } from '../openingDate';
 import { CourtPicker } from './CourtPicker';
 import { GridSkeleton } from './GridSkeleton';

@@ -88,7 +88,7 @@ test('a block over bookings states the refund, then confirms exactly those booki
     body.confirmedSourceIds ? {} : createConflict([createBookingEntry()], true),
   );
   const { user } = await submitBlock();
-  await screen.findByText(/recebem R\$\s150,00 de volta/);
+  await screen.findByText(/recebe R\$\s150,00 de volta/);
 
   await user.press(await findButton('Cancelar e bloquear'));
 

@@ -33,7 +33,7 @@ function RefundSummary({ booking }) {
     <>
       <Card style={styles.card}>
         <Text variant="subheading">{booking.player?.name}</Text>
-        <Text color="textMuted">{`${booking.court.name} · ${formatPeriod(booking)}`}</Text>
+        <Text color="textMuted">{`${booking.court.name}\n${formatPeriod(booking)}`}</Text>
         <Divider />
         <DetailRow
           label={t('cancellation.refund')}

@@ -21,7 +21,7 @@ function NoCourts({ venue, navigation }) {
 
   return (
     <>
-      <VenueSelector variant="bodyStrong" />
+      <VenueSelector />
       <EmptyState
         icon="calendar-clock-outline"
         title={t('noCourts.title')}
