@@ -4,7 +4,7 @@ import { array, object, string } from 'yup';
 import { WEEKDAYS } from '../../../components/WeekdayPicker';
 import { i18n } from '../../../i18n';
 import { formatWeekday } from '../../../utils/datetime';
-import { formatAmountInput, priceSchema } from '../../../utils/money';
+import { formatAmountInput, formatPrice, priceSchema } from '../../../utils/money';
 
 export const DEFAULT_INTERVAL = { open: '07:00', close: '23:00' };
 export const MAX_COURT_NAME_LENGTH = 60;
@@ -29,7 +29,7 @@ export const courtSchema = pricesSchema.shape({
   surface: string().required('ownerVenues:courtEditor.surfaceRequired'),
 });
 
-/** The form's values for `court`, or for a new one. `openingHours` is an array, Sunday first. */
+/** The form's values for `court`, or blank ones. `openingHours` is an array, Sunday first. */
 export function toCourtValues(court) {
   return {
     name: court?.name ?? '',
@@ -44,6 +44,21 @@ export function toCourtValues(court) {
       priceCents: formatAmountInput(rule.priceCents),
     })),
   };
+}
+
+/**
+ * The form's values for a court added to `courts`: a duplicate of `sourceCourt`, or blank details
+ * with the hours and prices of the newest court.
+ */
+export function createNewCourtValues(courts, sourceCourt) {
+  return sourceCourt
+    ? { ...toCourtValues(sourceCourt), name: suggestCourtName(sourceCourt.name, courts) }
+    : { ...toCourtValues(courts.at(-1)), name: '', sports: [], surface: '' };
+}
+
+/** Formats the lowest and the highest hourly price of a court: `R$ 100 – R$ 150/h`. */
+export function formatPriceRange({ minPriceCents, maxPriceCents }) {
+  return `${[...new Set([minPriceCents, maxPriceCents])].map(formatPrice).join(' – ')}/h`;
 }
 
 /** Converts values that a schema has cast to the API's shape. */

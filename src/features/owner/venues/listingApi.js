@@ -11,6 +11,19 @@ async function cacheReturnedListing({ id }, { dispatch, queryFulfilled }) {
   }
 }
 
+async function cacheReturnedCourt(_request, { dispatch, queryFulfilled }) {
+  const [{ value }] = await Promise.allSettled([queryFulfilled]);
+  if (value) {
+    const court = value.data;
+    dispatch(
+      api.util.updateQueryData('getListing', { id: court.venueId }, ({ venue: { courts } }) => {
+        const index = courts.findIndex(({ id }) => id === court.id);
+        courts[index < 0 ? courts.length : index] = court;
+      }),
+    );
+  }
+}
+
 const listingApi = api.enhanceEndpoints({
   endpoints: {
     addPhoto: {
@@ -30,6 +43,8 @@ const listingApi = api.enhanceEndpoints({
     updateVenue: { onQueryStarted: cacheReturnedListing },
     publishVenue: { onQueryStarted: cacheReturnedListing },
     pauseVenue: { onQueryStarted: cacheReturnedListing },
+    createCourt: { onQueryStarted: cacheReturnedCourt },
+    updateCourt: { onQueryStarted: cacheReturnedCourt },
   },
 });
 
@@ -40,4 +55,6 @@ export const {
   useUpdateVenueMutation,
   usePublishVenueMutation,
   usePauseVenueMutation,
+  useCreateCourtMutation,
+  useUpdateCourtMutation,
 } = listingApi;

@@ -6,9 +6,10 @@ import { ListGroup } from '../../../../components/ListGroup';
 import { ListRow } from '../../../../components/ListRow';
 import { Sheet } from '../../../../components/Sheet';
 import { formatSports } from '../../../../utils/sports';
+import { formatPriceRange } from '../courtForm';
 
-/** A button that offers `courts`, and calls `onCopy` with the chosen one. */
-export function CopyCourtAction({ courts, onCopy }) {
+/** A button that offers `courts` as the source of `tab`, and calls `onCopy` with the chosen one. */
+export function CopyCourtAction({ tab, courts, onCopy }) {
   const { t } = useTranslation('ownerVenues');
   const [isChoosing, setIsChoosing] = useState(false);
 
@@ -29,7 +30,7 @@ export function CopyCourtAction({ courts, onCopy }) {
       {isChoosing && (
         <Sheet
           title={t('courtEditor.copy')}
-          message={t('courtEditor.copyMessage')}
+          message={t(`courtEditor.copyMessages.${tab}`)}
           onClose={() => setIsChoosing(false)}
         >
           <ListGroup>
@@ -37,7 +38,7 @@ export function CopyCourtAction({ courts, onCopy }) {
               <ListRow
                 key={court.id}
                 title={court.name}
-                subtitle={formatSports(court.sports)}
+                subtitle={tab === 'prices' ? formatPriceRange(court) : formatSports(court.sports)}
                 onPress={() => chooseCourt(court)}
               />
             ))}

@@ -1,9 +1,9 @@
 import { useEffect, useEffectEvent, useState } from 'react';
 
-import { useCreateCourtMutation, useUpdateCourtMutation } from '../../../../api';
 import { useApiForm } from '../../../../hooks/useApiForm';
 import { useIdempotentRequest } from '../../hooks/useIdempotentRequest';
-import { courtSchema, suggestCourtName, toCourtInput, toCourtValues } from '../courtForm';
+import { courtSchema, createNewCourtValues, toCourtInput, toCourtValues } from '../courtForm';
+import { useCreateCourtMutation, useUpdateCourtMutation } from '../listingApi';
 
 const FIELD_NAMES_BY_TAB = {
   details: ['name', 'sports', 'surface'],
@@ -15,7 +15,7 @@ export const COURT_TABS = Object.keys(FIELD_NAMES_BY_TAB);
 
 /**
  * The court editor's form, and its current tab, which follows a failed save to the first error.
- * It updates `court`, or adds to `venue` a court that starts as `sourceCourt` or blank.
+ * It updates `court`, or adds a court to `venue`, as a duplicate if `sourceCourt` is given.
  */
 export function useCourtForm({ venue, court, sourceCourt, onSaved }) {
   const [tab, setTab] = useState(COURT_TABS[0]);
@@ -23,12 +23,11 @@ export function useCourtForm({ venue, court, sourceCourt, onSaved }) {
   const createCourt = useIdempotentRequest(sendCreateRequest);
   const [updateCourt, update] = useUpdateCourtMutation();
   const { error: saveError, reset: clearSaveError } = court ? update : creation;
-  const copyCourt = (source, name) =>
-    toCourtValues({ ...source, name: name || suggestCourtName(source.name, venue.courts) });
+  const tabIndex = COURT_TABS.indexOf(tab);
 
   const { form, submit, isSubmitting, requestError } = useApiForm({
     schema: courtSchema,
-    defaultValues: sourceCourt ? copyCourt(sourceCourt) : toCourtValues(court),
+    defaultValues: court ? toCourtValues(court) : createNewCourtValues(venue.courts, sourceCourt),
     sendRequest: values =>
       court
         ? updateCourt({ id: court.id, courtInput: toCourtInput(values) })
@@ -48,12 +47,17 @@ export function useCourtForm({ venue, court, sourceCourt, onSaved }) {
     // Before the first save, only a touched field is validated again when it changes.
     names.forEach(name => form.setValue(name, form.getValues(name), { shouldTouch: true }));
     if (await form.trigger(names, { shouldFocus: true })) {
-      setTab(COURT_TABS[COURT_TABS.indexOf(tab) + 1]);
+      setTab(COURT_TABS[tabIndex + 1]);
     }
   }
 
-  function copyFromCourt(source) {
-    form.reset(copyCourt(source, form.getValues('name').trim()), { keepDefaultValues: true });
+  function copyTabFromCourt(source) {
+    const sourceValues = toCourtValues(source);
+    const entries = FIELD_NAMES_BY_TAB[tab].map(name => [name, sourceValues[name]]);
+    form.reset(
+      { ...form.getValues(), ...Object.fromEntries(entries) },
+      { keepDefaultValues: true },
+    );
   }
 
   return {
@@ -66,6 +70,7 @@ export function useCourtForm({ venue, court, sourceCourt, onSaved }) {
     tab,
     setTab,
     advanceTab,
-    copyFromCourt,
+    showPreviousTab: () => setTab(COURT_TABS[tabIndex - 1]),
+    copyTabFromCourt,
   };
 }

@@ -14,6 +14,7 @@ import { useIsOffline } from '../../../../hooks/useIsOffline';
 import { spacing } from '../../../../theme';
 import { formatWeekday } from '../../../../utils/datetime';
 import { CommitmentsSheet } from '../../components/CommitmentsSheet';
+import { useExitAfterSave } from '../../hooks/useExitAfterSave';
 import { CopyCourtAction } from '../components/CopyCourtAction';
 import { CourtFields } from '../components/CourtFields';
 import { DeleteCourtAction } from '../components/DeleteCourtAction';
@@ -21,7 +22,6 @@ import { HoursFields } from '../components/HoursFields';
 import { ListingView } from '../components/ListingView';
 import { PriceFields } from '../components/PriceFields';
 import { COURT_TABS, useCourtForm } from '../hooks/useCourtForm';
-import { useExitAfterSave } from '../../hooks/useExitAfterSave';
 
 /** Shows the first error of the fields that cannot take focus, and so may be scrolled out of view. */
 function FormErrorNotice({ errors, weekday }) {
@@ -60,10 +60,10 @@ function CourtForm({ venue, courtId, sourceCourtId }) {
   });
   const { form, tab, saveError, requestError } = editor;
   const { errors, isDirty } = form.formState;
-  const isStepByStep = !court && !sourceCourt && tab !== COURT_TABS.at(-1);
+  const isStepByStep = !court && !sourceCourt;
 
   function handleCopy(source) {
-    editor.copyFromCourt(source);
+    editor.copyTabFromCourt(source);
     showToast({ message: t('courtEditor.copied', { name: source.name }) });
   }
 
@@ -71,6 +71,7 @@ function CourtForm({ venue, courtId, sourceCourtId }) {
     <>
       <ScreenHeader
         title={court?.name ?? t('courtEditor.createTitle')}
+        onBack={isStepByStep && tab !== COURT_TABS[0] ? editor.showPreviousTab : undefined}
         action={
           court && (
             <DeleteCourtAction
@@ -92,7 +93,7 @@ function CourtForm({ venue, courtId, sourceCourtId }) {
     <>
       <FormErrorNotice errors={errors} weekday={saveError?.weekday} />
       <ErrorNotice error={requestError} />
-      {isStepByStep ? (
+      {isStepByStep && tab !== COURT_TABS.at(-1) ? (
         <Button label={t('common:actions.continue')} onPress={editor.advanceTab} />
       ) : (
         <Button
@@ -109,12 +110,10 @@ function CourtForm({ venue, courtId, sourceCourtId }) {
   return (
     <>
       <Screen key={tab} header={header} footer={footer} offlineMessage={t('offline')}>
-        {tab === 'details' && (
-          <>
-            {otherCourts.length > 0 && <CopyCourtAction courts={otherCourts} onCopy={handleCopy} />}
-            <CourtFields control={form.control} />
-          </>
+        {tab !== 'details' && otherCourts.length > 0 && (
+          <CopyCourtAction tab={tab} courts={otherCourts} onCopy={handleCopy} />
         )}
+        {tab === 'details' && <CourtFields control={form.control} />}
         {tab === 'hours' && (
           <HoursFields control={form.control} refusedWeekday={saveError?.weekday} />
         )}

@@ -1,21 +1,35 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { BackHandler } from 'react-native';
 
+import { api } from '../../../../api';
 import { createProblemResponse, mockRoute } from '../../../../testing/mockApi';
 import { createListing } from '../../../../testing/ownerVenueFixtures';
 import { renderScreen } from '../../../../testing/renderScreen';
 import { createCourt, createHourRange } from '../../../../testing/venueFixtures';
 import { CourtEditorScreen } from './CourtEditorScreen';
 
+const SAND_COURT = createCourt({
+  id: 'court-2',
+  name: 'Areia 1',
+  sports: ['beach_tennis'],
+  openingHours: { ...createCourt().openingHours, 0: [] },
+  basePriceCents: 8000,
+  priceRules: [],
+});
+
 const getButton = name => screen.getByRole('button', { name });
 const getTab = name => screen.getByRole('tab', { name });
 
 /** Returns the rendered editor with `saveCourt`, which saves and resolves to the request's body. */
-async function renderEditor(params = { courtId: 'court-1' }) {
+async function renderEditor(params = { courtId: 'court-1' }, savedCourt = createCourt()) {
   const closedDays = [0, 1, 2, 3, 4, 5, 6].map(weekday => ({ weekday, hours: [], bands: [] }));
-  mockRoute('GET /owner/venues/:id', createListing());
+  mockRoute(
+    'GET /owner/venues/:id',
+    createListing({ venue: { courts: [createCourt(), SAND_COURT] } }),
+  );
   mockRoute('POST /price-previews', closedDays);
   const saveRoute = params.courtId ? 'PUT /courts/:id' : 'POST /venues/:id/courts';
-  const requests = mockRoute(saveRoute, createCourt());
+  const requests = mockRoute(saveRoute, savedCourt);
   const rendered = await renderScreen(CourtEditorScreen, {
     params: { venueId: 'venue-1', ...params },
     routeNames: ['VenueCourts', 'OwnerPlanDetail'],
@@ -44,13 +58,70 @@ test('a duplicate is saved at once, with the next free name', async () => {
   });
 });
 
-test('copying from another court keeps the name', async () => {
+async function completeDetailsStep(user) {
+  fireEvent.changeText(screen.getByLabelText('Nome da quadra'), 'Futevôlei 1');
+  await user.press(screen.getByRole('checkbox', { name: 'Futevôlei' }));
+  await user.press(screen.getByRole('radio', { name: 'Areia' }));
+  await user.press(getButton('Continuar'));
+}
+
+test('a new court starts with the hours and prices of the newest court', async () => {
+  const { openingHours, basePriceCents } = SAND_COURT;
+  const { user, saveCourt } = await renderEditor({});
+
+  await completeDetailsStep(user);
+  await user.press(getButton('Continuar'));
+
+  expect(await saveCourt()).toMatchObject({ sports: ['footvolley'], openingHours, basePriceCents });
+});
+
+test("going back in a new court shows the previous step, with Android's button too", async () => {
+  const addListenerSpy = jest.spyOn(BackHandler, 'addEventListener');
+  const { user } = await renderEditor({});
+  await completeDetailsStep(user);
+  await user.press(getButton('Continuar'));
+
+  await user.press(getButton('Voltar'));
+  expect(getTab('Horários')).toBeSelected();
+  const [, pressBackButton] = addListenerSpy.mock.lastCall;
+  await act(async () => pressBackButton());
+
+  expect(screen.getByLabelText('Nome da quadra')).toHaveDisplayValue('Futevôlei 1');
+});
+
+test('going back in an existing court leaves from any tab', async () => {
+  const { user, getCurrentRoute } = await renderEditor();
+  await user.press(getTab('Preços'));
+
+  await user.press(getButton('Voltar'));
+
+  expect(getCurrentRoute().name).toBe('Home');
+});
+
+test.each([
+  ['Horários', { openingHours: SAND_COURT.openingHours }],
+  ['Preços', { basePriceCents: 8000, priceRules: [] }],
+])('copying from another court replaces only the tab %s', async (tabName, expectedChanges) => {
   const { user, saveCourt } = await renderEditor();
+  await user.press(getTab(tabName));
 
   await user.press(getButton('Copiar de outra quadra'));
   await user.press(getButton(/Areia 1/));
 
-  expect(await saveCourt()).toMatchObject({ name: 'Society 1', surface: 'sand' });
+  expect({ ...createCourt(), ...(await saveCourt()) }).toEqual(createCourt(expectedChanges));
+});
+
+test.each([
+  ['an added', { sourceCourtId: 'court-1' }, 'court-3', ['Society 1', 'Areia 1', 'Central']],
+  ['an edited', { courtId: 'court-1' }, 'court-1', ['Central', 'Areia 1']],
+])('%s court is in the listing without a refetch', async (_, params, id, expectedNames) => {
+  const { store, saveCourt } = await renderEditor(params, createCourt({ id, name: 'Central' }));
+  mockRoute('GET /owner/venues/:id', () => createProblemResponse(503, 'service_unavailable'));
+
+  await saveCourt();
+
+  const { data } = api.endpoints.getListing.select({ id: 'venue-1' })(store.getState());
+  expect(data.venue.courts.map(court => court.name)).toEqual(expectedNames);
 });
 
 test('the hours of a day are copied only to the chosen days', async () => {

@@ -10,20 +10,20 @@ import { Notice } from '../../../../components/Notice';
 import { Screen } from '../../../../components/Screen';
 import { ScreenHeader } from '../../../../components/ScreenHeader';
 import { spacing } from '../../../../theme';
-import { formatPrice } from '../../../../utils/money';
 import { formatSports, SPORT_ICONS } from '../../../../utils/sports';
 import { ListingView } from '../components/ListingView';
+import { formatPriceRange } from '../courtForm';
 
 function CourtRow({ court, onEdit, onDuplicate }) {
   const { t } = useTranslation('ownerVenues');
-  const prices = [...new Set([court.minPriceCents, court.maxPriceCents])].map(formatPrice);
   return (
     <View style={styles.row}>
       <View style={styles.summary}>
         <ListRow
           icon={SPORT_ICONS[court.sports[0]]}
           title={court.name}
-          subtitle={`${formatSports(court.sports)}\n${prices.join(' – ')}/h`}
+          subtitle={`${formatSports(court.sports)}\n${formatPriceRange(court)}`}
+          trailing={false}
           onPress={onEdit}
         />
       </View>
