@@ -1,6 +1,7 @@
 import { mixed, object, string } from 'yup';
 
 const LAST_ADDRESS_PART = /\s*(?:,|\/| - )\s*((?:(?! - )[^,/])+?)\s*$/;
+const POSTAL_CODE_OR_COUNTRY = /^((cep:? *)?\d\d\.?\d{3}-\d{3}|cep:? *\d{8}|brasil|brazil)$/;
 
 export const venueSchema = object({
   name: string().trim().required('ownerVenues:venueEditor.nameRequired'),
@@ -22,11 +23,12 @@ export function toVenueValues(venue) {
   };
 }
 
-/** Drops the district, city and state that end a pasted address, since `place` holds them. */
+/** Drops the parts of `place`, the postal code and the country that end a pasted address. */
 export function extractStreet(address, place) {
   const placeNames = [place.district, place.city, place.state].map(foldText);
   const match = LAST_ADDRESS_PART.exec(address);
-  if (match && placeNames.includes(foldText(match[1]))) {
+  const lastPart = match && foldText(match[1]);
+  if (match && (placeNames.includes(lastPart) || POSTAL_CODE_OR_COUNTRY.test(lastPart))) {
     return extractStreet(address.slice(0, match.index), place);
   }
   return address;

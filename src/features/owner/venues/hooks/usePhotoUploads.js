@@ -1,5 +1,5 @@
 import { nanoid } from '@reduxjs/toolkit';
-import { useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 
 import { useServices } from '../../../../services/ServicesContext';
 import { useAddPhotoMutation } from '../listingApi';
@@ -7,12 +7,21 @@ import { useAddPhotoMutation } from '../listingApi';
 /**
  * Uploads photos one at a time, which keeps their order and gives each the whole connection. Each of
  * `uploads` is `{photo, idempotencyKey, progress, error}`, listed until it succeeds or is discarded.
+ * Unmounting drops the uploads that have not started.
  */
 export function usePhotoUploads(venueId) {
   const { photos } = useServices();
   const [addPhoto] = useAddPhotoMutation();
   const [uploads, setUploads] = useState([]);
   const queueRef = useRef(Promise.resolve());
+  const isMountedRef = useRef(true);
+
+  useEffect(() => {
+    isMountedRef.current = true;
+    return () => {
+      isMountedRef.current = false;
+    };
+  }, []);
 
   function updateUpload(photo, changes) {
     setUploads(current =>
@@ -44,7 +53,9 @@ export function usePhotoUploads(venueId) {
   function startUpload(photo, idempotencyKey = nanoid()) {
     discardUpload(photo);
     setUploads(current => [...current, { photo, idempotencyKey, progress: 0 }]);
-    queueRef.current = queueRef.current.then(() => sendPhoto(photo, idempotencyKey));
+    queueRef.current = queueRef.current.then(
+      () => isMountedRef.current && sendPhoto(photo, idempotencyKey),
+    );
   }
 
   return { uploads, startUpload, discardUpload };

@@ -14,11 +14,11 @@ import { UnsavedChangesGuard } from '../../../../components/UnsavedChangesGuard'
 import { useApiForm } from '../../../../hooks/useApiForm';
 import { useIsOffline } from '../../../../hooks/useIsOffline';
 import { setOwnerMode } from '../../../../state/ownerSlice';
+import { useExitAfterSave } from '../../hooks/useExitAfterSave';
 import { useIdempotentRequest } from '../../hooks/useIdempotentRequest';
 import { ListingView } from '../components/ListingView';
 import { PinStep } from '../components/PinStep';
 import { VenueFields } from '../components/VenueFields';
-import { useExitAfterSave } from '../../hooks/useExitAfterSave';
 import { useUpdateVenueMutation } from '../listingApi';
 import { formatPlace, toVenueInput, toVenueValues, venueSchema } from '../venueForm';
 
@@ -39,6 +39,10 @@ function VenueForm({ listing }) {
     const { data, error } = await (venue
       ? updateVenue({ id: venue.id, venueInput })
       : createVenue({ venueInput }));
+    // These fields show their own errors, and only the details step has them.
+    if (['name', 'address'].includes(error?.field)) {
+      setIsOnPinStep(false);
+    }
     const isOutsideBrazil = ['lat', 'lng'].includes(error?.field);
     return { data, error: isOutsideBrazil ? { code: 'pin_outside_brazil' } : error };
   }

@@ -64,6 +64,18 @@ test('a failed save keeps the details', async () => {
   expect(screen.getByLabelText('Nome da arena')).toHaveDisplayValue('Praia Pinheiros');
 });
 
+test('a refused address returns from the map to its field', async () => {
+  mockRoute('POST /owner/venues', () =>
+    createProblemResponse(400, 'invalid_request', { field: 'address' }),
+  );
+  const { user } = await openPinStepOfNewVenue();
+
+  await user.press(getButton('Confirmar pino e salvar'));
+
+  expect(await screen.findByLabelText('Rua e número')).toBeOnTheScreen();
+  expect(await screen.findByRole('alert')).toBeOnTheScreen();
+});
+
 test('a blank form names each missing field', async () => {
   const { user } = await renderScreen(VenueEditorScreen);
 

@@ -1,5 +1,6 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
+import { api } from '../../../../api';
 import { createProblemResponse, mockRoute } from '../../../../testing/mockApi';
 import { createListing } from '../../../../testing/ownerVenueFixtures';
 import { renderScreen } from '../../../../testing/renderScreen';
@@ -13,7 +14,7 @@ async function renderPhotos(photoCount, pickPhotos = jest.fn().mockResolvedValue
   mockRoute('GET /owner/venues/:id', createListing({ photoCount }));
   const rendered = await renderScreen(VenuePhotosScreen, {
     params: { venueId: 'venue-1' },
-    services: { photos: { pickPhotos, createFormPart: async () => 'content' } },
+    services: { photos: { pickPhotos, createFormPart: jest.fn().mockResolvedValue('content') } },
   });
   await screen.findByRole('button', { name: 'Galeria' });
   return rendered;
@@ -56,6 +57,24 @@ test('a retried upload keeps its Idempotency-Key', async () => {
   const [firstKey, secondKey] = requests.map(request => request.headers['idempotency-key']);
   expect(firstKey).toEqual(expect.any(String));
   expect(secondKey).toBe(firstKey);
+});
+
+test('discarding and leaving drops the uploads that have not started', async () => {
+  const pickPhotos = jest.fn().mockResolvedValue([PHOTO, { ...PHOTO, uri: 'file:///other.jpg' }]);
+  const { user, services, store } = await renderPhotos(0, pickPhotos);
+  let resolveResponse;
+  const response = new Promise(resolve => (resolveResponse = resolve));
+  mockRoute('POST /owner/venues/:id/photos', () => response);
+  await user.press(getButton('Galeria'));
+
+  await user.press(getButton('Voltar'));
+  await user.press(await screen.findByRole('button', { name: 'Descartar' }));
+  await act(async () => {
+    resolveResponse(createListing({ photoCount: 1 }));
+    await Promise.all(store.dispatch(api.util.getRunningMutationsThunk()));
+  });
+
+  expect(services.photos.createFormPart).toHaveBeenCalledTimes(1);
 });
 
 test('an oversized photo shows the limit and offers no retry', async () => {
