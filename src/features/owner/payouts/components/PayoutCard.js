@@ -1,9 +1,10 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Badge } from '../../../../components/Badge';
 import { Card } from '../../../../components/Card';
-import { ListRow } from '../../../../components/ListRow';
+import { Text } from '../../../../components/Text';
+import { spacing } from '../../../../theme';
 import { formatDate } from '../../../../utils/datetime';
 import { formatAmount } from '../../../../utils/money';
 
@@ -22,15 +23,25 @@ export function PayoutCard({ payout }) {
   ];
   return (
     <Card accessible style={styles.card}>
-      <ListRow
-        title={formatAmount(amountCents)}
-        subtitle={details.filter(Boolean).join(' · ')}
-        trailing={<Badge label={t(`payouts.${status}.label`)} {...BADGES[status]} />}
-      />
+      <View style={styles.heading}>
+        <Text variant="subheading">{formatAmount(amountCents)}</Text>
+        <Badge label={t(`payouts.${status}.label`)} {...BADGES[status]} />
+      </View>
+      <Text variant="caption" color="textMuted">
+        {details.filter(Boolean).join(' · ')}
+      </Text>
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { paddingVertical: 0 },
+  card: { paddingVertical: spacing.md },
+  // At large text sizes the badge wraps, which keeps the amount whole.
+  heading: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: spacing.sm,
+  },
 });

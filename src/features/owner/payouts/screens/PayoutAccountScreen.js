@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
 
 import { api, useGetCurrentUserQuery, useGetPayoutAccountQuery } from '../../../../api';
+import { Button } from '../../../../components/Button';
 import { QueryView } from '../../../../components/QueryView';
 import { Screen } from '../../../../components/Screen';
 import { ScreenHeader } from '../../../../components/ScreenHeader';
@@ -28,7 +29,14 @@ export function PayoutAccountScreen({ navigation, route }) {
     return <PayoutAccountForm user={userQuery.currentData} onCreated={showAccount} />;
   }
   return (
-    <Screen header={<ScreenHeader title={t('account.title')} />}>
+    <Screen
+      header={<ScreenHeader title={t('account.title')} />}
+      footer={
+        ['pending', 'verified'].includes(status) && (
+          <Button label={t('account.done')} onPress={() => navigation.goBack()} />
+        )
+      }
+    >
       <QueryView
         query={needsForm ? userQuery : accountQuery}
         skeleton={<CardSkeletons heights={[140, 260]} />}

@@ -159,6 +159,16 @@ test('retries with the same idempotency key after an unknown outcome', async () 
   expect(requests[1].headers['idempotency-key']).toBe(requests[0].headers['idempotency-key']);
 });
 
+test('an account under review offers a button that leaves the screen', async () => {
+  mockRoute('GET /me', createUser());
+  mockRoute('GET /owner/payout-account', PENDING_ACCOUNT);
+  const { user, getCurrentRoute } = await renderScreen(PayoutAccountScreen);
+
+  await user.press(await screen.findByRole('button', { name: 'Concluir' }));
+
+  expect(getCurrentRoute().name).toBe('Home');
+});
+
 test('asks before typed details are lost', async () => {
   const { user } = await renderForm();
   fireEvent.changeText(screen.getByLabelText('Nome completo'), 'Ana Lima');

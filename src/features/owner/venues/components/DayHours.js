@@ -23,6 +23,7 @@ function IntervalRow({ interval, onChange, onRemove }) {
             mode="time"
             label={t(`hours.${name}`)}
             value={interval[name]}
+            hasIcon={!onRemove}
             onChange={time => onChange({ ...interval, [name]: time })}
             style={styles.time}
           />

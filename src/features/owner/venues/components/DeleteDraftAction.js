@@ -32,7 +32,8 @@ export function DeleteDraftAction({ venue }) {
   return (
     <>
       <Button
-        variant="danger"
+        variant="quiet"
+        icon="trash-can-outline"
         label={t('deletion.action')}
         isDisabled={isOffline}
         onPress={() => setIsConfirming(true)}

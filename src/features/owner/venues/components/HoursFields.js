@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { ConfirmSheet } from '../../../../components/ConfirmSheet';
-import { Text } from '../../../../components/Text';
 import { WeekdayPicker, WEEKDAYS } from '../../../../components/WeekdayPicker';
 import { spacing } from '../../../../theme';
 import { formatWeekday } from '../../../../utils/datetime';
@@ -44,8 +43,9 @@ export function HoursFields({ control, refusedWeekday }) {
   const [isCopying, setIsCopying] = useState(false);
   const hours = field.value;
 
-  const formatDay = weekday =>
-    hours[weekday].map(({ open, close }) => `${open} – ${close}`).join(', ') || t('hours.closed');
+  const formatDay = (weekday, separator) =>
+    hours[weekday].map(({ open, close }) => `${open} – ${close}`).join(separator) ||
+    t('hours.closed');
 
   function setIntervals(weekdays, intervals) {
     field.onChange(hours.map((other, weekday) => (weekdays.includes(weekday) ? intervals : other)));
@@ -62,11 +62,8 @@ export function HoursFields({ control, refusedWeekday }) {
         <ExpandableCard
           key={weekday}
           title={formatWeekday(weekday, 'dddd')}
-          aside={
-            <Text color="textMuted" align="right" style={styles.summary}>
-              {formatDay(weekday).replaceAll(', ', '\n')}
-            </Text>
-          }
+          value={formatDay(weekday, '\n')}
+          valueProps={{ color: 'textMuted' }}
           isExpanded={weekday === expandedWeekday}
           isInvalid={fieldState.invalid && weekday === refusedWeekday}
           onToggle={() => setExpandedWeekday(weekday === expandedWeekday ? null : weekday)}
@@ -81,7 +78,7 @@ export function HoursFields({ control, refusedWeekday }) {
       {isCopying && (
         <CopyHoursSheet
           sourceWeekday={expandedWeekday}
-          summary={formatDay(expandedWeekday)}
+          summary={formatDay(expandedWeekday, ', ')}
           onCopy={copyExpandedDay}
           onClose={() => setIsCopying(false)}
         />
@@ -92,5 +89,4 @@ export function HoursFields({ control, refusedWeekday }) {
 
 const styles = StyleSheet.create({
   days: { gap: spacing.sm },
-  summary: { maxWidth: '50%' },
 });

@@ -3,9 +3,10 @@ import { StyleSheet, View } from 'react-native';
 
 import { Badge } from '../../../../components/Badge';
 import { Card } from '../../../../components/Card';
+import { CourtIllustration } from '../../../../components/CourtIllustration';
 import { Photo } from '../../../../components/Photo';
 import { Text } from '../../../../components/Text';
-import { spacing } from '../../../../theme';
+import { createStyles, spacing } from '../../../../theme';
 
 const STATUS_BADGES = {
   draft: { tone: 'photo' },
@@ -16,9 +17,15 @@ const STATUS_BADGES = {
 /** A venue's cover, status, name and address. `children` go below the address. */
 export function OwnerVenueCard({ venue, children, ...cardProps }) {
   const { t } = useTranslation('ownerVenues');
+  const styles = useStyles();
   return (
     <Card isFlush {...cardProps}>
       <Photo url={venue.photos[0]} style={styles.cover}>
+        {venue.photos.length === 0 && (
+          <View style={[StyleSheet.absoluteFill, styles.illustration]}>
+            <CourtIllustration icon="camera-outline" />
+          </View>
+        )}
         <Badge
           label={t(`status.${venue.status}`)}
           style={styles.badge}
@@ -38,8 +45,13 @@ export function OwnerVenueCard({ venue, children, ...cardProps }) {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStyles(({ colors }) => ({
   cover: { aspectRatio: 2.2 },
+  illustration: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    backgroundColor: colors.surfaceMuted,
+  },
   badge: { position: 'absolute', top: spacing.md, left: spacing.md },
   texts: { paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
-});
+}));

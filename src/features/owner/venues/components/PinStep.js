@@ -7,6 +7,9 @@ import { spacing } from '../../../../theme';
 import { extractStreet } from '../venueForm';
 import { PinMap } from './PinMap';
 
+// The step does not scroll, so larger text would leave no room for the map.
+const MAX_FONT_SCALE = 1.4;
+
 /** The map step of the venue editor. It says how precisely a newly chosen place was located. */
 export function PinStep({ form, isNewPlace }) {
   const { t } = useTranslation('ownerVenues');
@@ -17,10 +20,10 @@ export function PinStep({ form, isNewPlace }) {
   return (
     <View style={styles.step}>
       <View>
-        <Text variant="subheading" numberOfLines={2}>
+        <Text variant="subheading" numberOfLines={2} maxFontSizeMultiplier={MAX_FONT_SCALE}>
           {extractStreet(address, place)}
         </Text>
-        <Text variant="caption" color="textMuted">
+        <Text variant="caption" color="textMuted" maxFontSizeMultiplier={MAX_FONT_SCALE}>
           {isNewPlace && `${t(precisionKey, place)} `}
           {t('pin.instructions')}
         </Text>

@@ -7,7 +7,6 @@ import { FormDateTimeField } from '../../../../components/DateTimeField';
 import { Field } from '../../../../components/Field';
 import { IconButton } from '../../../../components/IconButton';
 import { MoneyField } from '../../../../components/MoneyField';
-import { Text } from '../../../../components/Text';
 import { WeekdayPicker } from '../../../../components/WeekdayPicker';
 import { spacing, useTheme } from '../../../../theme';
 import { formatPrice, parseAmount } from '../../../../utils/money';
@@ -29,7 +28,8 @@ export function PriceRuleCard({ control, index, onMoveUp, onMoveDown, onRemove, 
       leading={<View style={[styles.swatch, { backgroundColor: colors[getRuleColor(index)] }]} />}
       title={formatWeekdayList(weekdays.field.value)}
       subtitle={`${from} – ${to}`}
-      aside={cents > 0 && <Text variant="subheading">{formatPrice(cents)}</Text>}
+      value={cents > 0 ? formatPrice(cents) : ''}
+      valueProps={{ variant: 'subheading' }}
       {...cardProps}
     >
       <View style={styles.fields}>

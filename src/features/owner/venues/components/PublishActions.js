@@ -28,7 +28,7 @@ export function PublishAction({ listing: { venue, missingRequirements, payoutSta
     <>
       <ErrorNotice error={error} />
       {isIncomplete && (
-        <Text variant="caption" color="textMuted" align="center">
+        <Text variant="caption" color="textMuted" align="center" maxFontSizeMultiplier={1.4}>
           {t(isAwaitingPartner ? 'publish.awaitingPartner' : 'errors:checklist_incomplete')}
         </Text>
       )}
@@ -46,7 +46,12 @@ export function PauseAction({ venueId }) {
   const { t } = useTranslation('ownerVenues');
   const isOffline = useIsOffline();
   const [isConfirming, setIsConfirming] = useState(false);
-  const [pauseVenue, { isLoading, error }] = usePauseVenueMutation();
+  const [pauseVenue, { isLoading, error, reset }] = usePauseVenueMutation();
+
+  function closeSheet() {
+    setIsConfirming(false);
+    reset();
+  }
 
   return (
     <>
@@ -66,7 +71,7 @@ export function PauseAction({ venueId }) {
           isBusy={isLoading}
           error={error}
           onConfirm={() => pauseVenue({ id: venueId })}
-          onClose={() => setIsConfirming(false)}
+          onClose={closeSheet}
         />
       )}
     </>
