@@ -1,4 +1,5 @@
 import { getButton } from './support/booking.mjs';
+import { createDraftOwner, openOwnerTab } from './support/dashboard.mjs';
 import { createUniqueEmail, expect, test } from './support/index.mjs';
 import {
   confirmPin,
@@ -47,18 +48,20 @@ test('acceptance check 2: a new owner publishes a venue, and a nearby player see
   await expect(getButton(page, 'Abre às: 07:00')).toBeVisible();
   await pressContinue(page);
   await getBasePriceField(page).fill('129,95');
+  await getButton(page, 'Adicionar').click();
+  await getTextField(page, 'Preço especial').fill('180');
   await expect(page.getByRole('img', { name: /^Domingo: 07:00 – 23:00.*129,95/ })).toBeVisible();
   await saveCourt(page);
   for (let courtNumber = 1; courtNumber < 6; courtNumber += 1) {
     await getButton(page, `Duplicar Areia ${courtNumber}`).click();
     await saveCourt(page);
   }
-  await expect(getButton(page, 'Duplicar Areia 6')).toBeVisible();
+  await expect(getButton(page, /^Areia 6.*129,95 – R\$\s180/)).toBeVisible();
   await pressBack(page);
 
   await getButton(page, /^Conta de repasse/).click();
   await submitPayoutAccountForm(page);
-  await pressBack(page);
+  await getButton(page, 'Concluir').click();
   await expect(getButton(page, 'Publicar arena')).toBeDisabled();
   await reportPayoutAccountStatus(control, email, 'verified');
   await getButton(page, 'Publicar arena').click();
@@ -97,6 +100,26 @@ test('the first venue is saved where its pin was dragged, and switches to owner 
   const [place] = (await api.get('/places', { query: 'Pinheiros, São Paulo' })).items;
   expect(venue.lat).toBeGreaterThan(place.lat);
   expect(venue.lng).toBeLessThan(place.lng);
+});
+
+test('an owner who deletes the only draft can add a venue or return to player mode', async ({
+  openApp,
+  createApi,
+}) => {
+  const page = await openOwnerTab(openApp, await createDraftOwner(createApi), 'Arenas');
+  await getButton(page, /Praia Pinheiros/).click();
+  await getButton(page, 'Excluir rascunho').click();
+  await getButton(page, /^Excluir$/).click();
+
+  for (const tabName of ['Arenas', 'Agenda', 'Painel']) {
+    await getTab(page, tabName).click();
+    await getButton(page, 'Cadastrar arena').click();
+    await expect(getTextField(page, 'Nome da arena')).toBeVisible();
+    await pressBack(page);
+  }
+  await getTab(page, 'Perfil').click();
+  await getButton(page, /modo jogador/).click();
+  await expect(getTab(page, 'Quadras')).toBeVisible();
 });
 
 test('a non-image, an oversized image and an eleventh photo are refused, and the others stay', async ({

@@ -1,5 +1,5 @@
 import { getButton } from '../support/booking.mjs';
-import { captureInViewport } from '../support/captureStates.mjs';
+import { captureInViewport, captureVisible } from '../support/captureStates.mjs';
 import { openOwnerTab } from '../support/dashboard.mjs';
 import { capture, createUniqueEmail, expect } from '../support/index.mjs';
 import { getTab, pressBack } from '../support/ownerVenue.mjs';
@@ -71,6 +71,15 @@ test('long names, and a second venue', async ({ openApp, createApi, control, cou
   await getTab(page, /Arenas|Venues/).click();
   await getButton(page, /Anexo/).scrollIntoViewIfNeeded();
   await capture(page, 'owner-long-venues');
+  await getButton(page, /(No mapa|Live).*Complexo/).click();
+  await getButton(page, /Quadras e preços|Courts and prices/).click();
+  const courtButton = getButton(page, new RegExp(`^${COURT_NAME}`));
+  await captureVisible(page, courtButton, 'owner-long-courts');
+  await courtButton.click();
+  await captureVisible(page, page.getByRole('textbox'), 'owner-long-court');
+  await pressBack(page);
+  await pressBack(page);
+  await pressBack(page);
   await getButton(page, /Anexo/).click();
   await getButton(page, /Excluir rascunho|Delete draft/).click();
   await captureSheetEnd(page, 'owner-long-draft-deletion');

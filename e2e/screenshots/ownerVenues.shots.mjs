@@ -1,4 +1,6 @@
 import { getButton, VENUE_NAME } from '../support/booking.mjs';
+import { captureRequestStates, captureVisible } from '../support/captureStates.mjs';
+import { createDraftOwner, openOwnerTab, switchToOwnerMode } from '../support/dashboard.mjs';
 import {
   capture,
   createUniqueEmail,
@@ -9,17 +11,21 @@ import {
 } from '../support/index.mjs';
 import {
   confirmPin,
+  fillCourtDetails,
   getBasePriceField,
   getPicturePath,
   getPlaceSuggestion,
   getTab,
+  getTextField,
   openPinStep,
   pickPhotos,
   pressBack,
   pressContinue,
+  saveCourt,
   startNewVenue,
 } from '../support/ownerVenue.mjs';
 
+const TAB_NAME = /Arenas|Venues/;
 const LIST_URL = /\/owner\/venues$/;
 const LISTING_URL = /\/owner\/venues\/[\w-]+$/;
 const UPLOAD_URL = /\/photos$/;
@@ -27,24 +33,9 @@ const UPLOAD_URL = /\/photos$/;
 test.use({ serverName: 'owner-venue-screenshots' });
 
 const leavePending = () => {};
+const failRequest = route => route.fulfill({ status: 500, json: { code: 'internal_error' } });
 
-function answerWith(status, json) {
-  return route => route.fulfill({ status, json, headers: { 'Access-Control-Allow-Origin': '*' } });
-}
-
-const failRequest = answerWith(500, { code: 'internal_error' });
-
-async function openVenueList(openApp, routes = []) {
-  const page = await openApp({ email: OWNER_EMAIL });
-  for (const [url, handleRoute] of routes) {
-    await page.route(url, handleRoute);
-  }
-  await getTab(page, /Perfil|Profile/).click();
-  await getButton(page, /modo dono|owner mode/).click();
-  await getTab(page, /Arenas|Venues/).click();
-  return page;
-}
-
+const openVenueList = openApp => openOwnerTab(openApp, OWNER_EMAIL, TAB_NAME);
 const getVenueCard = page => getButton(page, new RegExp(`(No mapa|Live).*${VENUE_NAME}`));
 
 async function captureSheet(page, name, closeLabel) {
@@ -83,6 +74,18 @@ test('new venue', async ({ openApp }) => {
   await pressContinue(page);
   await expect(page.getByRole('alert').first()).toBeVisible();
   await capture(page, 'owner-court-errors');
+  await fillCourtDetails(page);
+  await pressContinue(page);
+  await captureVisible(page, getButton(page, /Abre às|Opens at/), 'owner-court-new-hours');
+  await pressContinue(page);
+  await captureVisible(page, getBasePriceField(page), 'owner-court-new-prices');
+  await getBasePriceField(page).fill('100');
+  await saveCourt(page);
+
+  await getButton(page, /^Areia 1/).click();
+  await getButton(page, /Excluir quadra|Delete court/).click();
+  await getButton(page, /^(Excluir|Delete)$/).click();
+  await captureVisible(page, page.getByText(/Nenhuma quadra|No courts yet/), 'owner-courts-empty');
 });
 
 test('live venue', async ({ openApp }) => {
@@ -93,6 +96,12 @@ test('live venue', async ({ openApp }) => {
   await getButton(page, /Pausar arena|Pause venue/).click();
   await captureSheet(page, 'owner-venue-pause', /Manter|Keep/);
   await capture(page, 'owner-checklist-live');
+  await getButton(page, /Pausar arena|Pause venue/).click();
+  await getButton(page, /^(Pausar|Pause)$/).click();
+  const resumeButton = getButton(page, /Voltar para o mapa|Resume bookings/);
+  await expect(page.getByRole('dialog')).toBeHidden();
+  await captureVisible(page, resumeButton, 'owner-checklist-paused');
+  await resumeButton.click();
 
   await getButton(page, /Endereço e|Address and/).click();
   await page.getByRole('switch').last().scrollIntoViewIfNeeded();
@@ -126,37 +135,76 @@ test('court editor', async ({ openApp }) => {
   await capture(page, 'owner-court-hours');
 
   await getTab(page, /Preços|Prices/).click();
+  await getButton(page, /Copiar de outra|Copy from another/).click();
+  await captureSheet(page, 'owner-court-copy-prices', /Cancel/);
   await getButton(page, /^(Adicionar|Add)$/).click();
-  await page.getByRole('textbox', { name: /Preço especial|Special price/ }).fill('130');
+  await getTextField(page, /Preço especial|Special price/).fill('130');
   await expect(page.getByRole('img', { name: /R\$\s130/ }).first()).toBeAttached();
   await capture(page, 'owner-court-price-rule');
   await page.getByRole('button', { expanded: true }).click();
   await getBasePriceField(page).scrollIntoViewIfNeeded();
   await capture(page, 'owner-court-prices');
-
-  await setOffline(page, true);
-  await expect(page.getByText('Offline.').last()).toBeVisible();
-  await capture(page, 'owner-court-offline');
+  await getButton(page, /Ver valores|Show amounts/).click();
+  await getButton(page, /Ocultar valores|Hide amounts/).scrollIntoViewIfNeeded();
+  await capture(page, 'owner-court-amounts');
 });
 
-for (const [state, handleRoute, getContent] of [
-  ['loading', leavePending, page => page.getByRole('progressbar')],
-  ['error', failRequest, page => getButton(page, /Tentar de novo|Try again/)],
-]) {
-  test(`venue list and checklist, ${state}`, async ({ openApp }) => {
-    const listPage = await openVenueList(openApp, [[LIST_URL, handleRoute]]);
-    await expect(getContent(listPage).last()).toBeVisible();
-    await capture(listPage, `owner-venues-${state}`);
-
-    const page = await openVenueList(openApp, [[LISTING_URL, handleRoute]]);
-    await getVenueCard(page).click();
-    await expect(getContent(page).last()).toBeVisible();
-    await capture(page, `owner-checklist-${state}`);
+test('loading, error and offline', async ({ openApp }) => {
+  const page = await openApp({ email: OWNER_EMAIL });
+  await captureRequestStates(page, LIST_URL, 'owner-venues', async () => {
+    await switchToOwnerMode(page);
+    await getTab(page, TAB_NAME).click();
   });
-}
+  await captureRequestStates(page, LISTING_URL, 'owner-checklist', () =>
+    getVenueCard(page).click(),
+  );
+  await expect(getButton(page, /Pausar arena|Pause venue/)).toBeVisible();
 
-test('empty venue list', async ({ openApp }) => {
-  const page = await openVenueList(openApp, [[LIST_URL, answerWith(200, { items: [] })]]);
-  await expect(getButton(page, /Cadastrar arena|Add a venue/).last()).toBeVisible();
+  await setOffline(page, true);
+  const captureOffline = name =>
+    captureVisible(page, page.getByText('Offline.').last(), `${name}-offline`);
+  await captureOffline('owner-checklist');
+  for (const [buttonName, name] of [
+    [/Endereço e|Address and/, 'owner-venue-editor'],
+    [/^(Fotos|Photos)/, 'owner-photos'],
+  ]) {
+    await getButton(page, buttonName).click();
+    await captureOffline(name);
+    await pressBack(page);
+  }
+  await getButton(page, /Quadras e preços|Courts and prices/).click();
+  await captureOffline('owner-courts');
+  await getButton(page, /^Society 1/).click();
+  await getTab(page, /Preços|Prices/).click();
+  await captureOffline('owner-court');
+  await pressBack(page);
+  await pressBack(page);
+  await pressBack(page);
+  await captureOffline('owner-venues');
+});
+
+test('draft without courts, and its deletion', async ({ openApp, createApi }) => {
+  const page = await openOwnerTab(openApp, await createDraftOwner(createApi), /Agenda|Schedule/);
+  // Only here does an editor open before the checklist has loaded the listing.
+  await captureRequestStates(page, LISTING_URL, 'owner-court', () =>
+    getButton(page, /quadra|court/).click(),
+  );
+  await expect(getTextField(page, /Nome da quadra|Court name/)).toBeVisible();
+  await pressBack(page);
+
+  await getTab(page, TAB_NAME).click();
+  await getButton(page, /Praia Pinheiros/).click();
+  await getButton(page, /Excluir rascunho|Delete draft/).click();
+  await getButton(page, /^(Excluir|Delete)$/).click();
+  await getButton(page, /Cadastrar arena|Add a venue/).click({ trial: true });
   await capture(page, 'owner-venues-empty');
+
+  await getButton(page, /Cadastrar arena|Add a venue/).click();
+  await getTextField(page, /Bairro ou cidade|District or city/).fill('Xyzzy');
+  await openPinStep(page);
+  await captureVisible(
+    page,
+    page.getByText(/Não encontramos|could not find/),
+    'owner-venue-editor-errors',
+  );
 });

@@ -1,5 +1,6 @@
 import { getButton, getHeading, getRadio } from '../support/booking.mjs';
-import { createDraftOwner, openOwnerTab, switchToOwnerMode } from '../support/dashboard.mjs';
+import { captureRequestStates, captureVisible } from '../support/captureStates.mjs';
+import { createDraftOwner, switchToOwnerMode } from '../support/dashboard.mjs';
 import { capture, expect, OWNER_EMAIL, setOffline, test } from '../support/index.mjs';
 import {
   fillAddress,
@@ -9,11 +10,16 @@ import {
   submitPayoutStep,
 } from '../support/payoutAccount.mjs';
 
+const ACCOUNT_URL = /\/owner\/payout-account$/;
 const TAB_NAME = /Repasses|Payouts/;
 
 test('form and statuses', async ({ openApp, createApi, control }) => {
   const email = await createDraftOwner(createApi);
-  const page = await openOwnerTab(openApp, email, TAB_NAME);
+  const page = await openApp({ email });
+  await captureRequestStates(page, ACCOUNT_URL, 'payouts-account', async () => {
+    await switchToOwnerMode(page);
+    await page.getByRole('tab', { name: TAB_NAME }).click();
+  });
   const setupButton = getButton(page, /Cadastrar conta|Set up account/);
   await expect(setupButton).toBeVisible();
   await capture(page, 'payouts-none');
@@ -37,6 +43,9 @@ test('form and statuses', async ({ openApp, createApi, control }) => {
   await page.getByRole('tab', { name: /PIX/ }).click();
   await page.getByRole('textbox').fill('52998224725');
   await capture(page, 'payout-form-pix');
+  await setOffline(page, true);
+  await captureVisible(page, page.getByText('Offline.').last(), 'payout-form-offline');
+  await setOffline(page, false);
   await submitPayoutStep(page);
   await fillBankAccount(page);
   await capture(page, 'payout-form-bank-required');
@@ -45,7 +54,7 @@ test('form and statuses', async ({ openApp, createApi, control }) => {
   await expect(getHeading(page, /em análise|under review/)).toBeVisible();
   await capture(page, 'payout-account-pending');
 
-  await getButton(page, /Voltar|Back/).click();
+  await getButton(page, /Concluir|Done/).click();
   for (const [status, title] of [
     ['identity_check', /sua identidade|your identity/],
     ['rejected', /recusada|rejected/],
