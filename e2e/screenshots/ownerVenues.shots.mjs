@@ -98,7 +98,7 @@ test('live venue', async ({ openApp }) => {
   await capture(page, 'owner-checklist-live');
   await getButton(page, /Pausar arena|Pause venue/).click();
   await getButton(page, /^(Pausar|Pause)$/).click();
-  const resumeButton = getButton(page, /Voltar para o mapa|Resume bookings/);
+  const resumeButton = getButton(page, /Reativar arena|Resume bookings/);
   await expect(page.getByRole('dialog')).toBeHidden();
   await captureVisible(page, resumeButton, 'owner-checklist-paused');
   await resumeButton.click();

@@ -1,12 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { useDeleteVenueMutation } from '../../../../api';
 import { Button } from '../../../../components/Button';
 import { ConfirmSheet } from '../../../../components/ConfirmSheet';
 import { useShowToast } from '../../../../components/Toast';
 import { useIsOffline } from '../../../../hooks/useIsOffline';
+import { spacing } from '../../../../theme';
 
 export function DeleteDraftAction({ venue }) {
   const { t } = useTranslation('ownerVenues');
@@ -37,6 +39,7 @@ export function DeleteDraftAction({ venue }) {
         label={t('deletion.action')}
         isDisabled={isOffline}
         onPress={() => setIsConfirming(true)}
+        style={styles.button}
       />
       {isConfirming && (
         <ConfirmSheet
@@ -53,3 +56,7 @@ export function DeleteDraftAction({ venue }) {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  button: { marginTop: -spacing.md },
+});

@@ -23,6 +23,9 @@ function PreviewContent({ pricePreviewInput }) {
   // `data` keeps the previous week on screen while an edit is priced.
   const { data: days, error, isFetching, refetch } = usePreviewPricesQuery({ pricePreviewInput });
 
+  if (error?.code === 'offline') {
+    return <Text color="textMuted">{t('prices.previewOffline')}</Text>;
+  }
   if (error) {
     return (
       <>

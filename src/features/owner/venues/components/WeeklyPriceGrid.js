@@ -10,6 +10,7 @@ import { getRuleColor } from '../ruleColors';
 
 const MINUTES_PER_HOUR = 60;
 const AXIS_LABEL_INTERVAL_HOURS = 6;
+const AXIS_LABEL_MIN_GAP_HOURS = 3;
 
 export function formatBands(bands) {
   const texts = bands.map(band => `${band.from} – ${band.to} · ${formatPrice(band.priceCents)}`);
@@ -30,7 +31,9 @@ export function WeeklyPriceGrid({ days }) {
   const hourCount = Math.ceil(Math.max(...startHours)) + 1 - firstHour;
   const toPercent = hours => `${(100 * hours) / hourCount}%`;
   const axisHours = Array.from({ length: hourCount }, (_, index) => firstHour + index).filter(
-    hour => (hour - firstHour) % AXIS_LABEL_INTERVAL_HOURS === 0,
+    hour =>
+      hour === firstHour ||
+      (hour % AXIS_LABEL_INTERVAL_HOURS === 0 && hour - firstHour >= AXIS_LABEL_MIN_GAP_HOURS),
   );
   const labelProps = { variant: 'caption', color: 'textMuted', maxFontSizeMultiplier: 1.2 };
 

@@ -2,7 +2,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { BackHandler } from 'react-native';
 
 import { api } from '../../../../api';
-import { createProblemResponse, mockRoute } from '../../../../testing/mockApi';
+import { createNetworkError, createProblemResponse, mockRoute } from '../../../../testing/mockApi';
 import { createListing } from '../../../../testing/ownerVenueFixtures';
 import { renderScreen } from '../../../../testing/renderScreen';
 import { createCourt, createHourRange } from '../../../../testing/venueFixtures';
@@ -148,6 +148,15 @@ test('a new rule can be moved above another, with its typed price', async () => 
 
   const { priceRules } = await saveCourt();
   expect(priceRules.map(rule => rule.priceCents)).toEqual([12995, 15000]);
+});
+
+test('the weekly preview asks for a connection when it has none', async () => {
+  const { user } = await renderEditor();
+  mockRoute('POST /price-previews', createNetworkError);
+
+  await user.press(getTab('Preços'));
+
+  expect(await screen.findByText('Conecte-se para ver a semana.')).toBeOnTheScreen();
 });
 
 test('the errors of a step clear as its fields are filled', async () => {

@@ -55,7 +55,7 @@ test('pausing states its consequence, and then offers to resume', async () => {
   expect(screen.getByText(/O que já está marcado continua valendo/)).toBeOnTheScreen();
   await user.press(getButton('Pausar'));
 
-  expect(await screen.findByRole('button', { name: 'Voltar para o mapa' })).toBeEnabled();
+  expect(await screen.findByRole('button', { name: 'Reativar arena' })).toBeEnabled();
 });
 
 test('deleting a draft asks first, and then leaves the checklist', async () => {
