@@ -2,10 +2,12 @@ import { number } from 'yup';
 
 const MIN_PRICE_CENTS = 100;
 const MAX_PRICE_CENTS = 1_000_000;
-const CURRENCY_AND_SPACES = /R?\$|\s/gi;
+const CURRENCY_PREFIX = /^R?\$\s*/i;
 // Each pattern captures the whole part and the fraction.
 const AMOUNT_PATTERNS = [
   /^(\d+)(?:[.,](\d{0,2}))?$/,
+  /^()[.,](\d{1,2})$/,
+  /^([1-9]\d{0,2}(?:\s\d{3})+)(?:[.,](\d{0,2}))?$/,
   /^([1-9]\d{0,2}(?:\.\d{3})+)(?:,(\d{0,2}))?$/,
   /^([1-9]\d{0,2}(?:,\d{3})+)\.(\d{1,2})$/,
 ];
@@ -33,21 +35,22 @@ export function formatPrice(cents) {
 
 /** Formats an amount as the initial text of a `MoneyField`: `1.200,00`. */
 export function formatAmountInput(cents) {
-  return formatAmount(cents).replace(CURRENCY_AND_SPACES, '');
+  return formatAmount(cents).replace(CURRENCY_PREFIX, '');
 }
 
 /**
  * Reads a typed amount: `129,95`, `129.95`, `1200`, `1.200` or `R$ 1.200,00`. `1,200` is
  * ambiguous, because its comma separates thousands in English and decimals in Portuguese.
  *
- * @returns {{cents: number} | {errorCode: 'empty' | 'ambiguous' | 'invalid'}}
+ * @returns {{cents: number} | {errorCode: 'empty' | 'ambiguous' | 'invalid' | 'tooHigh'}}
  */
 export function parseAmount(text) {
-  const amountText = text.replace(CURRENCY_AND_SPACES, '');
+  const amountText = text.trim().replace(CURRENCY_PREFIX, '');
   const match = AMOUNT_PATTERNS.map(pattern => pattern.exec(amountText)).find(Boolean);
   if (match) {
     const [, wholePart, fractionPart = ''] = match;
-    return { cents: Number(wholePart.replace(/\D/g, '') + fractionPart.padEnd(2, '0')) };
+    const cents = Number(wholePart.replace(/\D/g, '') + fractionPart.padEnd(2, '0'));
+    return Number.isSafeInteger(cents) ? { cents } : { errorCode: 'tooHigh' };
   }
   if (amountText === '') {
     return { errorCode: 'empty' };
