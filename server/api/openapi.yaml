@@ -986,6 +986,17 @@ paths:
         default: { $ref: '#/components/responses/Problem' }
 
   # Renewals of monthly plans and enrolments
+  /subscriptions/{id}/resume:
+    post:
+      operationId: resumeSubscription
+      tags: [bookings, classes, slots, search]
+      summary: Restarts the renewals of the caller's cancelling plan or enrolment.
+      description: |
+        Another weekly reservation on a plan's time gives `slot_taken`; any other taken date is skipped.
+      parameters: [{ $ref: '#/components/parameters/Id' }]
+      responses:
+        '204': { description: 'It is active, or was not cancelling and is unchanged.' }
+        default: { $ref: '#/components/responses/Problem' }
   /subscriptions/{id}/renewal-quote:
     get:
       operationId: getRenewalQuote
@@ -2992,6 +3003,7 @@ components:
         hourCount: { $ref: '#/components/schemas/PlanHourCount' }
         priceCentsPerMonth: { type: integer, description: The price of four dates. }
         status: { $ref: '#/components/schemas/SubscriptionStatus' }
+        endReason: { type: string, description: What the owner who ended the plan told the player. }
         nextChargeAt: { type: string, format: date-time }
         nextChargeCents: { type: integer, description: Leaves out the skipped dates. }
         paymentId: { type: string, format: uuid, description: The latest payment. }

@@ -63,12 +63,15 @@ function PhaseNotice({ plan, viewer }) {
       );
     case 'cancelling':
       return <Notice message={t(`${viewer}.cancelling`, { date: formatInlineDate(paidUntil) })} />;
-    case 'ended':
+    case 'ended': {
+      const notice = t(paidCycleCount > 0 ? `${viewer}.ended.${endCause}` : 'player.neverStarted');
+      const reason = plan.endReason;
       return (
         <Notice
-          message={t(paidCycleCount > 0 ? `${viewer}.ended.${endCause}` : 'player.neverStarted')}
+          message={reason ? t('bookings:detail.notices.reason', { notice, reason }) : notice}
         />
       );
+    }
     default:
       return null;
   }

@@ -141,6 +141,7 @@ func (s *Server) toMonthlyPlan(source plan.Plan) openapi.MonthlyPlan {
 		HourCount:          source.HourCount,
 		PriceCentsPerMonth: billing.PriceCents,
 		Status:             billing.Status,
+		EndReason:          source.EndReason,
 		NextChargeAt:       billing.NextChargeAt,
 		PaymentID:          billing.Payment.ID,
 		Subscription:       billing,

@@ -10,6 +10,10 @@ import (
 	"temquadra/server/internal/subscription"
 )
 
+func (s *Server) ResumeSubscription(ctx context.Context, request openapi.ResumeSubscriptionRequestObject) (openapi.ResumeSubscriptionResponseObject, error) {
+	return openapi.ResumeSubscription204Response{}, s.Subscriptions.Resume(ctx, getUserID(ctx), request.ID)
+}
+
 func (s *Server) GetRenewalQuote(ctx context.Context, request openapi.GetRenewalQuoteRequestObject) (openapi.GetRenewalQuoteResponseObject, error) {
 	quote, err := s.Subscriptions.GetRenewalQuote(ctx, getUserID(ctx), request.ID)
 	if err != nil {

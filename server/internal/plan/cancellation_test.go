@@ -105,6 +105,16 @@ func TestOwnersReasonIsOnTheCancelledDatesAndInNoNotification(t *testing.T) {
 	assert.NotContains(t, string(notifications.Body), "Roberto")
 }
 
+func TestOwnersReasonIsOnAPlanWithNoFuturePaidDate(t *testing.T) {
+	f := startFixture(t)
+	plan := f.player.BuyPlan(f.court)
+	f.setClock(apitest.March(25, "10:00"))
+
+	f.owner.Post("/owner/monthly-plans/"+plan.ID.String()+"/end", openapi.PlanEndInput{Reason: " Reforma "}).RequireSuccess()
+
+	assert.Equal(t, new("Reforma"), f.player.GetPlan(plan.ID).EndReason)
+}
+
 func TestEnrollmentRouteDoesNotReleaseAPlan(t *testing.T) {
 	f := startFixture(t)
 	hold := f.player.HoldPlan(f.court)

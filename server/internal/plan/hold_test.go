@@ -76,6 +76,18 @@ func TestOptionsOfTodayStartNextWeekOnceTheirHourHasBegun(t *testing.T) {
 	assert.Equal(t, apitest.MarchDate(1), f.findOption(time.Monday, "11:00").StartDate)
 }
 
+func TestOptionStartsAfterThePlayersOwnBookingsOfThatTime(t *testing.T) {
+	f := startFixture(t)
+	f.player.Book(f.court, apitest.March(3, "19:00"), 1)
+	f.player.Book(f.court, apitest.March(10, "19:00"), 1)
+
+	option := f.findOption(time.Wednesday, "19:00")
+
+	assert.Equal(t, apitest.MarchDate(17), option.StartDate)
+	assert.Nil(t, option.TakenDate)
+	assert.Equal(t, apitest.MarchDate(3), f.findOption(time.Wednesday, "20:00").StartDate)
+}
+
 func TestPlanAfterMidnightBelongsToTheDayThatOpened(t *testing.T) {
 	f := startFixture(t)
 

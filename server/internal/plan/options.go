@@ -9,6 +9,7 @@ import (
 	"gorm.io/gorm"
 
 	"temquadra/server/internal/apperror"
+	"temquadra/server/internal/booking"
 	"temquadra/server/internal/checkout"
 	"temquadra/server/internal/schedule"
 	"temquadra/server/internal/timerange"
@@ -109,8 +110,8 @@ func (s *Service) GetQuote(ctx context.Context, playerID uuid.UUID, selection Se
 	return s.priceSelection(court, playerID, selection)
 }
 
-// ListOptions returns each start time of a weekday, beginning on its next occurrence. The player's
-// own holds take nothing, because a new plan replaces them.
+// ListOptions returns each start time of a weekday, beginning on its next occurrence that the player
+// has not already booked. The player's own holds take nothing, because a new plan replaces them.
 func (s *Service) ListOptions(ctx context.Context, playerID, courtID uuid.UUID, weekday time.Weekday, hourCount int) ([]Option, error) {
 	db, now := s.DB.WithContext(ctx), s.Clock.Now()
 	court, err := venue.FindVisibleCourt(db, playerID, courtID)
@@ -129,14 +130,33 @@ func (s *Service) ListOptions(ctx context.Context, playerID, courtID uuid.UUID, 
 		return nil, err
 	}
 
+	var ownBookings []booking.Booking
+	err = db.Find(&ownBookings, "player_id = ? AND court_id = ? AND status = 'confirmed' AND ends_at > ? AND monthly_plan_id IS NULL",
+		playerID, court.ID, now).Error
+	if err != nil {
+		return nil, err
+	}
+
 	var options []Option
 	for _, quote := range listQuotes(court, court.Venue.GetDateAt(now).NextWeekday(weekday), hourCount) {
 		if !quote.ListGames()[0].Start.After(now) {
 			quote.StartDate = quote.StartDate.AddDays(timerange.DaysPerWeek)
 		}
+		quote = quote.postponePastBookings(ownBookings, schedule.GetLastBookableDate(court.Venue, now))
 		options = append(options, Option{Quote: quote, Availability: occupancy.getAvailability(quote.newReservation(uuid.Nil, 0))})
 	}
 	return options, nil
+}
+
+// postponePastBookings moves the start a week at a time, up to lastDate, while its game overlaps one of bookings.
+func (q Quote) postponePastBookings(bookings []booking.Booking, lastDate timerange.Date) Quote {
+	overlapsFirstGame := func(candidate booking.Booking) bool {
+		return q.ListGames()[0].Overlaps(timerange.Range{Start: candidate.StartsAt, End: candidate.EndsAt})
+	}
+	for slices.ContainsFunc(bookings, overlapsFirstGame) && lastDate.DaysSince(q.StartDate) >= timerange.DaysPerWeek {
+		q.StartDate = q.StartDate.AddDays(timerange.DaysPerWeek)
+	}
+	return q
 }
 
 func (s *Service) listOwnHoldIDs(ctx context.Context, playerID uuid.UUID) ([]uuid.UUID, error) {
@@ -177,12 +197,16 @@ func (s *Service) loadCourtOccupancy(db *gorm.DB, court venue.Court, ignoredSour
 	return loaded, err
 }
 
+func (c courtOccupancy) isWeekly(conflict schedule.WeeklyConflict) bool {
+	return slices.Contains(c.weeklySourceIDs, conflict.Occupancy.SourceID)
+}
+
 // getAvailability refuses reservation over a conflict in its first cycle or with another weekly
 // reservation, and skips any other date in conflict.
 func (c courtOccupancy) getAvailability(reservation schedule.WeeklyReservation) Availability {
 	var availability Availability
 	for _, conflict := range reservation.ListConflicts(c.occupancies, c.location) {
-		if conflict.Date.DaysSince(reservation.FirstDate) < daysPerCycle || slices.Contains(c.weeklySourceIDs, conflict.Occupancy.SourceID) {
+		if conflict.Date.DaysSince(reservation.FirstDate) < daysPerCycle || c.isWeekly(conflict) {
 			return Availability{TakenDate: &conflict.Date}
 		}
 		availability.SkippedDates = append(availability.SkippedDates, conflict.Date)

@@ -62,7 +62,7 @@ func (p Plan) GetEndRefundCents(now time.Time) int {
 
 // EndRequest asks to end a player's plan.
 type EndRequest struct {
-	// Reason is shown on the cancelled dates. It could name a person, so the notification leaves it out.
+	// Reason is shown on the plan and its cancelled dates. It could name a person, so the notification leaves it out.
 	Reason              string
 	ExpectedRefundCents int
 }
@@ -101,6 +101,9 @@ func (s *Service) endWithRefunds(tx *database.Tx, plan Plan, request EndRequest)
 		if err := s.Bookings.CancelConfirmed(tx, futureBooking, booking.CauseOwner, futureBooking.PaidCents); err != nil {
 			return err
 		}
+	}
+	if err := tx.Model(&Plan{ID: plan.ID}).Update("end_reason", request.Reason).Error; err != nil {
+		return err
 	}
 	if err := s.Subscriptions.End(tx, plan.Subscription, subscription.CauseOwner); err != nil {
 		return err

@@ -25,6 +25,8 @@ import (
 type Plan struct {
 	ID uuid.UUID
 	WeeklyTime
+	// EndReason is what the owner who ended the plan told the player.
+	EndReason *string
 
 	// These are filled by preloadDetails. Bookings has those that have not ended.
 	Subscription subscription.Subscription   `gorm:"foreignKey:ID;references:ID"`

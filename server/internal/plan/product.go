@@ -6,6 +6,7 @@ import (
 
 	"gorm.io/gorm"
 
+	"temquadra/server/internal/apperror"
 	"temquadra/server/internal/booking"
 	"temquadra/server/internal/database"
 	"temquadra/server/internal/notification"
@@ -96,6 +97,36 @@ func (s *Service) Release(tx *database.Tx, planSubscription subscription.Subscri
 	}
 	lastPaidDate := plan.getCycleStartDate(planSubscription.PaidCycleCount).AddDays(-timerange.DaysPerWeek)
 	return s.Schedule.EndWeekly(tx, planSubscription.Court, plan.ID, lastPaidDate)
+}
+
+// Resume implements subscription.Product. A date that was sold meanwhile is skipped.
+func (s *Service) Resume(tx *database.Tx, planSubscription subscription.Subscription) (priceCents int, err error) {
+	court := planSubscription.Court
+	if err := checkPlansSoldTo(court.Venue, planSubscription.PlayerID); err != nil {
+		return 0, err
+	}
+	plan, err := s.find(tx.DB, planSubscription.ID)
+	if err != nil {
+		return 0, err
+	}
+	quote, isOpen := FindQuote(court, plan.getSelection())
+	if !isOpen {
+		return 0, apperror.New(apperror.Conflict, "outside_opening_hours", "court %s is no longer open at the time of plan %s", court.ID, plan.ID)
+	}
+	occupancy, err := s.loadCourtOccupancy(tx.DB, court, plan.ID)
+	if err != nil {
+		return 0, err
+	}
+
+	reservation := plan.newReservation(plan.ID, planSubscription.PaidCycleCount)
+	reservation.SkippedDates = plan.listSkippedDates()
+	for _, conflict := range reservation.ListConflicts(occupancy.occupancies, occupancy.location) {
+		// A conflict with a weekly reservation stays, so that ReserveWeekly refuses it.
+		if !occupancy.isWeekly(conflict) && !slices.Contains(reservation.SkippedDates, conflict.Date) {
+			reservation.SkippedDates = append(reservation.SkippedDates, conflict.Date)
+		}
+	}
+	return quote.TotalCents, s.Schedule.ReserveWeekly(tx, court, reservation)
 }
 
 // Describe implements subscription.Product.

@@ -69,6 +69,29 @@ func (s *Service) Cancel(ctx context.Context, playerID, subscriptionID uuid.UUID
 	})
 }
 
+// Resume undoes Cancel for a subscription of playerID, and announces a price that changed meanwhile.
+// A subscription that is not cancelling stays as it is.
+func (s *Service) Resume(ctx context.Context, playerID, subscriptionID uuid.UUID) error {
+	return database.Transact(ctx, s.DB, func(tx *database.Tx) error {
+		subscription, err := lockOwn(tx, playerID, subscriptionID)
+		if err != nil || subscription.GetStatusAt(s.Clock.Now()) != StatusCancelling {
+			return err
+		}
+		priceCents, err := s.Products[subscription.Kind].Resume(tx, subscription)
+		if err != nil {
+			return err
+		}
+		subscription.Status, subscription.EndCause = StatusActive, nil
+		if err := s.save(tx, subscription); err != nil {
+			return err
+		}
+		if err := s.ChangePrice(tx, subscription, priceCents); err != nil {
+			return err
+		}
+		return s.NotifyOwner(tx, subscription, resumedMessage)
+	})
+}
+
 // End ends a locked subscription at once. The caller refunds and notifies.
 func (s *Service) End(tx *database.Tx, subscription Subscription, cause EndCause) error {
 	return s.stopRenewals(tx, subscription, StatusEnded, cause)

@@ -108,6 +108,10 @@ func newCancelledMessage(subscription Subscription) Message {
 		subscription.formatDate(subscription.PaidUntil))
 }
 
+var resumedMessage = NewMessage(
+	notification.Text{Title: "renovação retomada", Body: "O jogador desfez o cancelamento e mantém o horário."},
+	notification.Text{Title: "renewal resumed", Body: "The player undid the cancellation and keeps the time."})
+
 func newPriceMessage(subscription Subscription, priceCents int, effectiveAt time.Time) Message {
 	return NewMessage(
 		notification.Text{Title: "novo preço", Body: "O valor passa a %s a partir da renovação de %s. Você pode cancelar antes disso."},

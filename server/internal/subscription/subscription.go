@@ -5,6 +5,8 @@
 //	held ──paid──▶ active ──Cancel──▶ cancelling ──paid cycle over──▶ ended
 //	  └─ unpaid ─▶ ended ◀─ grace period over, or End
 //
+// [Service.Resume] makes a cancelling subscription active again.
+//
 // A kind plugs in as follows.
 //
 //  1. Its row has the ID of its subscription. Its service is registered in Service.Products, and
@@ -161,6 +163,9 @@ type Product interface {
 	Deliver(tx *database.Tx, subscription Subscription, paidPayment payment.Payment) (isDelivered bool, err error)
 	// Release gives up what is not paid for. It follows each move to StatusCancelling or StatusEnded.
 	Release(tx *database.Tx, subscription Subscription) error
+	// Resume takes back what Release gave up from a cancelling subscription, or refuses. It returns
+	// the current price of a whole cycle.
+	Resume(tx *database.Tx, subscription Subscription) (priceCents int, err error)
 	// Describe names the subscription in notifications.
 	Describe(db *gorm.DB, subscription Subscription) (Description, error)
 }

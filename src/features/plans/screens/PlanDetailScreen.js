@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -6,6 +7,7 @@ import { Button } from '../../../components/Button';
 import { Notice } from '../../../components/Notice';
 import { PlanOverview } from '../../../components/PlanOverview';
 import { QueryView } from '../../../components/QueryView';
+import { ResumeRenewalButton } from '../../../components/ResumeRenewalButton';
 import { Screen } from '../../../components/Screen';
 import { ScreenHeader } from '../../../components/ScreenHeader';
 import { CardSkeletons } from '../../../components/Skeleton';
@@ -15,7 +17,7 @@ import { formatAmount } from '../../../utils/money';
 import { getPlanPhase, getPlanSetupRoute } from '../../../utils/plans';
 import { PlanCancellationSheet } from '../components/PlanCancellationSheet';
 
-/** Returns the label and route of what the player should do next, if anything. */
+/** Returns the label and route of the next step of a held, due or ended plan. */
 function getMainAction(plan, t) {
   const phase = getPlanPhase(plan);
   const { payment } = plan.subscription;
@@ -41,7 +43,25 @@ function getMainAction(plan, t) {
       route: { name: 'Checkout', params },
     };
   }
-  return phase === 'ended' && { label: t('detail.startAgain'), route: getPlanSetupRoute(plan) };
+  return { label: t('detail.startAgain'), route: getPlanSetupRoute(plan) };
+}
+
+function MainAction({ plan }) {
+  const { t } = useTranslation('plans');
+  const navigation = useNavigation();
+  const isOffline = useIsOffline();
+  const openRoute = ({ name, params }) => navigation.navigate(name, params);
+
+  if (plan.status === 'cancelling') {
+    return (
+      <ResumeRenewalButton
+        subscriptionId={plan.id}
+        onChooseTime={() => openRoute(getPlanSetupRoute(plan))}
+      />
+    );
+  }
+  const { label, route } = getMainAction(plan, t);
+  return <Button label={label} isDisabled={isOffline} onPress={() => openRoute(route)} />;
 }
 
 /** Route parameter: `planId`. */
@@ -50,21 +70,13 @@ export function PlanDetailScreen({ navigation, route }) {
   const isOffline = useIsOffline();
   const planQuery = useGetMonthlyPlanQuery({ id: route.params.planId }, usePollingOptions());
   const [isCancelling, setIsCancelling] = useState(false);
-  const mainAction = planQuery.currentData && getMainAction(planQuery.currentData, t);
+  const hasMainAction = planQuery.currentData && getPlanPhase(planQuery.currentData) !== 'active';
 
   return (
     <Screen
       header={<ScreenHeader title={t('detail.title')} />}
       offlineMessage={t('common:offline.savedData')}
-      footer={
-        mainAction && (
-          <Button
-            label={mainAction.label}
-            isDisabled={isOffline}
-            onPress={() => navigation.navigate(mainAction.route.name, mainAction.route.params)}
-          />
-        )
-      }
+      footer={hasMainAction && <MainAction plan={planQuery.currentData} />}
     >
       <QueryView query={planQuery} skeleton={<CardSkeletons heights={[130, 240, 120]} />}>
         {plan => (

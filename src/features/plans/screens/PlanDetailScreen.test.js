@@ -91,6 +91,28 @@ test('a failed cancellation keeps the sheet open with its error', async () => {
   expect(await findButton('Manter plano')).toBeOnTheScreen();
 });
 
+test('a cancelled plan resumes its renewals', async () => {
+  const requests = mockRoute('POST /subscriptions/:id/resume', {});
+  const { user } = await renderDetail(createPlan({ status: 'cancelling' }));
+  const resumeButton = await findButton('Voltar a renovar');
+  mockRoute('GET /monthly-plans/:id', createPlan());
+
+  await user.press(resumeButton);
+
+  expect(await screen.findByText('Plano ativo')).toBeOnTheScreen();
+  expect(requests[0].params.id).toBe('plan-1');
+});
+
+test('a cancelled plan whose time was taken leads to the setup', async () => {
+  mockRoute('POST /subscriptions/:id/resume', () => createProblemResponse(409, 'slot_taken'));
+  const { user, getCurrentRoute } = await renderDetail(createPlan({ status: 'cancelling' }));
+
+  await user.press(await findButton('Voltar a renovar'));
+  await user.press(await findButton('Escolher outro horário'));
+
+  expect(getCurrentRoute().name).toBe('PlanSetup');
+});
+
 test('an ended plan says why and offers the same time again', async () => {
   const { user, getCurrentRoute } = await renderDetail(
     createPlan({ status: 'ended', games: [], subscription: { endCause: 'unpaid' } }),
@@ -99,4 +121,13 @@ test('an ended plan says why and offers the same time again', async () => {
   expect(await screen.findByText(/não foi paga em 3 dias/)).toBeOnTheScreen();
   await user.press(await findButton('Virar mensalista de novo'));
   expect(getCurrentRoute().params).toMatchObject({ weekday: 3, startTime: '19:00' });
+});
+
+test("a plan that the owner ended shows the owner's reason", async () => {
+  const subscription = { endCause: 'owner' };
+  await renderDetail(
+    createPlan({ status: 'ended', games: [], endReason: 'Reforma', subscription }),
+  );
+
+  expect(await screen.findByText(/^A arena encerrou.*Motivo: Reforma$/)).toBeOnTheScreen();
 });
