@@ -10,6 +10,11 @@ export const bookingPages = createPagedEndpoint('listBookingPages', {
   tags: ['bookings'],
 });
 
+export const enrollmentPages = createPagedEndpoint('listEnrollmentPages', {
+  getRequest: () => ({ url: '/enrollments' }),
+  tags: ['classes', 'bookings'],
+});
+
 function findBooking(savedList, bookingId) {
   return savedList?.data.pages.flatMap(page => page.items).find(({ id }) => id === bookingId);
 }

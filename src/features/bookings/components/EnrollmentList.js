@@ -11,16 +11,12 @@ import { PagedList } from '../../../components/PagedList';
 import { Photo } from '../../../components/Photo';
 import { CardSkeletons } from '../../../components/Skeleton';
 import { Text } from '../../../components/Text';
-import { createPagedEndpoint, usePagedList } from '../../../hooks/usePagedList';
+import { usePagedList } from '../../../hooks/usePagedList';
 import { spacing } from '../../../theme';
 import { formatClassName, formatClassTime } from '../../../utils/classes';
 import { formatShortDate } from '../../../utils/datetime';
 import { getEnrollmentBadge, getResumePaymentParams } from '../../../utils/enrollments';
-
-const enrollmentPages = createPagedEndpoint('listEnrollmentPages', {
-  getRequest: () => ({ url: '/enrollments' }),
-  tags: ['classes', 'bookings'],
-});
+import { enrollmentPages } from '../bookingsApi';
 
 export function EnrollmentList() {
   const { t } = useTranslation('classes');

@@ -3,7 +3,8 @@ import { CardSkeletons } from '../../../components/Skeleton';
 import { usePagedList } from '../../../hooks/usePagedList';
 import { useServerTime } from '../../../hooks/useServerTime';
 import { bookingPages } from '../bookingsApi';
-import { BookingRow } from './BookingRow';
+import { createBookingEntry } from '../dateEntries';
+import { DateRow, MonthSection } from './DateRow';
 import { NoBookings } from './NoBookings';
 
 export function PastBookings() {
@@ -15,11 +16,9 @@ export function PastBookings() {
       skeleton={<CardSkeletons heights={[90, 90, 90, 90]} />}
       empty={<NoBookings scope="past" icon="history" />}
       renderItem={({ item: booking, index }) => (
-        <BookingRow
-          booking={booking}
-          previousBooking={list.items[index - 1]}
-          serverTimeMs={serverTimeMs}
-        />
+        <MonthSection start={booking.start} previousStart={list.items[index - 1]?.start}>
+          <DateRow entry={createBookingEntry(booking, serverTimeMs)} />
+        </MonthSection>
       )}
     />
   );

@@ -79,10 +79,12 @@ function BookingDetail({ booking, header }) {
             color="plan"
             title={t('badges.plan')}
             subtitle={t('actions.seePlan')}
-            onPress={() => navigation.navigate('PlanDetail', { planId: monthlyPlanId })}
+            onPress={() =>
+              navigation.navigate('PlanDetail', { planId: monthlyPlanId }, { pop: true })
+            }
           />
         )}
-        {isActive && (
+        {isActive && !monthlyPlanId && (
           <ListRow
             icon="calendar-refresh-outline"
             title={t('actions.bookAgain')}

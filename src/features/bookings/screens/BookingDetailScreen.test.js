@@ -122,6 +122,13 @@ test('booking again opens the court on the next date of the same weekday', async
   });
 });
 
+test('an upcoming date of a monthly plan does not offer to book the next week', async () => {
+  await renderDetail(createBooking({ monthlyPlanId: 'plan-1' }));
+  await findButton('Cancelar reserva');
+
+  expect(screen.queryByRole('button', { name: 'Reservar de novo' })).not.toBeOnTheScreen();
+});
+
 test('a date of a monthly plan links to the plan', async () => {
   const { user, getCurrentRoute } = await renderDetail(createBooking({ monthlyPlanId: 'plan-1' }));
 

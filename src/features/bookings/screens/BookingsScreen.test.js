@@ -2,7 +2,9 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { FlatList, RefreshControl } from 'react-native';
 
 import { createBooking, createHold } from '../../../testing/bookingFixtures';
+import { createEnrollment, createTrial } from '../../../testing/classFixtures';
 import { createProblemResponse, mockRoute } from '../../../testing/mockApi';
+import { createGames, createPlan } from '../../../testing/planFixtures';
 import { renderScreen } from '../../../testing/renderScreen';
 import { bookingSegments, createBookingsTab } from '../routes';
 
@@ -13,12 +15,24 @@ const SATURDAY_GAME = createBooking({
   end: '2027-03-06T11:00:00-03:00',
 });
 
-function renderBookings(response, { holds = [], unreadCount = 0 } = {}) {
+function renderBookings(
+  response,
+  { holds = [], plans = [], enrollments = { items: [] }, unreadCount = 0 } = {},
+) {
   mockRoute('GET /bookings', response);
   mockRoute('GET /holds', holds);
+  mockRoute('GET /monthly-plans', { items: plans });
+  mockRoute('GET /enrollments', enrollments);
   mockRoute('GET /notifications/unread', { count: unreadCount });
   return renderScreen(createBookingsTab(bookingSegments).component, {
-    routeNames: ['BookingDetail', 'Map', 'Notifications', 'Payment'],
+    routeNames: [
+      'BookingDetail',
+      'EnrollmentDetail',
+      'Map',
+      'Notifications',
+      'Payment',
+      'PlanDetail',
+    ],
   });
 }
 
@@ -66,6 +80,48 @@ test('a pending payment resumes, and replaces the empty state', async () => {
   await user.press(resumeButton);
 
   expect(getCurrentRoute()).toMatchObject({ name: 'Payment', params: { purchaseId: 'booking-1' } });
+});
+
+test('a trial is upcoming, and opens its detail', async () => {
+  const enrollments = { items: [createTrial()] };
+  const { user, getCurrentRoute } = await renderBookings({ items: [] }, { enrollments });
+
+  const trialRow = await findButton(/10 de março.*Aula experimental$/);
+  expect(screen.queryByText('Nenhum jogo marcado')).not.toBeOnTheScreen();
+  await user.press(trialRow);
+
+  expect(getCurrentRoute().params).toEqual({ enrollmentId: 'trial-1' });
+});
+
+test('class sessions and games are in date order, without an unpaid enrolment', async () => {
+  const items = [createEnrollment(), createEnrollment({ id: 'enrollment-2', status: 'held' })];
+  await renderBookings({ items: [SATURDAY_GAME] }, { enrollments: { items } });
+  await screen.findAllByText('Aula de Society');
+
+  const rows = await screen.findAllByRole('button', { name: /de março/ });
+
+  const days = rows.map(row => /(\d+) de março/.exec(row.props.accessibilityLabel)[1]);
+  expect(days).toEqual(['3', '6', '10', '17', '24']);
+});
+
+test("a plan's unpaid date shows its due renewal, and opens the plan", async () => {
+  const plan = createPlan({
+    games: createGames(['paid', 'skipped', 'reserved']),
+    subscription: { graceEndsAt: '2027-03-16T19:00:00-03:00' },
+  });
+  const { user, getCurrentRoute } = await renderBookings({ items: [] }, { plans: [plan] });
+
+  await user.press(await findButton(/Renovação pendente$/));
+
+  expect(getCurrentRoute().params).toEqual({ planId: 'plan-1' });
+});
+
+test('a failed load of the enrolments shows a retry instead of the empty state', async () => {
+  const enrollments = () => createProblemResponse(500, 'internal_error');
+  await renderBookings({ items: [] }, { enrollments });
+
+  expect(await findButton('Tentar de novo')).toBeOnTheScreen();
+  expect(screen.queryByText('Nenhum jogo marcado')).not.toBeOnTheScreen();
 });
 
 test('the empty state leads to the map', async () => {

@@ -5,18 +5,13 @@ import { Button } from '../../../components/Button';
 import { EmptyState } from '../../../components/EmptyState';
 import { PagedList } from '../../../components/PagedList';
 import { CardSkeletons } from '../../../components/Skeleton';
-import { createPagedEndpoint, usePagedList } from '../../../hooks/usePagedList';
+import { usePlanList } from '../../../hooks/usePlanList';
 import { PlanCard } from './PlanCard';
-
-const planPages = createPagedEndpoint('listMonthlyPlanPages', {
-  getRequest: () => ({ url: '/monthly-plans' }),
-  tags: ['bookings'],
-});
 
 export function PlanList() {
   const { t } = useTranslation('plans');
   const navigation = useNavigation();
-  const list = usePagedList(planPages);
+  const list = usePlanList();
 
   return (
     <PagedList
