@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { KeyboardAvoidingView, useKeyboardState } from 'react-native-keyboard-controller';
 
 import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
@@ -22,6 +22,8 @@ export function CardPage({ url, header }) {
   const styles = useStyles();
   const { HostedPage } = useServices();
   const [pageStatus, setPageStatus] = useState('loading');
+  // On a small phone, the keyboard and `header` together would leave room for one field.
+  const isKeyboardVisible = useKeyboardState(state => state.isVisible);
 
   return (
     <KeyboardAvoidingView
@@ -30,7 +32,7 @@ export function CardPage({ url, header }) {
       keyboardVerticalOffset={FOOTER_HEIGHT}
       style={styles.container}
     >
-      {header}
+      {!isKeyboardVisible && header}
       <Card isFlush style={styles.frame}>
         {url && pageStatus !== 'failed' ? (
           <HostedPage

@@ -4,10 +4,10 @@ import { Text } from '../../../components/Text';
 import { spacing, useTheme } from '../../../theme';
 
 /** A spinner above a `message` that says what the payment partner has yet to deliver. */
-export function WaitingIndicator({ message, style }) {
+export function WaitingIndicator({ message }) {
   const { colors } = useTheme();
   return (
-    <View accessible role="progressbar" aria-label={message} style={[styles.container, style]}>
+    <View accessible role="progressbar" aria-label={message} style={styles.container}>
       <ActivityIndicator aria-hidden size="large" color={colors.textMuted} />
       <Text color="textMuted" align="center">
         {message}

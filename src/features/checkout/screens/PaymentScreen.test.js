@@ -1,4 +1,5 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { api } from '../../../api';
 import {
@@ -74,6 +75,18 @@ describe('PIX', () => {
 });
 
 describe('card and wallet', () => {
+  test('the open keyboard replaces the countdown above the card page', async () => {
+    await useKeyboardState.withImplementation(
+      selector => selector({ isVisible: true }),
+      async () => {
+        await renderPayment(createHold({ method: 'card' }));
+
+        expect(await screen.findByText('Pague com cartão')).toBeOnTheScreen();
+        expect(screen.queryByRole('timer')).not.toBeOnTheScreen();
+      },
+    );
+  });
+
   test('shows a loading state until the hosted page has loaded', async () => {
     await renderPayment(createHold({ method: 'card' }));
     const page = await screen.findByTestId('hosted-page');
