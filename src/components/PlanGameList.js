@@ -80,10 +80,10 @@ function PriceRow({ game, dateText }) {
 function StatusRow({ game: { status, bookingId }, dateText, onPressBooking }) {
   const { t } = useTranslation('plans');
   const statusText = t(`games.statuses.${status}`);
-  const isPlayed = status === 'paid' || status === 'reserved';
+  const isScheduled = status === 'paid' || status === 'reserved';
   const content = (
     <>
-      <Text color={isPlayed ? 'text' : 'textMuted'} style={styles.date}>
+      <Text color={isScheduled ? 'text' : 'textMuted'} style={styles.date}>
         {dateText}
       </Text>
       <Badge {...STATUS_BADGES[status]} label={statusText} style={styles.badge} />

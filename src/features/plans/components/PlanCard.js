@@ -68,15 +68,15 @@ function GameTile({ game: { date, status } }) {
   const { t } = useTranslation('plans');
   const styles = useStyles();
   const isPaid = status === 'paid';
-  const isPlayed = isPaid || status === 'reserved';
+  const isScheduled = isPaid || status === 'reserved';
   const textProps = { align: 'center', maxFontSizeMultiplier: 1.3 };
   return (
     <View style={[styles.game, isPaid && styles.paidGame]}>
       <Text
         {...textProps}
         variant="bodyStrong"
-        color={isPlayed ? 'text' : 'textMuted'}
-        style={!isPlayed && styles.struck}
+        color={isScheduled ? 'text' : 'textMuted'}
+        style={!isScheduled && styles.struck}
       >
         {formatDayAndMonth(date)}
       </Text>

@@ -66,7 +66,7 @@ function PlanSetup({ header, venue, params, navigation }) {
     usePollingOptions(),
   );
   const option = optionsQuery.currentData?.find(item => item.startTime === startTime);
-  const isWorkable = option !== undefined && !option.takenDate;
+  const isAvailable = option !== undefined && !option.takenDate;
 
   // The first choice of a time adds its dates below the fold.
   function revealDates() {
@@ -93,7 +93,7 @@ function PlanSetup({ header, venue, params, navigation }) {
       scrollRef={scrollRef}
       offlineMessage={t('setup.offline')}
       footer={
-        isWorkable && (
+        isAvailable && (
           <SummaryBar
             caption={t('everyFourWeeks')}
             value={formatPrice(option.totalCents)}
@@ -142,7 +142,7 @@ function PlanSetup({ header, venue, params, navigation }) {
           message={t('setup.taken', { time: startTime, date: formatInlineDate(option.takenDate) })}
         />
       )}
-      {isWorkable && (
+      {isAvailable && (
         <View onLayout={revealDates}>
           <PlanGameList
             title={t('games.firstCycle')}

@@ -26,7 +26,7 @@ async function renderSetup({ options = OPTIONS, params } = {}) {
 
 const findTime = name => screen.findByRole('checkbox', { name });
 
-test('a workable time lists its four dates and continues to Checkout', async () => {
+test('an available time lists its four dates and continues to Checkout', async () => {
   const { user, getCurrentRoute, courtId } = await renderSetup();
 
   await user.press(await findTime(/^19:00/));
