@@ -197,19 +197,10 @@ func Find(db *gorm.DB, subscriptionID uuid.UUID) (Subscription, error) {
 
 // Lock locks the court of a subscription, and returns the subscription's current row with its details.
 func Lock(tx *database.Tx, subscriptionID uuid.UUID) (Subscription, error) {
-	var unlocked Subscription
-	if err := tx.Select("court_id").Take(&unlocked, "id = ?", subscriptionID).Error; err != nil {
-		return Subscription{}, database.TranslateNotFound(err, "subscription")
-	}
-	if _, err := venue.LockCourt(tx, unlocked.CourtID); err != nil {
+	if err := LockCurrentCourt(tx, "subscriptions", "subscription", subscriptionID); err != nil {
 		return Subscription{}, err
 	}
-	subscription, err := Find(tx.DB, subscriptionID)
-	if err == nil && subscription.CourtID != unlocked.CourtID {
-		// Its product moved to another court while this transaction waited.
-		return Lock(tx, subscriptionID)
-	}
-	return subscription, err
+	return Find(tx.DB, subscriptionID)
 }
 
 // lockOwn is Lock for a subscription of playerID.
