@@ -6,24 +6,24 @@ import { Button } from './Button';
 import { ConfirmSheet } from './ConfirmSheet';
 import { useShowToast } from './Toast';
 
-/** Opens the system's event editor for `booking`, and explains a denied permission. */
-export function AddToCalendarButton({ booking }) {
+export function AddToCalendarButton({ booking: { venue, court, code, start, end } }) {
+  const { t } = useTranslation('bookings');
+  const title = t('calendar.eventTitle', { venueName: venue.name });
+  const notes = t('calendar.eventNotes', { courtName: court.name, code });
+  return <CalendarEventButton venue={venue} event={{ title, notes, start, end }} />;
+}
+
+/** Opens the system's event editor for `event` at `venue`, and explains a denied permission. */
+export function CalendarEventButton({ venue, event }) {
   const { t } = useTranslation('bookings');
   const { calendar, device } = useServices();
   const showToast = useShowToast();
   const [status, setStatus] = useState('idle');
 
   async function addEvent() {
-    const { venue, court, code, start, end } = booking;
     setStatus('adding');
     const outcome = await calendar
-      .addEvent({
-        title: t('calendar.eventTitle', { venueName: venue.name }),
-        location: `${venue.address}, ${venue.city}`,
-        notes: t('calendar.eventNotes', { courtName: court.name, code }),
-        start,
-        end,
-      })
+      .addEvent({ ...event, location: `${venue.address}, ${venue.city}` })
       .catch(() => 'failed');
     setStatus(outcome);
     if (outcome === 'saved') {

@@ -6,6 +6,7 @@ import { getClassSummary } from '../utils/classes';
 import { formatShortDate, formatTime } from '../utils/datetime';
 import { getEnrollmentBadge } from '../utils/enrollments';
 import { formatPrice } from '../utils/money';
+import { CalendarEventButton } from './AddToCalendarButton';
 import { Badge } from './Badge';
 import { Card } from './Card';
 import { DetailRow } from './DetailRow';
@@ -45,6 +46,19 @@ export function EnrollmentCard({ enrollment, style }) {
       )}
     </Card>
   );
+}
+
+/** Adds the enrolment's next class to the calendar. Renders nothing without one, or before the payment. */
+export function AddSessionToCalendarButton({ enrollment: { classGroup, status, nextSessions } }) {
+  const { t } = useTranslation('classes');
+  if (status === 'held' || nextSessions.length === 0) {
+    return null;
+  }
+  const { sport, venue, court, teacher } = classGroup;
+  const [{ start, end }] = nextSessions;
+  const title = t('calendarTitle', { sport: t(`common:sports.${sport}`), venueName: venue.name });
+  const notes = `${court.name} · ${t('teacherName', { name: teacher.name })}`;
+  return <CalendarEventButton venue={venue} event={{ title, notes, start, end }} />;
 }
 
 function NextCharge({ subscription: { nextChargeAt, priceCents, laterPriceCents, savedCard } }) {

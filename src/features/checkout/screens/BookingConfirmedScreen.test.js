@@ -67,7 +67,7 @@ test('adds the game to the calendar with its address and code', async () => {
 
   await user.press(screen.getByRole('button', { name: 'Adicionar ao calendário' }));
 
-  expect(await screen.findByText('Jogo adicionado ao calendário.')).toBeOnTheScreen();
+  expect(await screen.findByText('Adicionado ao calendário.')).toBeOnTheScreen();
   expect(services.calendar.addEvent).toHaveBeenCalledWith({
     title: 'Jogo · Arena Vila Madalena',
     location: 'Rua Harmonia, 820, São Paulo',

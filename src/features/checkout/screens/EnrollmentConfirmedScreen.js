@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import { useGetEnrollmentQuery } from '../../../api';
 import { Button } from '../../../components/Button';
-import { EnrollmentCard } from '../../../components/EnrollmentCard';
+import { AddSessionToCalendarButton, EnrollmentCard } from '../../../components/EnrollmentCard';
 import { QueryView } from '../../../components/QueryView';
 import { Screen } from '../../../components/Screen';
 import { CardSkeletons } from '../../../components/Skeleton';
@@ -29,12 +29,15 @@ export function EnrollmentConfirmedScreen({ navigation, route }) {
     >
       <QueryView query={enrollmentQuery} skeleton={<CardSkeletons heights={[160, 280]} />}>
         {enrollment => (
-          <ConfirmationHero
-            title={t('confirmed.title')}
-            message={t(`confirmed.${enrollment.kind}`)}
-          >
-            <EnrollmentCard enrollment={enrollment} style={styles.card} />
-          </ConfirmationHero>
+          <>
+            <ConfirmationHero
+              title={t('confirmed.title')}
+              message={t(`confirmed.${enrollment.kind}`)}
+            >
+              <EnrollmentCard enrollment={enrollment} style={styles.card} />
+            </ConfirmationHero>
+            <AddSessionToCalendarButton enrollment={enrollment} />
+          </>
         )}
       </QueryView>
     </Screen>
