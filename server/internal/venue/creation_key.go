@@ -41,6 +41,12 @@ func (k *creationKey) claim(tx *database.Tx, createdID *uuid.UUID) (isRetry bool
 	return false, tx.Create(k).Error
 }
 
+// ClaimCreationKey is claim for a row of another package, which kind names, under a locked venue.
+func ClaimCreationKey(tx *database.Tx, venueID uuid.UUID, kind, idempotencyKey string, createdID *uuid.UUID) (isRetry bool, err error) {
+	key := creationKey{ParentID: venueID, Kind: kind, Key: idempotencyKey}
+	return key.claim(tx, createdID)
+}
+
 // DeleteExpiredCreationKeys removes the keys that are too old to be retried.
 func (s *Service) DeleteExpiredCreationKeys(ctx context.Context) error {
 	return s.DB.WithContext(ctx).Delete(&creationKey{}, "created_at <= ?", s.DB.NowFunc().Add(-creationKeyLifetime)).Error
