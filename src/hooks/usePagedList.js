@@ -33,14 +33,15 @@ export function createPagedEndpoint(name, { getRequest, tags }) {
 
 /**
  * Subscribes to an endpoint of `createPagedEndpoint`. `items` joins the pages loaded so far or,
- * offline, those that the persisted cache has for the endpoint.
+ * offline, those that the persisted cache has for the endpoint; `fallbackOptions` go to
+ * `useOfflineFallback`.
  *
  * @returns {{query: object, items: any[], loadNextPage: () => void, refresh: () => Promise<void>,
  *   isRefreshing: boolean}} The `list` of a `PagedList`.
  */
-export function usePagedList(endpoint, queryArg, queryOptions) {
+export function usePagedList(endpoint, queryArg, queryOptions, fallbackOptions) {
   const onlineQuery = endpoint.useInfiniteQuery(queryArg, queryOptions);
-  const query = useOfflineFallback(onlineQuery, endpoint.name, queryArg);
+  const query = useOfflineFallback(onlineQuery, endpoint.name, queryArg, fallbackOptions);
   // `query.isFetching` would also show the spinner for refetches that the user did not ask for.
   const [isRefreshing, setIsRefreshing] = useState(false);
   const pages = query.currentData?.pages;

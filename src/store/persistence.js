@@ -16,6 +16,9 @@ const OFFLINE_ENDPOINT_LIMITS = {
   listBookingPages: 2,
   listMonthlyPlanPages: 1,
   listEnrollmentPages: 1,
+  listClassPages: 3,
+  getClass: 10,
+  getEnrollment: 10,
 };
 const OFFLINE_PAGE_LIMIT = 3;
 /** Raise this whenever a response above changes shape; it discards what was saved. */
