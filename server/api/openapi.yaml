@@ -1266,7 +1266,9 @@ paths:
       tags: [classes, slots, search]
       x-owner-only: true
       summary: Creates a class, which takes its court every week.
-      parameters: [{ $ref: '#/components/parameters/Id' }]
+      parameters:
+        - { $ref: '#/components/parameters/Id' }
+        - { $ref: '#/components/parameters/OptionalIdempotencyKey' }
       requestBody:
         required: true
         content:
@@ -1315,7 +1317,7 @@ paths:
       operationId: getClassRoster
       tags: [classes, bookings]
       x-owner-only: true
-      summary: Lists the players who have a seat in one of the caller's classes.
+      summary: Lists the players who have a trial or a paid seat in one of the caller's classes.
       parameters: [{ $ref: '#/components/parameters/Id' }]
       responses:
         '200':
@@ -1484,7 +1486,9 @@ paths:
       tags: [teachers]
       x-owner-only: true
       summary: Adds a teacher to one of the caller's venues.
-      parameters: [{ $ref: '#/components/parameters/Id' }]
+      parameters:
+        - { $ref: '#/components/parameters/Id' }
+        - { $ref: '#/components/parameters/OptionalIdempotencyKey' }
       requestBody:
         required: true
         content:
@@ -1804,6 +1808,7 @@ components:
         - sport_not_on_court
         - sport_not_taught
         - teacher_has_classes
+        - teacher_unavailable
         - court_has_classes
         - teacher_limit_reached
         - already_enrolled
