@@ -13,10 +13,14 @@ import (
 	"temquadra/server/internal/payment"
 	"temquadra/server/internal/payout"
 	"temquadra/server/internal/subscription"
+	"temquadra/server/internal/timerange"
 )
 
 // A seeded enrolment is in its first month, at least a week from its renewal.
 const maxEnrollmentAgeDayCount = 20
+
+// A seeded class has met since before its oldest enrolment.
+const classAgeDayCount = 4 * timerange.DaysPerWeek
 
 //go:embed classes.json
 var classesJSON []byte
@@ -50,7 +54,7 @@ func (s *seeder) createClasses() error {
 		for _, classFixture := range fixture.Classes {
 			newClass := class.Class{ID: database.NewID(), VenueID: classVenue.ID, Details: classFixture.Details}
 			newClass.TeacherID, newClass.CourtID = teacher.ID, classVenue.Courts[classFixture.CourtIndex].ID
-			if err := s.services.Classes.Insert(s.tx, &newClass); err != nil {
+			if err := s.insertBackdatedClass(&newClass); err != nil {
 				return err
 			}
 			if err := s.createEnrollments(newClass, classFixture); err != nil {
@@ -59,6 +63,14 @@ func (s *seeder) createClasses() error {
 		}
 	}
 	return nil
+}
+
+func (s *seeder) insertBackdatedClass(newClass *class.Class) error {
+	newClass.CreatedAt = s.now.AddDate(0, 0, -classAgeDayCount)
+	if err := s.services.Classes.Insert(s.tx, newClass); err != nil {
+		return err
+	}
+	return s.tx.Model(&newClass.Reservation).Update("first_date", newClass.Reservation.FirstDate.AddDays(-classAgeDayCount)).Error
 }
 
 func (s *seeder) createEnrollments(newClass class.Class, fixture classFixture) error {
