@@ -3,6 +3,9 @@ package class
 import (
 	"time"
 
+	"github.com/google/uuid"
+
+	"temquadra/server/internal/database"
 	"temquadra/server/internal/payment"
 	"temquadra/server/internal/subscription"
 	"temquadra/server/internal/timerange"
@@ -31,57 +34,77 @@ func addMonths(start time.Time, monthCount int) time.Time {
 	return time.Date(year, month, min(day, lastDay), 0, 0, 0, 0, start.Location())
 }
 
-// paidMonth is the month that an enrolment has paid for and that is not over.
+// paidMonth is a month that an enrolment has paid for. Each of its dates, skipped or not, is worth an
+// equal share of the payment.
 type paidMonth struct {
-	// refundableCents is the payment less its earlier refunds.
-	refundableCents  int
+	paymentID        uuid.UUID
+	paidCents        int
+	refundedCents    int
 	sessionStarts    []time.Time
 	skippedDateCount int
 }
 
-func (e Enrollment) findPaidMonth(now time.Time) (month paidMonth, isFound bool) {
+func (c Class) newPaidMonth(period timerange.Range, monthPayment payment.Payment) paidMonth {
+	return paidMonth{
+		paymentID:        monthPayment.ID,
+		paidCents:        monthPayment.AmountCents,
+		sessionStarts:    c.listSessionStarts(period),
+		skippedDateCount: len(c.listSkippedStarts(period)),
+	}
+}
+
+// findPaidMonth returns the paid month that is not over, or a zero month, which refunds nothing.
+func (e Enrollment) findPaidMonth(now time.Time) paidMonth {
 	if len(e.PaidCycles) == 0 || e.GetStatusAt(now) == StatusCancelled {
-		return paidMonth{}, false
+		return paidMonth{}
 	}
 	cycle := e.PaidCycles[0]
-	period := timerange.Range{Start: cycle.StartsAt, End: cycle.EndsAt}
-	month = paidMonth{
-		refundableCents:  cycle.Payment.AmountCents,
-		sessionStarts:    e.Class.listSessionStarts(period),
-		skippedDateCount: e.Class.countSkippedDates(period),
-	}
+	month := e.Class.newPaidMonth(timerange.Range{Start: cycle.StartsAt, End: cycle.EndsAt}, cycle.Payment)
 	for _, refund := range e.Refunds {
 		if refund.PaymentID == cycle.PaymentID && !refund.IsSurplus {
-			month.refundableCents -= refund.AmountCents
+			month.refundedCents += refund.AmountCents
 		}
 	}
-	return month, true
+	return month
 }
 
-// GetCancellationRefundCents returns what the player's cancellation at now would refund: the paid
-// month, until 24 hours before its first class.
+// calculateRefundCents returns the share of the skipped dates and of unusedSessionCount sessions,
+// rounded up, less the month's earlier refunds.
+func (m paidMonth) calculateRefundCents(unusedSessionCount int) int {
+	owedCents := m.paidCents
+	if dateCount := len(m.sessionStarts) + m.skippedDateCount; dateCount > 0 {
+		owedCents = (m.paidCents*(m.skippedDateCount+unusedSessionCount) + dateCount - 1) / dateCount
+	}
+	return max(0, owedCents-m.refundedCents)
+}
+
+// refundSkippedDates refunds what month still owes for its skipped dates, and returns that amount.
+func (s *Service) refundSkippedDates(tx *database.Tx, enrollmentID uuid.UUID, month paidMonth) (refundCents int, err error) {
+	refundCents = month.calculateRefundCents(0)
+	return refundCents, s.Payments.RequestRefund(tx, month.paymentID, enrollmentID, refundCents)
+}
+
+// GetCancellationRefundCents returns what the player's cancellation at now would refund: the rest of
+// the paid month, until 24 hours before its first class.
 func (e Enrollment) GetCancellationRefundCents(now time.Time) int {
-	month, isFound := e.findPaidMonth(now)
-	if !isFound || len(month.sessionStarts) == 0 {
-		return month.refundableCents
+	month := e.findPaidMonth(now)
+	refundableCents := month.paidCents - month.refundedCents
+	if len(month.sessionStarts) == 0 {
+		return refundableCents
 	}
-	return payment.CalculateCancellationRefundCents(month.refundableCents, month.sessionStarts[0], now)
+	return payment.CalculateCancellationRefundCents(refundableCents, month.sessionStarts[0], now)
 }
 
-// getProRataRefundCents returns the share of the paid month's dates that were skipped or have not
-// started, rounded up.
+// getProRataRefundCents returns what ending the class at now would refund for the paid month.
 func (e Enrollment) getProRataRefundCents(now time.Time) int {
-	month, isFound := e.findPaidMonth(now)
-	if !isFound || len(month.sessionStarts) == 0 {
-		return month.refundableCents
-	}
-	dateCount, unusedCount := len(month.sessionStarts)+month.skippedDateCount, month.skippedDateCount
+	month := e.findPaidMonth(now)
+	unusedSessionCount := 0
 	for _, start := range month.sessionStarts {
 		if start.After(now) {
-			unusedCount++
+			unusedSessionCount++
 		}
 	}
-	return (month.refundableCents*unusedCount + dateCount - 1) / dateCount
+	return month.calculateRefundCents(unusedSessionCount)
 }
 
 // SumRefunds returns the total of the enrolment's refunds, and whether the partner has yet to accept one.

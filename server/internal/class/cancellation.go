@@ -111,30 +111,51 @@ func (s *Service) EndClass(ctx context.Context, ownerID, classID uuid.UUID, expe
 	return s.findWithDetails(s.DB.WithContext(ctx), classID)
 }
 
-// SkipDate frees one date of a class whose court is locked. It cancels that date's trials and tells
-// the players who would have come.
+// SkipDate frees one date of a class whose court is locked. It cancels that date's trials, refunds
+// its share of each paid month, and tells the players who would have come.
 func (s *Service) SkipDate(tx *database.Tx, classID uuid.UUID, date timerange.Date) error {
 	class, err := s.findWithDetails(tx.DB, classID)
 	if err != nil {
 		return err
 	}
+	if err := s.Schedule.SkipWeeklyDate(tx, class.Court, classID, date); err != nil {
+		return err
+	}
+	class.Reservation.SkippedDates = append(class.Reservation.SkippedDates, date)
+	s.publishChange(tx, class)
+
 	enrollments, err := s.listSeated(tx.DB, class)
 	if err != nil {
 		return err
 	}
 	for _, enrollment := range enrollments {
-		if enrollment.Kind == KindTrial {
-			if enrollment.GetDate() != date {
-				continue
-			}
-			if err := s.endTrial(tx, enrollment, TrialCancelledByOwner); err != nil {
-				return err
-			}
-		}
-		if err := s.notifyPlayer(tx, enrollment, newDateSkippedMessage(class.GetSession(date))); err != nil {
+		if err := s.cancelSession(tx, enrollment, class.GetSession(date)); err != nil {
 			return err
 		}
 	}
-	s.publishChange(tx, class)
-	return s.Schedule.SkipWeeklyDate(tx, class.Court, classID, date)
+	return nil
+}
+
+// cancelSession compensates and notifies an enrolment that had a seat in a skipped session.
+func (s *Service) cancelSession(tx *database.Tx, enrollment Enrollment, session Session) error {
+	if !enrollment.hasSeatIn(session) {
+		return nil
+	}
+	message := newDateSkippedMessage(session)
+	switch {
+	case enrollment.Kind == KindTrial:
+		if err := s.endTrial(tx, enrollment, TrialCancelledByOwner); err != nil {
+			return err
+		}
+	case session.Start.Before(enrollment.Subscription.PaidUntil):
+		refundCents, err := s.refundSkippedDates(tx, enrollment.ID, enrollment.findPaidMonth(s.Clock.Now()))
+		if err != nil {
+			return err
+		}
+		message = appendRefund(refundCents, message)
+	default:
+		message = appendLaterRefund(message)
+	}
+	s.Live.PublishToUser(tx, enrollment.PlayerID, liveResource)
+	return s.notifyPlayer(tx, enrollment, message)
 }

@@ -25,6 +25,8 @@ import (
 // liveResource is the tag of openapi.yaml that covers classes and enrolments.
 const liveResource = "classes"
 
+const minutesPerWeek = timerange.DaysPerWeek * timerange.MinutesPerDay
+
 // Details is the part of a class that its owner edits.
 type Details struct {
 	CourtID   uuid.UUID
@@ -47,6 +49,12 @@ func (d Details) hasSameSchedule(other Details) bool {
 		d.StartTime == other.StartTime && d.DurationMinutes == other.DurationMinutes
 }
 
+// startsDuring reports whether a session of d starts during one of other, also across the week's end.
+func (d Details) startsDuring(other Details) bool {
+	offsetMinutes := int(d.Weekday-other.Weekday)*timerange.MinutesPerDay + int(d.StartTime-other.StartTime)
+	return (offsetMinutes+minutesPerWeek)%minutesPerWeek < other.DurationMinutes
+}
+
 // Class is a group that meets on one court every week. It and its enrolments change only under that
 // court's lock.
 type Class struct {
@@ -54,8 +62,9 @@ type Class struct {
 	VenueID uuid.UUID
 	Details
 	PhotoID *uuid.UUID
-	// EarlierSessionStarts are the recent meetings that were held before the class was last rescheduled.
+	// These are the recent sessions of earlier schedules: those that were held, and those that were skipped.
 	EarlierSessionStarts []time.Time `gorm:"serializer:json"`
+	EarlierSkippedStarts []time.Time `gorm:"serializer:json"`
 	EndedAt              *time.Time
 	CreatedAt            time.Time
 
@@ -151,19 +160,10 @@ func (s *Service) findWithDetails(db *gorm.DB, classID uuid.UUID) (Class, error)
 
 // lock locks the court of a class, and returns the class's current row with its details.
 func (s *Service) lock(tx *database.Tx, classID uuid.UUID) (Class, error) {
-	unlocked, err := find(tx.Select("court_id"), classID)
-	if err != nil {
+	if err := subscription.LockCurrentCourt(tx, "classes", "class", classID); err != nil {
 		return Class{}, err
 	}
-	if _, err := venue.LockCourt(tx, unlocked.CourtID); err != nil {
-		return Class{}, err
-	}
-	class, err := s.findWithDetails(tx.DB, classID)
-	if err == nil && class.CourtID != unlocked.CourtID {
-		// The class moved while this transaction waited.
-		return s.lock(tx, classID)
-	}
-	return class, err
+	return s.findWithDetails(tx.DB, classID)
 }
 
 // lockOwned is lock for a class of ownerID. It first locks the venue, which lets the caller lock a second court.

@@ -11,7 +11,6 @@ import (
 	"temquadra/server/internal/database"
 	"temquadra/server/internal/schedule"
 	"temquadra/server/internal/subscription"
-	"temquadra/server/internal/timerange"
 	"temquadra/server/internal/venue"
 )
 
@@ -20,11 +19,15 @@ const (
 	maxListedConflicts = 20
 )
 
-// CreateClass adds a class to a venue of ownerID, and takes its court every week.
-func (s *Service) CreateClass(ctx context.Context, ownerID, venueID uuid.UUID, details Details) (Class, error) {
+// CreateClass adds a class to a venue of ownerID, and takes its court every week. A retry with the
+// same idempotencyKey, which may be empty, returns the same class.
+func (s *Service) CreateClass(ctx context.Context, ownerID, venueID uuid.UUID, idempotencyKey string, details Details) (Class, error) {
 	class := Class{ID: database.NewID(), VenueID: venueID, Details: details}
 	err := database.Transact(ctx, s.DB, func(tx *database.Tx) error {
 		if _, err := venue.LockOwnedVenue(tx, ownerID, venueID); err != nil {
+			return err
+		}
+		if isRetry, err := venue.ClaimCreationKey(tx, venueID, "class", idempotencyKey, &class.ID); err != nil || isRetry {
 			return err
 		}
 		var classCount int64
@@ -47,7 +50,11 @@ func (s *Service) Insert(tx *database.Tx, class *Class) error {
 	if err := lockCourtAndTeacher(tx, class); err != nil {
 		return err
 	}
-	if err := s.reserveCourt(tx, class); err != nil {
+	class.Reservation = class.newReservation(s.Clock.Now())
+	if err := s.reserveCourt(tx, *class); err != nil {
+		return err
+	}
+	if err := checkTeacherAvailable(tx, *class); err != nil {
 		return err
 	}
 	class.selectPhoto()
@@ -78,6 +85,11 @@ func (s *Service) UpdateClass(ctx context.Context, ownerID, classID uuid.UUID, d
 		isRescheduled := !details.hasSameSchedule(previous.Details)
 		if isRescheduled {
 			if err := s.reschedule(tx, previous, &class); err != nil {
+				return err
+			}
+		}
+		if isRescheduled || class.TeacherID != previous.TeacherID {
+			if err := checkTeacherAvailable(tx, class); err != nil {
 				return err
 			}
 		}
@@ -123,9 +135,8 @@ func CheckCourtKeepsSports(tx *database.Tx, court venue.Court) error {
 	return apperror.New(apperror.Conflict, "court_has_classes", "court %s has classes of %v", court.ID, sports).With("field", "sports")
 }
 
-// reserveCourt takes the locked court of class every week, from its next occurrence.
-func (s *Service) reserveCourt(tx *database.Tx, class *Class) error {
-	class.Reservation = class.newReservation(s.Clock.Now())
+// reserveCourt stores the Reservation of a class whose court is locked.
+func (s *Service) reserveCourt(tx *database.Tx, class Class) error {
 	firstPeriod := class.GetSession(class.Reservation.FirstDate).Range
 	if !class.Court.OpeningHours.IsOpenThroughout(firstPeriod) {
 		return apperror.NewInvalidField("time", "class_outside_hours", "court %s is not open for %d minutes from %s on weekday %d",
@@ -154,9 +165,8 @@ func newConflictError(conflicts []schedule.WeeklyConflict) error {
 
 // reschedule moves the reservation of a class, and the lock of its subscriptions, to a new time or court.
 func (s *Service) reschedule(tx *database.Tx, previous Class, class *Class) error {
-	now := s.Clock.Now()
-	class.EarlierSessionStarts = previous.listSessionStarts(timerange.Range{Start: now.Add(-maxCycleDuration), End: now})
-	if err := s.reserveCourt(tx, class); err != nil {
+	class.moveSessions(previous, s.Clock.Now())
+	if err := s.reserveCourt(tx, *class); err != nil {
 		return err
 	}
 	s.Schedule.Venues.PublishSlotsChange(tx, previous.Court)
@@ -195,5 +205,10 @@ func (s *Service) announceSchedule(tx *database.Tx, enrollment Enrollment) error
 	if err := s.save(tx, enrollment); err != nil {
 		return err
 	}
-	return s.notifyPlayer(tx, enrollment, newRescheduledMessage(nextSession))
+	// A skipped date may have moved into the paid month.
+	refundCents, err := s.refundSkippedDates(tx, enrollment.ID, enrollment.findPaidMonth(now))
+	if err != nil {
+		return err
+	}
+	return s.notifyPlayer(tx, enrollment, appendRefund(refundCents, newRescheduledMessage(nextSession)))
 }

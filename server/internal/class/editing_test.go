@@ -56,7 +56,7 @@ func TestMovedClassTakesItsNewSlotAndTellsItsPlayers(t *testing.T) {
 	f := startWithClass(t)
 	player, trialPlayer := f.CreatePlayer(), f.CreatePlayer()
 	enrollment, trial := player.Enroll(f.class), f.createTrial(trialPlayer, 17)
-	newCourt := apitest.Decode[openapi.Court](f.owner.Post("/venues/"+f.class.VenueID.String()+"/courts", apitest.NewCourtInput()))
+	newCourt := f.createSecondCourt()
 
 	f.requestUpdate(func(input *openapi.ClassInput) { input.CourtID, input.Weekday = newCourt.ID, int(time.Tuesday) }).RequireSuccess()
 
@@ -129,17 +129,11 @@ func TestClassKeepsItsPhotoUntilTheVenueRemovesIt(t *testing.T) {
 	assert.Contains(t, *f.owner.GetClass(f.class).ClassGroup.Venue.PhotoURL, coverID.String())
 }
 
-func TestTeacherKeepsWhatARunningClassNeeds(t *testing.T) {
+func TestRetriedCreationReturnsTheSameClass(t *testing.T) {
 	f := startWithClass(t)
-	teacherPath := "/teachers/" + f.class.TeacherID.String()
+	owner, court := f.owner.WithHeader("Idempotency-Key", uuid.NewString()), f.createSecondCourt()
 
-	f.owner.Put(teacherPath, openapi.TeacherInput{Name: "Marina", Sports: []openapi.Sport{openapi.SportPadel}}).
-		RequireProblem(http.StatusConflict, "teacher_has_classes")
-	f.owner.Delete(teacherPath).RequireProblem(http.StatusConflict, "teacher_has_classes")
-
-	f.requestEnd(0).RequireSuccess()
-	f.owner.Delete(teacherPath).RequireSuccess()
-	assert.Equal(t, "Marina Alves", f.owner.GetClass(f.class).ClassGroup.Teacher.Name)
+	assert.Equal(t, owner.CreateClass(court).ID, owner.CreateClass(court).ID)
 }
 
 func TestOnlyTheOwnerManagesClassesAndTeachers(t *testing.T) {

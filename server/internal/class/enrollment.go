@@ -97,10 +97,16 @@ func (e Enrollment) ListNextSessions(now time.Time) []Session {
 	case e.Kind == KindTrial:
 		return []Session{e.Class.GetSession(e.GetDate())}
 	default:
-		return slices.DeleteFunc(e.Class.ListNextSessions(now), func(session Session) bool {
-			return status == StatusCancelling && !session.Start.Before(e.Subscription.PaidUntil)
-		})
+		return slices.DeleteFunc(e.Class.ListNextSessions(now), func(session Session) bool { return !e.hasSeatIn(session) })
 	}
+}
+
+// hasSeatIn reports whether an enrolment that takes a seat now also takes one in session.
+func (e Enrollment) hasSeatIn(session Session) bool {
+	if e.Kind == KindTrial {
+		return e.GetDate() == session.Date
+	}
+	return e.Subscription.Status != subscription.StatusCancelling || session.Start.Before(e.Subscription.PaidUntil)
 }
 
 // preloadBilling is a query scope that fills an enrolment's Subscription, PaidCycles and Refunds.

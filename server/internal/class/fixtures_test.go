@@ -63,3 +63,7 @@ func (f fixture) getLastNotificationBody(client apitest.Client) string {
 	require.NoError(f.T, f.App.DB.Last(&latest, "user_id = ?", client.User.ID).Error)
 	return latest.English.Body
 }
+
+func (f fixture) createSecondCourt() openapi.Court {
+	return apitest.Decode[openapi.Court](f.owner.Post("/venues/"+f.class.VenueID.String()+"/courts", apitest.NewCourtInput()))
+}

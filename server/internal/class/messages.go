@@ -53,6 +53,13 @@ func newDateSkippedMessage(session Session) subscription.Message {
 		notification.FormatTime(session.Start))
 }
 
+func newSkippedDatesRefundMessage(refundCents int) subscription.Message {
+	return appendRefund(refundCents, subscription.Message{
+		Portuguese: notification.Text{Title: "mês com menos aulas", Body: "Você não paga pelas datas que a arena cancelou."},
+		English:    notification.Text{Title: "fewer dates this month", Body: "You do not pay for the dates that the venue cancelled."},
+	})
+}
+
 func newCancelledMessage(refundCents int) subscription.Message {
 	return appendRefund(refundCents, subscription.Message{
 		Portuguese: notification.Text{Title: "cancelada pelo aluno", Body: "A vaga voltou à venda."},
@@ -72,5 +79,11 @@ func appendRefund(refundCents int, message subscription.Message) subscription.Me
 		message.Portuguese.Body += " Reembolso: " + brazil.FormatAmount(refundCents) + "."
 		message.English.Body += " Refund: " + brazil.FormatAmount(refundCents) + "."
 	}
+	return message
+}
+
+func appendLaterRefund(message subscription.Message) subscription.Message {
+	message.Portuguese.Body += " Devolvemos o valor dessa aula quando o mês dela for pago."
+	message.English.Body += " We refund that class once its month is paid."
 	return message
 }

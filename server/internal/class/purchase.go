@@ -10,6 +10,7 @@ import (
 	"temquadra/server/internal/database"
 	"temquadra/server/internal/payment"
 	"temquadra/server/internal/subscription"
+	"temquadra/server/internal/timerange"
 )
 
 // Quote is the first month of an enrolment that begins now.
@@ -108,11 +109,16 @@ func (s *Service) insertHold(tx *database.Tx, class Class, seat playerSeat, requ
 // GetNextCycle implements subscription.Product.
 func (s *Service) GetNextCycle(db *gorm.DB, billing subscription.Subscription) (subscription.Cycle, error) {
 	enrollment, err := findEnrollment(db, billing.ID)
-	return NewCycle(enrollment.StartsAt.In(billing.Court.Venue.Location()), billing.PaidCycleCount, billing.PriceCents), err
+	return enrollment.getNextCycle(billing), err
 }
 
-// Deliver implements subscription.Product. The paid seat replaces the player's trial to come.
-func (s *Service) Deliver(tx *database.Tx, billing subscription.Subscription, _ payment.Payment) (isDelivered bool, err error) {
+func (e Enrollment) getNextCycle(billing subscription.Subscription) subscription.Cycle {
+	return NewCycle(e.StartsAt.In(billing.Court.Venue.Location()), billing.PaidCycleCount, billing.PriceCents)
+}
+
+// Deliver implements subscription.Product. The paid seat replaces the player's trial to come, and the
+// month's dates that are already skipped are refunded.
+func (s *Service) Deliver(tx *database.Tx, billing subscription.Subscription, paidPayment payment.Payment) (isDelivered bool, err error) {
 	enrollment, err := s.findEnrollmentWithClass(tx.DB, billing.ID)
 	if err != nil {
 		return false, err
@@ -127,11 +133,23 @@ func (s *Service) Deliver(tx *database.Tx, billing subscription.Subscription, _ 
 		return false, nil
 	}
 
+	if err := s.refundDatesSkippedBeforePayment(tx, enrollment, enrollment.getNextCycle(billing), paidPayment); err != nil {
+		return false, err
+	}
 	s.publishChange(tx, class)
 	if seat.trial != nil {
 		return true, s.endTrial(tx, *seat.trial, TrialConverted)
 	}
 	return true, nil
+}
+
+func (s *Service) refundDatesSkippedBeforePayment(tx *database.Tx, enrollment Enrollment, cycle subscription.Cycle, paidPayment payment.Payment) error {
+	month := enrollment.Class.newPaidMonth(timerange.Range{Start: cycle.StartsAt, End: cycle.EndsAt}, paidPayment)
+	refundCents, err := s.refundSkippedDates(tx, enrollment.ID, month)
+	if err != nil || refundCents == 0 {
+		return err
+	}
+	return s.notifyPlayer(tx, enrollment, newSkippedDatesRefundMessage(refundCents))
 }
 
 // Release implements subscription.Product. Seats derive from the subscription, so it only announces the change.

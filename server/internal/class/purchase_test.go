@@ -68,6 +68,16 @@ func TestHoldIsListedUntilItExpires(t *testing.T) {
 	assert.Empty(t, apitest.Decode[[]openapi.Enrollment](player.Get("/enrollment-holds")))
 }
 
+func TestRosterOmitsAPlayerUntilTheHoldIsPaid(t *testing.T) {
+	f := startWithClass(t)
+	hold := f.CreatePlayer().HoldSeat(f.class)
+	assert.Empty(t, f.getRoster().Entries)
+
+	f.FirePaymentEvent(hold.Subscription.Payment.ID, "paid")
+
+	assert.Len(t, f.getRoster().Entries, 1)
+}
+
 func TestSeatRequestsAreValidated(t *testing.T) {
 	f := startWithClass(t)
 	player, otherPlayer := f.CreatePlayer(), f.CreatePlayer()

@@ -41,27 +41,51 @@ func (c Class) ListNextSessions(now time.Time) []Session {
 // listSessionStarts returns, in order, the start of each meeting within period, under the current
 // schedule or an earlier one. A skipped date has no meeting.
 func (c Class) listSessionStarts(period timerange.Range) []time.Time {
-	starts := slices.Clone(c.EarlierSessionStarts)
-	for _, date := range c.Reservation.ListDates(period, c.Court.Venue.Location()) {
+	return c.listStartsWithin(period, c.EarlierSessionStarts, c.Reservation.ListDates(period, c.Court.Venue.Location()))
+}
+
+// listSkippedStarts is listSessionStarts for the meetings that the owner has cancelled.
+func (c Class) listSkippedStarts(period timerange.Range) []time.Time {
+	return c.listStartsWithin(period, c.EarlierSkippedStarts, c.Reservation.SkippedDates)
+}
+
+func (c Class) listStartsWithin(period timerange.Range, earlierStarts []time.Time, dates []timerange.Date) []time.Time {
+	starts := slices.Clone(earlierStarts)
+	for _, date := range dates {
 		starts = append(starts, c.GetSession(date).Start)
 	}
 	return slices.DeleteFunc(starts, func(start time.Time) bool { return start.Before(period.Start) || !start.Before(period.End) })
 }
 
-// countSkippedDates returns how many meetings within period the owner has cancelled.
-func (c Class) countSkippedDates(period timerange.Range) int {
-	unskipped := c
-	unskipped.Reservation.SkippedDates = nil
-	return len(unskipped.listSessionStarts(period)) - len(c.listSessionStarts(period))
+// findMovedDate returns the date on the class's weekday that is nearest to previousDate.
+func (c Class) findMovedDate(previousDate timerange.Date) timerange.Date {
+	return previousDate.AddDays(-maxMoveBackDayCount).NextWeekday(c.Weekday)
 }
 
 // findMovedSession returns the coming meeting of a rescheduled class that is nearest to previousDate.
 func (c Class) findMovedSession(previousDate timerange.Date, now time.Time) Session {
-	earliestStart := previousDate.AddDays(-maxMoveBackDayCount).At(0, c.Court.Venue.Location())
+	earliestStart := c.GetSession(c.findMovedDate(previousDate)).Start.Add(-time.Minute)
 	if earliestStart.Before(now) {
 		earliestStart = now
 	}
 	return c.ListNextSessions(earliestStart)[0]
+}
+
+// moveSessions gives a class with new details its Reservation and the history of previous. A coming
+// week that was skipped stays skipped, because its players were told and refunded.
+func (c *Class) moveSessions(previous Class, now time.Time) {
+	lastCycle := timerange.Range{Start: now.Add(-maxCycleDuration), End: now}
+	c.Reservation = c.newReservation(now)
+	c.EarlierSessionStarts = previous.listSessionStarts(lastCycle)
+	c.EarlierSkippedStarts = slices.DeleteFunc(slices.Clone(previous.EarlierSkippedStarts), lastCycle.Start.After)
+	for _, date := range previous.Reservation.SkippedDates {
+		start, movedDate := previous.GetSession(date).Start, c.findMovedDate(date)
+		if start.After(now) && !movedDate.Before(c.Reservation.FirstDate) {
+			c.Reservation.SkippedDates = append(c.Reservation.SkippedDates, movedDate)
+		} else {
+			c.EarlierSkippedStarts = append(c.EarlierSkippedStarts, start)
+		}
+	}
 }
 
 // newReservation returns the weekly reservation of the class's details, from their first start after now.

@@ -71,14 +71,23 @@ func (s *Service) ListTeachers(ctx context.Context, ownerID, venueID uuid.UUID) 
 	return teachers, err
 }
 
-// CreateTeacher adds a teacher to a venue of ownerID.
-func (s *Service) CreateTeacher(ctx context.Context, ownerID, venueID uuid.UUID, profile TeacherProfile) (Teacher, error) {
+// CreateTeacher adds a teacher to a venue of ownerID. A retry with the same idempotencyKey, which may
+// be empty, returns the same teacher.
+func (s *Service) CreateTeacher(ctx context.Context, ownerID, venueID uuid.UUID, idempotencyKey string, profile TeacherProfile) (Teacher, error) {
 	teacher := Teacher{ID: database.NewID(), VenueID: venueID}
 	err := database.Transact(ctx, s.DB, func(tx *database.Tx) error {
 		if _, err := venue.LockOwnedVenue(tx, ownerID, venueID); err != nil {
 			return err
 		}
 		if err := teacher.setProfile(profile); err != nil {
+			return err
+		}
+		isRetry, err := venue.ClaimCreationKey(tx, venueID, "teacher", idempotencyKey, &teacher.ID)
+		if err != nil {
+			return err
+		}
+		if isRetry {
+			teacher, err = findTeacher(tx.DB, teacher.ID)
 			return err
 		}
 		var teacherCount int64
@@ -132,4 +141,21 @@ func checkTeacherHasNoClass(filteredQuery *gorm.DB, teacher Teacher) error {
 	}
 	return apperror.New(apperror.Conflict, "teacher_has_classes", "teacher %s has classes of %s", teacher.ID, strings.Join(sports, ", ")).
 		With("field", "sports")
+}
+
+// checkTeacherAvailable refuses a class of a locked venue that overlaps another class of its teacher.
+func checkTeacherAvailable(tx *database.Tx, class Class) error {
+	var otherClasses []Class
+	err := tx.Scopes(filterRunning).
+		Find(&otherClasses, "venue_id = ? AND teacher_id = ? AND id <> ?", class.VenueID, class.TeacherID, class.ID).Error
+	if err != nil {
+		return err
+	}
+	for _, other := range otherClasses {
+		if class.startsDuring(other.Details) || other.startsDuring(class.Details) {
+			return apperror.New(apperror.Conflict, "teacher_unavailable", "teacher %s has class %s at that time", class.TeacherID, other.ID).
+				With("field", "teacherId")
+		}
+	}
+	return nil
 }

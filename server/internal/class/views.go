@@ -20,7 +20,8 @@ type Detail struct {
 	Trial *Enrollment
 }
 
-// Roster is a class with one enrolment, and its Player, for each seat that is taken.
+// Roster is a class with its trials and paid enrolments, and their Players. A hold takes a seat but is
+// not listed: the owner learns who a player is only after the payment.
 type Roster struct {
 	Class       Class
 	Enrollments []Enrollment
@@ -61,15 +62,9 @@ func (s *Service) GetRoster(ctx context.Context, ownerID, classID uuid.UUID) (Ro
 		return Roster{}, err
 	}
 
-	// A player who is paying for the class of their trial is listed with the trial, which came first.
-	listedPlayerIDs := map[uuid.UUID]bool{}
-	roster := Roster{Class: class, EndRefundCents: sumProRataRefundCents(enrollments, s.Clock.Now())}
-	roster.Enrollments = slices.DeleteFunc(enrollments, func(enrollment Enrollment) bool {
-		isListed := listedPlayerIDs[enrollment.PlayerID]
-		listedPlayerIDs[enrollment.PlayerID] = true
-		return isListed
-	})
-	return roster, nil
+	now := s.Clock.Now()
+	confirmed := slices.DeleteFunc(enrollments, func(enrollment Enrollment) bool { return enrollment.GetStatusAt(now) == StatusHeld })
+	return Roster{Class: class, Enrollments: confirmed, EndRefundCents: sumProRataRefundCents(confirmed, now)}, nil
 }
 
 // ListEnrollments returns a page of a player's enrolments with their classes and billing: those with

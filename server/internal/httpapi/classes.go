@@ -52,7 +52,7 @@ func (s *Server) GetClass(ctx context.Context, request openapi.GetClassRequestOb
 }
 
 func (s *Server) CreateClass(ctx context.Context, request openapi.CreateClassRequestObject) (openapi.CreateClassResponseObject, error) {
-	newClass, err := s.Classes.CreateClass(ctx, getUserID(ctx), request.ID, newClassDetails(request.Body))
+	newClass, err := s.Classes.CreateClass(ctx, getUserID(ctx), request.ID, getValue(request.Params.IdempotencyKey), newClassDetails(request.Body))
 	if err != nil {
 		return nil, err
 	}

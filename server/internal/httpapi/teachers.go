@@ -16,7 +16,7 @@ func (s *Server) ListTeachers(ctx context.Context, request openapi.ListTeachersR
 }
 
 func (s *Server) CreateTeacher(ctx context.Context, request openapi.CreateTeacherRequestObject) (openapi.CreateTeacherResponseObject, error) {
-	teacher, err := s.Classes.CreateTeacher(ctx, getUserID(ctx), request.ID, newTeacherProfile(request.Body))
+	teacher, err := s.Classes.CreateTeacher(ctx, getUserID(ctx), request.ID, getValue(request.Params.IdempotencyKey), newTeacherProfile(request.Body))
 	if err != nil {
 		return nil, err
 	}

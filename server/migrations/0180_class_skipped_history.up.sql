@@ -1,0 +1,1 @@
+ALTER TABLE classes ADD COLUMN earlier_skipped_starts jsonb;
