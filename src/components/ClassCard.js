@@ -10,7 +10,10 @@ import { Avatar } from './Avatar';
 import { Badge } from './Badge';
 import { Card } from './Card';
 import { Photo } from './Photo';
+import { Skeleton, SkeletonGroup } from './Skeleton';
 import { Text } from './Text';
+
+const PHOTO_HEIGHT = 104;
 
 /**
  * Opens the class. With `isInVenue` it names the court, and leaves out the venue and its photo.
@@ -53,7 +56,7 @@ export function ClassCard({ classGroup, isInVenue = false }) {
       <View style={styles.body}>
         {isInVenue && trialBadge}
         <View>
-          <View style={styles.row}>
+          <View style={styles.wrappingRow}>
             <Text variant="subheading" style={styles.flexibleText}>
               {t(`common:sports.${classGroup.sport}`)}
               <Text variant="captionStrong" color="textMuted">
@@ -67,15 +70,34 @@ export function ClassCard({ classGroup, isInVenue = false }) {
             {details}
           </Text>
         </View>
-        <View style={styles.row}>
-          <Avatar name={teacher.name} size="small" />
-          <Text numberOfLines={2} style={styles.flexibleText}>
-            {teacherName}
-          </Text>
+        <View style={[styles.wrappingRow, styles.teacherRow]}>
+          <View style={styles.teacher}>
+            <Avatar name={teacher.name} size="small" />
+            <Text numberOfLines={2} style={styles.flexibleText}>
+              {teacherName}
+            </Text>
+          </View>
           <Badge {...seatsBadge} />
         </View>
       </View>
     </Card>
+  );
+}
+
+export function ClassCardSkeletons() {
+  return (
+    <SkeletonGroup>
+      {[0, 1, 2].map(index => (
+        <Card key={index} isFlush>
+          <Skeleton radius={0} height={PHOTO_HEIGHT} />
+          <View style={styles.body}>
+            <Skeleton width="50%" height={20} />
+            <Skeleton width="80%" height={14} />
+            <Skeleton width="40%" height={28} />
+          </View>
+        </Card>
+      ))}
+    </SkeletonGroup>
   );
 }
 
@@ -92,10 +114,18 @@ export function MonthlyPrice({ priceCents, variant = 'subheading' }) {
 }
 
 const styles = StyleSheet.create({
-  photo: { height: 104 },
+  photo: { height: PHOTO_HEIGHT },
   photoOverlay: { position: 'absolute', top: spacing.md, left: spacing.md, right: spacing.md },
   trialBadge: { alignSelf: 'flex-start' },
   body: { gap: spacing.sm, padding: 14 },
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  flexibleText: { flex: 1 },
+  wrappingRow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: spacing.sm,
+  },
+  teacherRow: { rowGap: spacing.sm },
+  teacher: { flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  flexibleText: { flexShrink: 1 },
 });

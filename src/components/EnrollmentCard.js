@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import { spacing } from '../theme';
 import { getClassSummary } from '../utils/classes';
 import { formatShortDate, formatTime } from '../utils/datetime';
-import { getEnrollmentBadge } from '../utils/enrollments';
+import { getEnrollmentBadge, getEnrollmentState } from '../utils/enrollments';
 import { formatPrice } from '../utils/money';
 import { CalendarEventButton } from './AddToCalendarButton';
 import { Badge } from './Badge';
@@ -17,7 +17,7 @@ import { VenueSummary } from './VenueSummaryCard';
 /** @param {{enrollment: import('../utils/enrollments').Enrollment}} props */
 export function EnrollmentCard({ enrollment, style }) {
   const { t } = useTranslation('classes');
-  const { classGroup, kind, status, subscription, nextSessions } = enrollment;
+  const { classGroup, kind, subscription, nextSessions } = enrollment;
   const [nextSession] = nextSessions;
 
   return (
@@ -28,22 +28,21 @@ export function EnrollmentCard({ enrollment, style }) {
       <DetailRow label={t('enrollment.teacher')} value={classGroup.teacher.name} />
       {nextSession && (
         <DetailRow
-          label={t('enrollment.nextSession')}
+          label={t(kind === 'trial' ? 'enrollment.date' : 'enrollment.nextSession')}
           value={`${formatShortDate(nextSession.start)} · ${formatTime(nextSession.start)}`}
         />
       )}
       {!nextSession && kind === 'trial' && (
         <DetailRow label={t('enrollment.date')} value={formatShortDate(enrollment.date)} />
       )}
-      {kind === 'trial' ? (
+      {kind === 'trial' && (
         <DetailRow
           label={t('enrollment.price')}
           value={t('enrollment.free')}
           valueColor="success"
         />
-      ) : (
-        status === 'active' && <NextCharge subscription={subscription} />
       )}
+      {getEnrollmentState(enrollment) === 'active' && <NextCharge subscription={subscription} />}
     </Card>
   );
 }

@@ -8,7 +8,7 @@ import { formatAmount } from '../../../utils/money';
 const EXPLAINED_END_CAUSES = ['player', 'owner', 'unpaid', 'converted'];
 
 function getStateNotice(enrollment, t) {
-  const { kind, subscription, trialEndCause } = enrollment;
+  const { classGroup, kind, subscription, trialEndCause } = enrollment;
   const endCause = trialEndCause ?? subscription?.endCause;
 
   switch (getEnrollmentState(enrollment)) {
@@ -30,6 +30,9 @@ function getStateNotice(enrollment, t) {
     case 'cancelling':
       return { message: t('notices.cancelling', { date: formatLastPaidDate(subscription) }) };
     case 'cancelled':
+      if (kind === 'trial' && classGroup.isEnded) {
+        return { message: t('errors:class_ended') };
+      }
       return {
         message: t(
           EXPLAINED_END_CAUSES.includes(endCause)

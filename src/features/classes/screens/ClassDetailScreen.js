@@ -17,6 +17,7 @@ import { Screen } from '../../../components/Screen';
 import { ScreenHeader } from '../../../components/ScreenHeader';
 import { CardSkeletons } from '../../../components/Skeleton';
 import { Text } from '../../../components/Text';
+import { useOfflineFallback } from '../../../hooks/useOfflineFallback';
 import { radii, spacing } from '../../../theme';
 import { formatClassDuration, formatClassTime, getSeatsBadge } from '../../../utils/classes';
 import { formatSports } from '../../../utils/sports';
@@ -26,7 +27,8 @@ import { SessionList } from '../components/SessionList';
 /** Route parameter: `classId`. */
 export function ClassDetailScreen({ route }) {
   const { t } = useTranslation('classes');
-  const detailQuery = useGetClassQuery({ id: route.params.classId });
+  const queryArg = { id: route.params.classId };
+  const detailQuery = useOfflineFallback(useGetClassQuery(queryArg), 'getClass', queryArg);
   const detail = detailQuery.currentData;
 
   return (
@@ -35,7 +37,7 @@ export function ClassDetailScreen({ route }) {
       offlineMessage={t('detail.offline')}
       footer={detail && <ClassActions detail={detail} />}
     >
-      <QueryView query={detailQuery} skeleton={<CardSkeletons heights={[170, 70, 130, 120]} />}>
+      <QueryView query={detailQuery} skeleton={<CardSkeletons heights={[150, 64, 124, 140]} />}>
         {() => <ClassOverview detail={detail} />}
       </QueryView>
     </Screen>

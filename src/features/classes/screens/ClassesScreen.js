@@ -5,12 +5,11 @@ import { StyleSheet, View } from 'react-native';
 import { useDispatch } from 'react-redux';
 
 import { Button } from '../../../components/Button';
-import { ClassCard } from '../../../components/ClassCard';
+import { ClassCard, ClassCardSkeletons } from '../../../components/ClassCard';
 import { EmptyState } from '../../../components/EmptyState';
 import { PagedList } from '../../../components/PagedList';
 import { Screen } from '../../../components/Screen';
 import { TabHeader } from '../../../components/ScreenHeader';
-import { CardSkeletons } from '../../../components/Skeleton';
 import { SportChips } from '../../../components/SportChips';
 import { createPagedEndpoint, usePagedList } from '../../../hooks/usePagedList';
 import { useSearchArea } from '../../../hooks/useSearchArea';
@@ -27,20 +26,25 @@ export function ClassesScreen() {
   const { t } = useTranslation('classes');
   const area = useSearchArea();
   const [sport, setSport] = useState(null);
-  const list = usePagedList(classPages, { ...area.center, radiusKm: area.radiusKm, sport });
+  const { center, radiusKm, source } = area;
+  // After a cold start the device has usually moved, so offline its last search applies until a filter changes.
+  const [initialRadiusKm] = useState(radiusKm);
+  const acceptsLatest = source === 'device' && !sport && radiusKm === initialRadiusKm;
+  const queryArg = { ...center, radiusKm, sport };
+  const list = usePagedList(classPages, queryArg, undefined, { acceptsLatest });
 
   return (
     <Screen
       isScrollable={false}
       header={<TabHeader title={t('title')} action={<RadiusPicker area={area} />} />}
-      offlineMessage={t('common:offline.savedData')}
+      offlineMessage={list.query.currentData && t('common:offline.savedData')}
     >
       <View style={styles.sports}>
         <SportChips selectedSport={sport} onSelect={setSport} />
       </View>
       <PagedList
         list={list}
-        skeleton={<CardSkeletons heights={[208, 208, 208]} />}
+        skeleton={<ClassCardSkeletons />}
         empty={<NoClasses area={area} sport={sport} onClearSport={() => setSport(null)} />}
         renderItem={({ item }) => <ClassCard classGroup={item} />}
       />

@@ -1,8 +1,9 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
+import { saveResponse, selectLatestResponse } from '../../../state/offlineCacheSlice';
 import { setSearchCenter } from '../../../state/searchAreaSlice';
 import { createClassGroup } from '../../../testing/classFixtures';
-import { createProblemResponse, mockRoute } from '../../../testing/mockApi';
+import { createNetworkError, createProblemResponse, mockRoute } from '../../../testing/mockApi';
 import { renderScreen } from '../../../testing/renderScreen';
 import { ClassesScreen } from './ClassesScreen';
 
@@ -78,4 +79,37 @@ test('a failed search can be retried', async () => {
   await user.press(retryButton);
 
   expect(await screen.findByText('Prof. Marina Alves')).toBeOnTheScreen();
+});
+
+describe('offline', () => {
+  const savedSearch = saveResponse({
+    endpointName: 'listClassPages',
+    args: { lat: -23.5, lng: -46.6, radiusKm: 10, sport: null },
+    data: { pages: [PAGE] },
+    limit: 1,
+  });
+  const devicePosition = setSearchCenter({ center: { lat: -23.51, lng: -46.6 }, source: 'device' });
+  const renderOffline = () =>
+    renderClasses(createNetworkError, { actions: [savedSearch, devicePosition] });
+
+  test('shows the last search although the device has moved', async () => {
+    await renderOffline();
+
+    expect(await screen.findByText('Prof. Marina Alves')).toBeOnTheScreen();
+  });
+
+  test('does not show the last search for another sport', async () => {
+    const { user } = await renderOffline();
+
+    await user.press(screen.getByRole('radio', { name: 'Padel' }));
+
+    expect(await screen.findByRole('heading', { name: 'Você está offline' })).toBeOnTheScreen();
+  });
+});
+
+test('saves its results for offline use', async () => {
+  const { store } = await renderClasses(PAGE);
+  await screen.findByText('Prof. Marina Alves');
+
+  expect(selectLatestResponse(store.getState(), 'listClassPages').data).toEqual({ pages: [PAGE] });
 });

@@ -4,13 +4,14 @@ import { useTranslation } from 'react-i18next';
 
 import { useGetEnrollmentQuery } from '../../../api';
 import { Button } from '../../../components/Button';
-import { EnrollmentCard } from '../../../components/EnrollmentCard';
+import { AddSessionToCalendarButton, EnrollmentCard } from '../../../components/EnrollmentCard';
 import { ListGroup } from '../../../components/ListGroup';
 import { ListRow } from '../../../components/ListRow';
 import { QueryView } from '../../../components/QueryView';
 import { Screen } from '../../../components/Screen';
 import { ScreenHeader } from '../../../components/ScreenHeader';
 import { CardSkeletons } from '../../../components/Skeleton';
+import { useOfflineFallback } from '../../../hooks/useOfflineFallback';
 import { useOpenDirections } from '../../../hooks/useOpenDirections';
 import { getEnrollmentState, getResumePaymentParams } from '../../../utils/enrollments';
 import { formatAmount } from '../../../utils/money';
@@ -21,7 +22,12 @@ import { SessionList } from '../components/SessionList';
 /** Route parameter: `enrollmentId`. */
 export function EnrollmentDetailScreen({ route }) {
   const { t } = useTranslation('classes');
-  const enrollmentQuery = useGetEnrollmentQuery({ id: route.params.enrollmentId });
+  const queryArg = { id: route.params.enrollmentId };
+  const enrollmentQuery = useOfflineFallback(
+    useGetEnrollmentQuery(queryArg),
+    'getEnrollment',
+    queryArg,
+  );
   const enrollment = enrollmentQuery.currentData;
 
   return (
@@ -31,7 +37,7 @@ export function EnrollmentDetailScreen({ route }) {
           title={t(enrollment?.kind === 'trial' ? 'states.trial' : 'enrollment.title')}
         />
       }
-      offlineMessage={t('common:offline.savedData')}
+      offlineMessage={enrollment && t('common:offline.savedData')}
       footer={enrollment && <MainAction enrollment={enrollment} />}
     >
       <QueryView query={enrollmentQuery} skeleton={<CardSkeletons heights={[280, 160, 54]} />}>
@@ -67,6 +73,7 @@ function EnrollmentOverview({ enrollment }) {
           onPress={openDirections}
         />
       </ListGroup>
+      <AddSessionToCalendarButton enrollment={enrollment} />
       {isCancellable && (
         <Button
           variant="danger"

@@ -1,6 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { createEnrollment, createTrial } from '../../../testing/classFixtures';
+import { createClassGroup, createEnrollment, createTrial } from '../../../testing/classFixtures';
 import { createProblemResponse, mockRoute } from '../../../testing/mockApi';
 import { renderScreen } from '../../../testing/renderScreen';
 import { EnrollmentDetailScreen } from './EnrollmentDetailScreen';
@@ -73,3 +73,36 @@ test('a used trial shows its date and cannot be cancelled', async () => {
   expect(screen.getByText('Qua, 10 mar')).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: /^Cancelar/ })).toBeNull();
 });
+
+test("adds a trial to the calendar with the venue's address", async () => {
+  const { user, services } = await renderDetail(createTrial());
+
+  await user.press(screen.getByRole('button', { name: 'Adicionar ao calendário' }));
+
+  expect(services.calendar.addEvent).toHaveBeenCalledWith({
+    title: 'Aula de Society · Arena Vila Madalena',
+    location: 'Rua Harmonia, 820, São Paulo',
+    notes: 'Society 1 · Prof. Marina Alves',
+    start: '2027-03-10T19:00:00-03:00',
+    end: '2027-03-10T20:00:00-03:00',
+  });
+});
+
+test('an unpaid seat is not offered to the calendar', async () => {
+  await renderDetail(createEnrollment({ status: 'held' }));
+
+  expect(screen.queryByRole('button', { name: 'Adicionar ao calendário' })).toBeNull();
+});
+
+test.each([
+  [false, /Você pode marcar outro dia/],
+  [true, 'Esta turma foi encerrada.'],
+])(
+  'a trial that the venue cancelled explains it when isEnded is %s',
+  async (isEnded, expectedText) => {
+    const classGroup = createClassGroup({ isEnded });
+    await renderDetail(createTrial({ status: 'cancelled', trialEndCause: 'owner', classGroup }));
+
+    expect(screen.getByText(expectedText)).toBeOnTheScreen();
+  },
+);

@@ -33,9 +33,11 @@ export function OccupancyCard({ classGroup, onPress }) {
           {schedule.join(' · ')}
         </Text>
       </View>
-      <View style={styles.row}>
-        <Avatar name={teacher.name} size="small" />
-        <Text style={styles.flexible}>{teacher.name}</Text>
+      <View style={[styles.row, styles.wrapping]}>
+        <View style={[styles.row, styles.shrinking]}>
+          <Avatar name={teacher.name} size="small" />
+          <Text style={styles.shrinking}>{teacher.name}</Text>
+        </View>
         <MonthlyPrice priceCents={classGroup.monthlyPriceCents} />
       </View>
       {!isEnded && (
@@ -51,5 +53,7 @@ export function OccupancyCard({ classGroup, onPress }) {
 const styles = StyleSheet.create({
   card: { gap: spacing.md },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  wrapping: { flexWrap: 'wrap', justifyContent: 'space-between' },
+  shrinking: { flexShrink: 1 },
   flexible: { flex: 1 },
 });

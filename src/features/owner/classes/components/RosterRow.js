@@ -12,7 +12,7 @@ import { getEnrollmentState } from '../../../../utils/enrollments';
 import { formatPhone } from '../../../../utils/identifiers';
 import { ContactButtons } from '../../components/ContactButtons';
 
-const BADGE_TONES = { trial: 'info', held: 'warning', cancelling: 'neutral' };
+const BADGE_TONES = { trial: 'info', cancelling: 'neutral' };
 
 /** One player of a class. It opens a sheet with the ways to contact them. */
 export function RosterRow({ entry }) {

@@ -18,6 +18,7 @@ import { useIsOffline } from '../../../../hooks/useIsOffline';
 import { CommitmentsSheet } from '../../components/CommitmentsSheet';
 import { PendingScreen } from '../../components/PendingScreen';
 import { useExitAfterSave } from '../../hooks/useExitAfterSave';
+import { useIdempotentRequest } from '../../hooks/useIdempotentRequest';
 import { PhotoField } from '../components/PhotoField';
 import { ScheduleAndPriceFields } from '../components/ScheduleAndPriceFields';
 import { SportFields } from '../components/SportFields';
@@ -63,7 +64,8 @@ export function ClassEditorScreen({ navigation, route }) {
 function ClassForm({ header, venue, teachers, classGroup }) {
   const { t } = useTranslation('ownerClasses');
   const isOffline = useIsOffline();
-  const [createClass] = useCreateClassMutation();
+  const [sendCreateRequest] = useCreateClassMutation();
+  const createClass = useIdempotentRequest(sendCreateRequest);
   const [updateClass] = useUpdateClassMutation();
   const [conflicts, setConflicts] = useState();
   const { isExiting, exitScreen } = useExitAfterSave();

@@ -59,10 +59,19 @@ function RunningClass({ roster }) {
   const { t } = useTranslation('ownerClasses');
   const isOffline = useIsOffline();
   const [isEnding, setIsEnding] = useState(false);
+  const { classGroup, entries } = roster;
+  const holdCount = classGroup.enrolledCount - entries.length;
 
   return (
     <>
-      {roster.entries.length === 0 ? (
+      {holdCount > 0 && (
+        <Notice
+          tone="warning"
+          icon="timer-sand"
+          message={t('roster.holds', { count: holdCount })}
+        />
+      )}
+      {entries.length === 0 ? (
         <EmptyState
           icon="account-group-outline"
           title={t('roster.emptyTitle')}
@@ -71,7 +80,7 @@ function RunningClass({ roster }) {
       ) : (
         <Section title={t('roster.players')}>
           <ListGroup>
-            {roster.entries.map(entry => (
+            {entries.map(entry => (
               <RosterRow key={entry.enrollmentId} entry={entry} />
             ))}
           </ListGroup>

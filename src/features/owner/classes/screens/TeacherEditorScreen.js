@@ -18,6 +18,7 @@ import { useIsOffline } from '../../../../hooks/useIsOffline';
 import { SPORTS } from '../../../../utils/sports';
 import { ChipField } from '../../components/ChipField';
 import { useExitAfterSave } from '../../hooks/useExitAfterSave';
+import { useIdempotentRequest } from '../../hooks/useIdempotentRequest';
 import {
   createSportOption,
   MAX_BIO_LENGTH,
@@ -30,7 +31,8 @@ export function TeacherEditorScreen({ route }) {
   const { venueId, teacher, sport } = route.params;
   const { t } = useTranslation('ownerClasses');
   const isOffline = useIsOffline();
-  const [createTeacher] = useCreateTeacherMutation();
+  const [sendCreateRequest] = useCreateTeacherMutation();
+  const createTeacher = useIdempotentRequest(sendCreateRequest);
   const [updateTeacher] = useUpdateTeacherMutation();
   const [isDeleting, setIsDeleting] = useState(false);
   const { isExiting, exitScreen } = useExitAfterSave();

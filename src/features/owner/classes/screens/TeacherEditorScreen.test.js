@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { createTeacher } from '../../../../testing/classFixtures';
 import { createProblemResponse, mockRoute } from '../../../../testing/mockApi';
@@ -26,4 +26,22 @@ test('a refused deletion says why', async () => {
   await user.press(screen.getAllByRole('button', { name: 'Excluir professor' }).at(-1));
 
   expect(await screen.findByText(/^Há turmas que dependem deste professor/)).toBeOnTheScreen();
+});
+
+test('a retry after a server error repeats the idempotency key', async () => {
+  const requests = mockRoute('POST /venues/:id/teachers', () =>
+    createProblemResponse(500, 'internal_error'),
+  );
+  const { user } = await renderEditor();
+  await user.paste(screen.getByLabelText('Nome'), 'Bianca Torres');
+  await user.press(screen.getByRole('checkbox', { name: 'Padel' }));
+
+  await user.press(screen.getByRole('button', { name: 'Salvar professor' }));
+  await screen.findByText(/^Algo deu errado/);
+  await user.press(screen.getByRole('button', { name: 'Salvar professor' }));
+
+  await waitFor(() => expect(requests).toHaveLength(2));
+  const [firstKey, secondKey] = requests.map(({ headers }) => headers['idempotency-key']);
+  expect(firstKey).toEqual(expect.any(String));
+  expect(secondKey).toBe(firstKey);
 });
