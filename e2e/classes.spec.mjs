@@ -1,8 +1,7 @@
-import { getButton, getHeading, getPayButton, getRadio } from './support/booking.mjs';
+import { getButton, getHeading, getPayButton, getRadio, getTab } from './support/booking.mjs';
 import {
   getClassCard,
   getSheetButton,
-  getTab,
   openClass,
   openEnrollments,
   openOwnerClasses,
