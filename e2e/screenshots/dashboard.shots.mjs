@@ -3,6 +3,7 @@ import { getButton, getTab } from '../support/booking.mjs';
 import { captureRequestStates, captureVisible } from '../support/captureStates.mjs';
 import { createDraftOwner, openOwnerTab, switchToOwnerMode } from '../support/dashboard.mjs';
 import { capture, expect, OWNER_EMAIL, setOffline, test } from '../support/index.mjs';
+import { pressBack } from '../support/ownerVenue.mjs';
 
 const DASHBOARD_TAB = /Painel|Dashboard/;
 const LISTS = [
@@ -12,8 +13,7 @@ const LISTS = [
 
 test.use({ serverName: 'dashboard' });
 
-const getOfflineBanner = page => page.getByText('Offline.').filter({ visible: true });
-const pressBack = page => getButton(page, /^(Voltar|Back)$/).click();
+const getOfflineBanner = page => page.getByRole('alert').getByText('Offline.');
 
 test('figures and lists, with their loading, error and offline states', async ({
   openApp,

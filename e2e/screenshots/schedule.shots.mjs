@@ -6,6 +6,7 @@ import {
 } from '../support/captureStates.mjs';
 import { createDraftOwner, openOwnerTab } from '../support/dashboard.mjs';
 import { capture, expect, OWNER_EMAIL, setOffline } from '../support/index.mjs';
+import { pressBack } from '../support/ownerVenue.mjs';
 import {
   createPaidBooking,
   dragOverFreeCells,
@@ -46,7 +47,7 @@ async function closeSheet(page) {
 
 async function discardForm(page) {
   await closeSheet(page);
-  await getButton(page, /^(Back|Voltar)$/).click();
+  await pressBack(page);
   await getButton(page, /^(Discard|Descartar)$/).click();
   await expect(page.getByRole('dialog')).toBeHidden();
 }

@@ -1,4 +1,5 @@
 const BOOKING_KINDS = ['booking', 'plan', 'customer'];
+const UPCOMING_BOOKING_COUNT = 3;
 
 const sumNumbers = numbers => numbers.reduce((total, number) => total + number, 0);
 
@@ -16,6 +17,15 @@ export function listBookings(schedule) {
     .flatMap(({ court, days: [day] }) => day.entries.map(entry => ({ ...entry, court })))
     .filter(entry => isConfirmed(entry) && BOOKING_KINDS.includes(entry.kind))
     .sort((first, second) => Date.parse(first.start) - Date.parse(second.start));
+}
+
+/** Returns every one of `bookings` that is in progress at `nowMs`, and the next few to start. */
+export function listNextBookings(bookings, nowMs) {
+  const hasStarted = ({ start }) => Date.parse(start) <= nowMs;
+  return [
+    ...bookings.filter(booking => hasStarted(booking) && Date.parse(booking.end) > nowMs),
+    ...bookings.filter(booking => !hasStarted(booking)).slice(0, UPCOMING_BOOKING_COUNT),
+  ];
 }
 
 /**

@@ -1,5 +1,5 @@
 import { createDaySchedule, createEntry } from '../../../testing/dashboardFixtures';
-import { calculateOccupancyPercent, listBookings } from './daySummary';
+import { calculateOccupancyPercent, listBookings, listNextBookings } from './daySummary';
 
 const UNPAID = { expiresAt: '2027-03-01T10:15:00-03:00' };
 
@@ -32,4 +32,14 @@ test.each([
   ['nothing on a fully blocked day', [createEntry('block', 0, 23)], undefined],
 ])('occupancy counts %s', (_name, entries, expectedPercent) => {
   expect(calculateOccupancyPercent(createDaySchedule(entries))).toBe(expectedPercent);
+});
+
+test('the next bookings are all those in progress and three upcoming ones', () => {
+  const ended = createEntry('booking', 8, 10);
+  const inProgress = Array(6).fill(createEntry('booking', 10, 11));
+  const upcoming = [11, 12, 13, 14].map(hour => createEntry('booking', hour, hour + 1));
+
+  const bookings = listNextBookings([ended, ...inProgress, ...upcoming], Date.parse(ended.end));
+
+  expect(bookings).toEqual([...inProgress, ...upcoming.slice(0, 3)]);
 });

@@ -16,8 +16,8 @@ import { formatTime, parseVenueTime } from '../../../../utils/datetime';
 import { ENTRY_ROUTES } from '../../entryRoutes';
 import { EntrySheet } from '../../schedule/components/EntrySheet';
 import { describeEntry } from '../../schedule/entryTexts';
+import { listNextBookings } from '../daySummary';
 
-const COLLAPSED_ROW_COUNT = 3;
 /** The badge moves below the texts when it would leave them less than this width. */
 const MIN_TEXTS_WIDTH = 112;
 
@@ -50,16 +50,14 @@ function BookingRow({ booking, onPress }) {
   );
 }
 
-/** The next few of today's `bookings`, and on request all of them. */
+/** Today's `bookings` in progress and the next few, and on request all of them. */
 export function TodayBookings({ bookings, onOpenSchedule }) {
   const { t } = useTranslation('ownerDashboard');
   const navigation = useNavigation();
   const nowMs = useServerTime();
   const [isExpanded, setIsExpanded] = useState(false);
   const [sheetEntry, setSheetEntry] = useState();
-  const nextBookings = bookings
-    .filter(({ end }) => Date.parse(end) > nowMs)
-    .slice(0, COLLAPSED_ROW_COUNT);
+  const nextBookings = listNextBookings(bookings, nowMs);
   const shownBookings = isExpanded ? bookings : nextBookings;
 
   function openBooking(booking) {

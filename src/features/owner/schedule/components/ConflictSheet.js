@@ -45,6 +45,7 @@ function BlockConsequences({ conflicts }) {
       }),
     paidOnSiteCents > 0 && t('booking.returnOnSite', { amount: formatAmount(paidOnSiteCents) }),
     (hasKind('plan') || hasKind('class')) && t('conflict.skippedDates'),
+    hasKind('class') && t('conflict.classRefund'),
     hasKind('customer') && t('conflict.tellCustomers'),
   ];
   return (

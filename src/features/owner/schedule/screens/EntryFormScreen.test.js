@@ -96,6 +96,15 @@ test('a block over bookings states the refund, then confirms exactly those booki
   expect(requests[1].body.confirmedSourceIds).toEqual(['booking-1']);
 });
 
+test('a block over a class states that its students are refunded', async () => {
+  const classDate = createEntry('class', 23, 24, { sport: 'footvolley', capacity: 8 });
+  mockRoute(BLOCK_ROUTE, () => createConflict([classDate], true));
+
+  await submitBlock();
+
+  expect(await screen.findByText(/Os alunos recebem de volta/)).toBeOnTheScreen();
+});
+
 test('declining the warning confirms nothing in the next attempt', async () => {
   const requests = mockRoute(BLOCK_ROUTE, () => createConflict([createBookingEntry()], true));
   const { user } = await submitBlock();
