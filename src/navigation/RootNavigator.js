@@ -69,11 +69,7 @@ export function RootNavigator() {
   useLanguageSync(account?.language);
 
   return (
-    <Stack.Navigator
-      screenOptions={{ headerShown: false }}
-      // Opens a deep link that arrived while signed out, once its screen exists.
-      UNSTABLE_routeNamesChangeBehavior="lastUnhandled"
-    >
+    <Stack.Navigator screenOptions={{ headerShown: false }}>
       {Object.entries(selectRoutes(user)).map(([name, component]) => (
         // The navigation key closes a screen that exists on both sides of a sign-in or sign-out.
         <Stack.Screen

@@ -1,6 +1,6 @@
 /**
  * The `temquadra://` deep links, whose paths are also the links of notifications. Any other path,
- * such as the sign-in callback, opens nothing. A link that arrives signed out waits for sign-in.
+ * such as the sign-in callback, opens nothing.
  *
  * @type {import('@react-navigation/native').LinkingOptions<object>}
  */
