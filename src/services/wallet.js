@@ -7,6 +7,7 @@ import {
 } from '@rnw-community/react-native-payments';
 import { Platform } from 'react-native';
 
+const APP_NAME = 'Temquadra';
 const CURRENCY = 'BRL';
 const COMMON_METHOD_DATA = {
   countryCode: 'BR',
@@ -21,7 +22,7 @@ const COMMON_METHOD_DATA = {
 };
 
 // The library requires a total even for an availability check; the sheet is not shown.
-const AVAILABILITY_TOTAL = { label: 'Temquadra', amountCents: 100 };
+const AVAILABILITY_TOTAL = { label: APP_NAME, amountCents: 100 };
 
 function describeApplePay({ merchantId }) {
   return {
@@ -70,7 +71,8 @@ function describeGooglePay({ merchantId, gateway, environment }) {
 
 function createPaymentRequest(method, { label, amountCents }) {
   const amount = { currency: CURRENCY, value: (amountCents / 100).toFixed(2) };
-  return new PaymentRequest([method], { total: { label, amount } });
+  // Apple requires an intermediary to name itself after the merchant.
+  return new PaymentRequest([method], { total: { label: `${label} (via ${APP_NAME})`, amount } });
 }
 
 /** @returns {import('./types').Services['wallet']} */

@@ -21,7 +21,7 @@ const config = {
   applePay: { merchantId: 'merchant.br.com.temquadra.app' },
   googlePay: { merchantId: 'acc_1', gateway: 'pagarme', environment: 'TEST' },
 };
-const total = { label: 'Temquadra', amountCents: 15005 };
+const total = { label: 'Arena Sul', amountCents: 15005 };
 const billingAddress = {
   street: 'Rua Augusta, 100, Apto 4',
   city: 'São Paulo',
@@ -118,6 +118,13 @@ describe.each([
     const [request, details] = Payments.show.mock.lastCall;
     expect(JSON.parse(request)).toMatchObject(expectedRequest);
     expect(details.total.amount).toEqual({ currency: 'BRL', value: '150.05' });
+  });
+
+  test('names the venue and the app as the payee', async () => {
+    await createWallet(config).requestPayment(total);
+
+    const [, details] = Payments.show.mock.lastCall;
+    expect(details.total.label).toBe('Arena Sul (via Temquadra)');
   });
 
   test('returns the unmodified token and the billing address', async () => {
