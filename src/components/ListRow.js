@@ -1,9 +1,12 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { sizes, spacing } from '../theme';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+
+// With larger text, a value beside the title would break the title's words.
+const MAX_INLINE_VALUE_FONT_SCALE = 1.3;
 
 /** A row that is a button when it has `onPress`. `leading` and `trailing` take elements. */
 export function ListRow({
@@ -18,6 +21,12 @@ export function ListRow({
 }) {
   const Container = viewProps.onPress ? Touchable : View;
   const chevron = viewProps.onPress && <Icon name="chevron-right" color="textMuted" />;
+  const isValueInline = useWindowDimensions().fontScale <= MAX_INLINE_VALUE_FONT_SCALE;
+  const valueText = value ? (
+    <Text variant="caption" color="textMuted" style={isValueInline && styles.inlineValue}>
+      {value}
+    </Text>
+  ) : null;
 
   return (
     <Container style={styles.row} {...viewProps}>
@@ -31,12 +40,9 @@ export function ListRow({
             {subtitle}
           </Text>
         ) : null}
+        {!isValueInline && valueText}
       </View>
-      {value ? (
-        <Text variant="caption" color="textMuted" align="right" style={styles.value}>
-          {value}
-        </Text>
-      ) : null}
+      {isValueInline && valueText}
       {trailing ?? chevron}
     </Container>
   );
@@ -51,5 +57,5 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.md,
   },
   texts: { flex: 1 },
-  value: { maxWidth: '40%' },
+  inlineValue: { maxWidth: '40%', textAlign: 'right' },
 });
