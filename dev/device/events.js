@@ -1,6 +1,6 @@
 // A BroadcastChannel reaches both the dev panel's window and the phone frame's iframe.
 
-/** @param {'push' | 'restart'} name */
+/** @param {'hideSplash' | 'push' | 'restart'} name */
 export function emitDeviceEvent(name, payload) {
   const channel = new BroadcastChannel(name);
   channel.postMessage(payload);

@@ -13,6 +13,8 @@ const DEFAULT_STATE = {
   walletKind: 'apple_pay',
   /** The system's text size. A change applies after a restart. */
   fontScale: 1,
+  /** Keeps the splash on screen, by not starting the app. */
+  isLaunchPaused: false,
   clipboardText: '',
   clockOffsetMs: 0,
 };

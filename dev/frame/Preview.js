@@ -1,8 +1,10 @@
 import { useWindowDimensions } from 'react-native';
 import { App } from '../../src/App';
+import { useDeviceState } from '../device/state';
 import { CollapsedPanel, DevPanel } from '../panel/DevPanel';
 import { serverUrls } from '../serverUrls';
 import { createFakeServices } from '../services/createFakeServices';
+import { Splash } from './Splash';
 import { SystemBars } from './SystemBars';
 import './frame.css';
 
@@ -16,6 +18,7 @@ const initialUrl = window.location.href;
  */
 export function Preview() {
   const { width } = useWindowDimensions();
+  const { isLaunchPaused } = useDeviceState();
 
   if (width >= MIN_DESKTOP_WIDTH) {
     return (
@@ -28,7 +31,8 @@ export function Preview() {
 
   return (
     <>
-      <App services={services} />
+      <Splash />
+      {!isLaunchPaused && <App services={services} />}
       <SystemBars />
       {window.parent === window && <CollapsedPanel />}
     </>

@@ -36,6 +36,14 @@ body > div[style*='safe-area-inset-top'] {
   box-shadow: 0 20px 60px rgb(0 0 0 / 30%);
 }
 
+.splash {
+  position: fixed;
+  inset: 0;
+  z-index: 1;
+  display: grid;
+  place-items: center;
+}
+
 /*
  * react-native-web ignores StatusBar's barStyle. Each shape is a mask over a filter that turns a
  * light backdrop black and a dark one white.

@@ -1,4 +1,5 @@
 import { version } from '../../package.json';
+import { emitDeviceEvent } from '../device/events';
 import { updateDeviceState } from '../device/state';
 import { showExternalApp } from '../device/systemSheet';
 
@@ -15,6 +16,5 @@ export const device = {
   },
   // The preview's system sheets follow the browser's theme.
   setTheme: () => {},
-  // The preview has no splash screen to hide.
-  hideSplash: async () => {},
+  hideSplash: async () => emitDeviceEvent('hideSplash'),
 };
