@@ -1,3 +1,4 @@
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useAnnouncement } from '../hooks/useAnnouncement';
@@ -9,18 +10,16 @@ import { Touchable } from './Touchable';
 // A banner is fixed above the content, which larger text would push off the screen.
 const MAX_FONT_SCALE = 1.4;
 
-/**
- * A dark strip for a condition that affects the whole screen. Only its action takes touches, so that
- * as a toast it never blocks the back button under it.
- */
-export function Banner({ icon, title, message, actionLabel, onAction, style }) {
+/** A dark strip for a toast, or for a condition that affects the whole screen. */
+export function Banner({ icon, title, message, actionLabel, onAction, onDismiss, style }) {
+  const { t } = useTranslation();
   const styles = useStyles();
   const textProps = { color: 'onStrong', maxFontSizeMultiplier: MAX_FONT_SCALE };
   useAnnouncement([title, message].filter(Boolean).join(' '));
 
   return (
-    <View role="alert" pointerEvents="box-none" style={[styles.banner, style]}>
-      <View pointerEvents="none" style={styles.content}>
+    <View role="alert" style={[styles.banner, style]}>
+      <View style={styles.content}>
         <Icon name={icon} size={19} color="onStrong" />
         <Text variant="caption" {...textProps} style={styles.message}>
           {title ? (
@@ -36,6 +35,15 @@ export function Banner({ icon, title, message, actionLabel, onAction, style }) {
           <Text variant="captionStrong" {...textProps} style={styles.actionLabel}>
             {actionLabel}
           </Text>
+        </Touchable>
+      )}
+      {onDismiss && (
+        <Touchable
+          aria-label={t('actions.dismiss')}
+          onPress={onDismiss}
+          style={[styles.action, styles.dismiss]}
+        >
+          <Icon name="close" size={19} color="onStrongMuted" />
         </Touchable>
       )}
     </View>
@@ -63,5 +71,6 @@ const useStyles = createStyles(({ colors }) => ({
     alignItems: 'center',
     justifyContent: 'center',
   },
+  dismiss: { marginLeft: -spacing.sm, marginRight: -spacing.md },
   actionLabel: { textDecorationLine: 'underline' },
 }));

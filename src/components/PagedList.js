@@ -52,6 +52,7 @@ export function PagedList({ list, header, skeleton, empty, ...flatListProps }) {
   return (
     <FlatList
       data={list.items}
+      keyboardShouldPersistTaps="handled"
       onEndReached={list.loadNextPage}
       refreshControl={
         <RefreshControl

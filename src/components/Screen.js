@@ -4,8 +4,9 @@ import { View } from 'react-native';
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { createStyles, spacing } from '../theme';
+import { createStyles, getBottomPadding, getKeyboardOffset, spacing } from '../theme';
 import { OfflineBanner } from './OfflineBanner';
+import { useToastInset } from './Toast';
 
 /**
  * The frame of a screen: safe areas, header, Offline banner, content and footer. Scrolling content
@@ -30,7 +31,9 @@ export function Screen({
   const insets = useSafeAreaInsets();
   const isAboveTabBar = useContext(BottomTabBarHeightContext) !== undefined;
   const bottomInset = isAboveTabBar ? 0 : insets.bottom;
-  const [footerHeight, setFooterHeight] = useState(0);
+  const [measuredFooterHeight, setMeasuredFooterHeight] = useState(0);
+  const footerHeight = footer ? measuredFooterHeight : 0;
+  useToastInset(footerHeight);
 
   return (
     <View style={[styles.screen, { paddingTop: insets.top }]}>
@@ -54,10 +57,10 @@ export function Screen({
         <View style={styles.body}>{children}</View>
       )}
       {footer ? (
-        <KeyboardStickyView offset={{ opened: bottomInset }}>
+        <KeyboardStickyView offset={getKeyboardOffset(bottomInset)}>
           <View
-            onLayout={event => setFooterHeight(event.nativeEvent.layout.height)}
-            style={[styles.footer, { paddingBottom: Math.max(bottomInset, spacing.md) }]}
+            onLayout={event => setMeasuredFooterHeight(event.nativeEvent.layout.height)}
+            style={[styles.footer, { paddingBottom: getBottomPadding(bottomInset) }]}
           >
             {footer}
           </View>

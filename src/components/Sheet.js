@@ -1,12 +1,16 @@
 import { BottomSheetBackdrop, BottomSheetModal, BottomSheetScrollView } from '@gorhom/bottom-sheet';
-import { useEffect, useRef } from 'react';
-import { View } from 'react-native';
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect, useRef, useState } from 'react';
+import { Keyboard, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useBackButton } from '../hooks/useBackButton';
-import { createStyles, radii, spacing } from '../theme';
+import { createStyles, getBottomPadding, radii, spacing } from '../theme';
 import { useHideUnderlay } from './SheetUnderlay';
 import { Text } from './Text';
+import { useToastInset } from './Toast';
+
+const HANDLE_HEIGHT = 23;
 
 function renderBackdrop(backdropProps) {
   return (
@@ -26,14 +30,22 @@ function renderBackdrop(backdropProps) {
  * A modal bottom sheet that is open while mounted: `{isOpen && <Sheet onClose={...} />}`.
  * Its content must offer a button that closes it, for screen readers. Text fields belong on screens.
  */
-export function Sheet({ title, message, onClose, children }) {
+export function Sheet(props) {
+  // Sheets render above the whole stack, so one would cover a screen that a link opens.
+  return useIsFocused() ? <PresentedSheet {...props} /> : null;
+}
+
+function PresentedSheet({ title, message, onClose, children }) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const sheetRef = useRef(null);
   const isMountedRef = useRef(true);
+  const [height, setHeight] = useState(0);
 
   useEffect(() => {
     isMountedRef.current = true;
+    // The keyboard would cover the sheet.
+    Keyboard.dismiss();
     sheetRef.current.present();
     return () => {
       isMountedRef.current = false;
@@ -42,6 +54,7 @@ export function Sheet({ title, message, onClose, children }) {
 
   useBackButton(onClose);
   useHideUnderlay();
+  useToastInset(height);
 
   // The library also reports the exit animation that follows an unmount.
   function handleDismiss() {
@@ -69,7 +82,8 @@ export function Sheet({ title, message, onClose, children }) {
           aria-modal
           aria-label={title}
           onAccessibilityEscape={onClose}
-          style={[styles.content, { paddingBottom: Math.max(insets.bottom, spacing.lg) }]}
+          onLayout={event => setHeight(event.nativeEvent.layout.height + HANDLE_HEIGHT)}
+          style={[styles.content, { paddingBottom: getBottomPadding(insets.bottom) }]}
         >
           <View style={styles.heading}>
             <Text role="heading" variant="headline">
@@ -91,7 +105,11 @@ export function SheetBackground({ style }) {
 
 export function SheetHandle() {
   const styles = useStyles();
-  return <View style={styles.handle} />;
+  return (
+    <View style={styles.handle}>
+      <View style={styles.grabber} />
+    </View>
+  );
 }
 
 const useStyles = createStyles(({ colors }) => ({
@@ -100,12 +118,10 @@ const useStyles = createStyles(({ colors }) => ({
     borderTopRightRadius: radii.sheet,
     backgroundColor: colors.surface,
   },
-  handle: {
-    alignSelf: 'center',
+  handle: { height: HANDLE_HEIGHT, alignItems: 'center', paddingTop: 10 },
+  grabber: {
     width: 40,
     height: 5,
-    marginTop: 10,
-    marginBottom: spacing.sm,
     borderRadius: radii.pill,
     backgroundColor: colors.border,
   },

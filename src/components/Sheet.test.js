@@ -1,6 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
 import { useState } from 'react';
-import { BackHandler } from 'react-native';
+import { BackHandler, Keyboard } from 'react-native';
 
 import { renderScreen } from '../testing/renderScreen';
 import { Button } from './Button';
@@ -58,4 +58,27 @@ test('an open sheet hides the screen behind it from screen readers', async () =>
   await screen.findByText('Screen content', { includeHiddenElements: true });
 
   expect(screen.queryByText('Screen content')).toBeNull();
+});
+
+test('opening a sheet closes the keyboard', async () => {
+  const dismissSpy = jest.spyOn(Keyboard, 'dismiss').mockClear();
+
+  await openElement(<Sheet title="Title" onClose={jest.fn()} />);
+
+  expect(dismissSpy).toHaveBeenCalled();
+});
+
+test('a sheet does not cover a screen that opens above its own', async () => {
+  const { user } = await renderScreen(
+    ({ navigation }) => (
+      <Sheet title="Title" onClose={jest.fn()}>
+        <Button label="Navigate" onPress={() => navigation.navigate('Other')} />
+      </Sheet>
+    ),
+    { routeNames: ['Other'] },
+  );
+
+  await user.press(screen.getByRole('button', { name: 'Navigate' }));
+
+  expect(screen.queryByText('Title', { includeHiddenElements: true })).toBeNull();
 });

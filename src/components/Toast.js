@@ -1,64 +1,114 @@
-import { createContext, useContext, useEffect, useState } from 'react';
-import { StyleSheet } from 'react-native';
-import Animated, { FadeIn } from 'react-native-reanimated';
+import { useIsFocused } from '@react-navigation/native';
+import { createContext, useCallback, useContext, useEffect, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { KeyboardStickyView } from 'react-native-keyboard-controller';
+import Animated, { FadeInDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { durations, shadows, spacing } from '../theme';
+import {
+  createStyles,
+  durations,
+  getBottomPadding,
+  getKeyboardOffset,
+  shadows,
+  spacing,
+} from '../theme';
 import { Banner } from './Banner';
 
-const TOAST_DURATION_MS = 5000;
+const MESSAGE_DURATION_MS = 4000;
+const ACTION_DURATION_MS = 8000;
 
-const ToastContext = createContext(null);
+const ShowToastContext = createContext(null);
+const SetInsetsContext = createContext(null);
 
 /**
  * @returns {(toast: {message: string, title?: string, icon?: string, actionLabel?: string,
- *   onAction?: Function}) => void} Shows a brief message above every screen.
+ *   onAction?: Function}) => void} Shows a brief message at the bottom of the window, in place of
+ *   the previous one.
  */
 export function useShowToast() {
-  return useContext(ToastContext);
+  return useContext(ShowToastContext);
 }
 
-export function ToastProvider({ children }) {
-  const insets = useSafeAreaInsets();
-  const [toast, setToast] = useState(null);
+/** Keeps toasts out of the bottom `height` points of the window while the caller's screen is focused. */
+export function useToastInset(height) {
+  const setInsets = useContext(SetInsetsContext);
+  const isActive = useIsFocused() && height > 0;
 
   useEffect(() => {
-    if (!toast) {
+    if (!isActive) {
       return undefined;
     }
-    const timer = setTimeout(() => setToast(null), TOAST_DURATION_MS);
+    const inset = { height };
+    setInsets(insets => [...insets, inset]);
+    return () => setInsets(insets => insets.filter(other => other !== inset));
+  }, [height, isActive, setInsets]);
+}
+
+function Toast({ icon = 'check-circle-outline', onAction, onDismiss, ...bannerProps }) {
+  const styles = useStyles();
+  const durationMs = onAction ? ACTION_DURATION_MS : MESSAGE_DURATION_MS;
+
+  useEffect(() => {
+    const timer = setTimeout(onDismiss, durationMs);
     return () => clearTimeout(timer);
-  }, [toast]);
+  }, [durationMs, onDismiss]);
 
   function handleAction() {
-    setToast(null);
-    toast.onAction();
+    onDismiss();
+    onAction();
   }
 
   return (
-    <ToastContext value={setToast}>
-      {children}
-      {toast && (
-        <Animated.View
-          entering={FadeIn.duration(durations.short)}
-          pointerEvents="box-none"
-          style={[styles.container, { top: insets.top + spacing.sm }]}
-        >
-          <Banner
-            icon={toast.icon ?? 'check-circle-outline'}
-            title={toast.title}
-            message={toast.message}
-            actionLabel={toast.actionLabel}
-            onAction={toast.onAction && handleAction}
-            style={styles.banner}
-          />
-        </Animated.View>
-      )}
-    </ToastContext>
+    <Animated.View entering={FadeInDown.duration(durations.short)}>
+      <Banner
+        {...bannerProps}
+        icon={icon}
+        onAction={onAction && handleAction}
+        onDismiss={onDismiss}
+        style={styles.banner}
+      />
+    </Animated.View>
   );
 }
 
-const styles = StyleSheet.create({
-  container: { position: 'absolute', left: spacing.gutter, right: spacing.gutter },
-  banner: { boxShadow: shadows.raised },
-});
+export function ToastProvider({ children }) {
+  const styles = useStyles();
+  const safeArea = useSafeAreaInsets();
+  const [toast, setToast] = useState(null);
+  const [insets, setInsets] = useState([]);
+  const bottom = Math.max(getBottomPadding(safeArea.bottom), ...insets.map(({ height }) => height));
+
+  // A new key restarts the timer and the announcement, also for a repeated message.
+  const showToast = useCallback(
+    props => setToast(previous => ({ props, key: (previous?.key ?? 0) + 1 })),
+    [],
+  );
+  const dismissToast = useCallback(() => setToast(null), []);
+
+  return (
+    <ShowToastContext value={showToast}>
+      <SetInsetsContext value={setInsets}>{children}</SetInsetsContext>
+      {toast && (
+        <KeyboardStickyView
+          offset={getKeyboardOffset(safeArea.bottom)}
+          pointerEvents="box-none"
+          style={[StyleSheet.absoluteFill, styles.layer, { paddingTop: safeArea.top }]}
+        >
+          <Toast key={toast.key} {...toast.props} onDismiss={dismissToast} />
+          <View testID="toast-inset" style={[styles.inset, { height: bottom }]} />
+        </KeyboardStickyView>
+      )}
+    </ShowToastContext>
+  );
+}
+
+const useStyles = createStyles(({ colors, isDark }) => ({
+  layer: { justifyContent: 'flex-end', gap: spacing.sm, paddingHorizontal: spacing.gutter },
+  // Shrinks under a full-height sheet, so that the toast stays on screen.
+  inset: { flexShrink: 1, pointerEvents: 'none' },
+  banner: {
+    backgroundColor: isDark ? colors.strongControl : colors.strong,
+    boxShadow: shadows.raised,
+  },
+}));

@@ -1,10 +1,12 @@
+import { useState } from 'react';
 import { View } from 'react-native';
 import Animated, { useAnimatedStyle, withSpring } from 'react-native-reanimated';
 
 import { Icon } from '../components/Icon';
 import { Text } from '../components/Text';
+import { useToastInset } from '../components/Toast';
 import { Touchable } from '../components/Touchable';
-import { createStyles, durations, radii, sizes, spacing } from '../theme';
+import { createStyles, durations, getBottomPadding, radii, sizes, spacing } from '../theme';
 
 const SPRING = { duration: durations.long, dampingRatio: 0.7 };
 
@@ -20,6 +22,9 @@ function Tab({ title, icon, isSelected, onPress }) {
       role="tab"
       aria-label={title}
       aria-selected={isSelected}
+      // The label barely scales, so iOS enlarges it on a long press.
+      accessibilityShowsLargeContentViewer
+      accessibilityLargeContentTitle={title}
       onPress={onPress}
       style={styles.tab}
     >
@@ -44,8 +49,15 @@ function Tab({ title, icon, isSelected, onPress }) {
 /** Draws the tabs of a bottom tab navigator from each screen's `title` and `icon` options. */
 export function TabBar({ state, descriptors, navigation, insets }) {
   const styles = useStyles();
+  const [height, setHeight] = useState(0);
+  useToastInset(height);
+
   return (
-    <View role="tablist" style={[styles.bar, { paddingBottom: Math.max(insets.bottom - 8, 6) }]}>
+    <View
+      role="tablist"
+      onLayout={event => setHeight(event.nativeEvent.layout.height)}
+      style={[styles.bar, { paddingBottom: getBottomPadding(insets.bottom) - spacing.sm }]}
+    >
       {state.routes.map((route, index) => (
         <Tab
           key={route.key}
@@ -63,13 +75,14 @@ const useStyles = createStyles(({ colors }) => ({
   bar: {
     flexDirection: 'row',
     paddingTop: spacing.sm,
-    paddingHorizontal: spacing.xs,
+    paddingHorizontal: spacing.sm,
     borderTopWidth: 1,
     borderTopColor: colors.border,
     backgroundColor: colors.surface,
   },
-  tab: { flex: 1, minHeight: sizes.touchTarget, alignItems: 'center', gap: 3 },
-  iconArea: { width: 56, height: 30, alignItems: 'center', justifyContent: 'center' },
+  // A label wider than its pill widens its tab, so that five tabs fit in 320 points.
+  tab: { flexGrow: 1, flexShrink: 1, minHeight: sizes.touchTarget, alignItems: 'center', gap: 3 },
+  iconArea: { width: 52, height: 30, alignItems: 'center', justifyContent: 'center' },
   pill: {
     position: 'absolute',
     width: '100%',

@@ -2,7 +2,7 @@ import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { fireEvent, render, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 
-import '../i18n';
+import { renderScreen } from '../testing/renderScreen';
 import { DateTimePicker } from './DateTimePicker';
 
 jest.mock('@react-native-community/datetimepicker', () => ({
@@ -68,8 +68,8 @@ describe('on Android', () => {
 describe('on iOS', () => {
   beforeEach(() => jest.replaceProperty(Platform, 'OS', 'ios'));
 
-  test('reports the selection only when the user confirms', () => {
-    render(createPicker());
+  test('reports the selection only when the user confirms', async () => {
+    await renderScreen(() => createPicker());
     const picker = screen.UNSAFE_getByType('NativeDateTimePicker');
 
     fireEvent(picker, 'valueChange', {}, new Date(2027, 2, 9));
@@ -78,8 +78,8 @@ describe('on iOS', () => {
     expect(onConfirm.mock.calls).toEqual([['2027-03-09']]);
   });
 
-  test('cancels without confirming', () => {
-    render(createPicker());
+  test('cancels without confirming', async () => {
+    await renderScreen(() => createPicker());
     fireEvent.press(screen.getByRole('button', { name: 'Cancelar' }));
     expect(onCancel).toHaveBeenCalledTimes(1);
     expect(onConfirm).not.toHaveBeenCalled();
