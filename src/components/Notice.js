@@ -7,7 +7,7 @@ import { Icon } from './Icon';
 import { Text } from './Text';
 
 /** A tinted message. `isAlert` also has the screen reader speak it when it appears. */
-export function Notice({ message, tone = 'neutral', icon, isAlert = false, style }) {
+export function Notice({ message, tone = 'neutral', icon, isAlert = false, style, ...textProps }) {
   const { colors } = useTheme();
   const { foreground, background } = tones[tone];
   useAnnouncement(isAlert && message);
@@ -19,7 +19,7 @@ export function Notice({ message, tone = 'neutral', icon, isAlert = false, style
       style={[styles.notice, { backgroundColor: colors[background] }, style]}
     >
       <Icon name={icon ?? 'information-outline'} size={20} color={foreground} />
-      <Text variant="captionStrong" color={foreground} style={styles.message}>
+      <Text variant="captionStrong" color={foreground} style={styles.message} {...textProps}>
         {message}
       </Text>
     </View>
