@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import Animated, { useAnimatedStyle, withSpring } from 'react-native-reanimated';
 
 import { Icon } from '../components/Icon';
@@ -9,9 +9,12 @@ import { Touchable } from '../components/Touchable';
 import { createStyles, durations, getBottomPadding, radii, sizes, spacing } from '../theme';
 
 const SPRING = { duration: durations.long, dampingRatio: 0.7 };
+// In a narrower window, enlarged labels would touch each other.
+const MIN_SCALING_WIDTH = 360;
 
 function Tab({ title, icon, isSelected, onPress }) {
   const styles = useStyles();
+  const maxFontScale = useWindowDimensions().width < MIN_SCALING_WIDTH ? 1 : 1.2;
   const pillStyle = useAnimatedStyle(() => ({
     transform: [{ scaleX: withSpring(isSelected ? 1 : 0.5, SPRING) }],
     opacity: isSelected ? 1 : 0,
@@ -38,7 +41,7 @@ function Tab({ title, icon, isSelected, onPress }) {
         variant="label"
         color={isSelected ? 'text' : 'textMuted'}
         numberOfLines={1}
-        maxFontSizeMultiplier={1.2}
+        maxFontSizeMultiplier={maxFontScale}
       >
         {title}
       </Text>
