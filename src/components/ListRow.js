@@ -13,6 +13,7 @@ export function ListRow({
   title,
   subtitle,
   value,
+  valueProps,
   icon,
   leading,
   trailing,
@@ -23,7 +24,12 @@ export function ListRow({
   const chevron = viewProps.onPress && <Icon name="chevron-right" color="textMuted" />;
   const isValueInline = useWindowDimensions().fontScale <= MAX_INLINE_VALUE_FONT_SCALE;
   const valueText = value ? (
-    <Text variant="caption" color="textMuted" style={isValueInline && styles.inlineValue}>
+    <Text
+      variant="caption"
+      color="textMuted"
+      style={isValueInline && styles.inlineValue}
+      {...valueProps}
+    >
       {value}
     </Text>
   ) : null;
