@@ -72,7 +72,7 @@ test('new venue', async ({ openApp }) => {
 
   await getButton(page, /Quadras e preços|Courts and prices/).click();
   await pressContinue(page);
-  await expect(page.getByRole('alert').first()).toBeVisible();
+  await expect(page.getByText(/Informe o nome|Enter the court/)).toBeVisible();
   await capture(page, 'owner-court-errors');
   await fillCourtDetails(page);
   await pressContinue(page);
@@ -112,7 +112,7 @@ test('live venue', async ({ openApp }) => {
   await page.route(UPLOAD_URL, leavePending);
   await page.route(UPLOAD_URL, failRequest, { times: 1 });
   await pickPhotos(page, ['padel-drone', 'futsal-stands'].map(getPicturePath));
-  await expect(page.getByRole('alert')).toBeVisible();
+  await expect(getButton(page, /Enviar de novo|Upload again/)).toBeVisible();
   await capture(page, 'owner-photos');
 });
 

@@ -1,12 +1,11 @@
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { usePreviewPricesQuery } from '../../../../api';
 import { Button } from '../../../../components/Button';
 import { Card } from '../../../../components/Card';
-import { DetailRow } from '../../../../components/DetailRow';
 import { ErrorNotice } from '../../../../components/Notice';
 import { CardSkeletons } from '../../../../components/Skeleton';
 import { Text } from '../../../../components/Text';
@@ -52,11 +51,12 @@ function PreviewContent({ pricePreviewInput }) {
       <WeeklyPriceGrid days={days} />
       {areAmountsShown &&
         WEEKDAYS.map(weekday => (
-          <DetailRow
-            key={weekday}
-            label={formatWeekday(weekday)}
-            value={formatBands(days[weekday].bands)}
-          />
+          <View key={weekday} accessible>
+            <Text variant="bodyStrong">{formatWeekday(weekday, 'dddd')}</Text>
+            <Text variant="caption" color="textMuted">
+              {formatBands(days[weekday].bands)}
+            </Text>
+          </View>
         ))}
       <Button
         variant="link"
