@@ -11,6 +11,7 @@ import {
 } from '../support/index.mjs';
 import {
   confirmPin,
+  dismissToast,
   fillCourtDetails,
   getBasePriceField,
   getPicturePath,
@@ -57,6 +58,7 @@ test('new venue', async ({ openApp }) => {
   await capture(page, 'owner-venue-pin');
   await confirmPin(page);
   await expect(page.getByText(/^1 (de|of) 4$/)).toBeVisible();
+  await dismissToast(page);
   await capture(page, 'owner-checklist-new');
 
   await getButton(page, /^(Fotos|Photos)/).click();
@@ -102,6 +104,8 @@ test('live venue', async ({ openApp }) => {
   await expect(page.getByRole('dialog')).toBeHidden();
   await captureVisible(page, resumeButton, 'owner-checklist-paused');
   await resumeButton.click();
+  await expect(getButton(page, /Pausar arena|Pause venue/)).toBeVisible();
+  await dismissToast(page);
 
   await getButton(page, /Endereço e|Address and/).click();
   await page.getByRole('switch').last().scrollIntoViewIfNeeded();
@@ -198,6 +202,7 @@ test('draft without courts, and its deletion', async ({ openApp, createApi }) =>
   await getButton(page, /^(Excluir|Delete)$/).click();
   await getButton(page, /Cadastrar arena|Add a venue/).click({ trial: true });
   await capture(page, 'owner-venues-empty');
+  await dismissToast(page);
 
   await getButton(page, /Cadastrar arena|Add a venue/).click();
   await getTextField(page, /Bairro ou cidade|District or city/).fill('Xyzzy');

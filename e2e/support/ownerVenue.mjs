@@ -16,6 +16,11 @@ export const pressBack = page => getButton(page, /^(Voltar|Back)$/).click();
 export const pressContinue = page => getButton(page, /^(Continuar|Continue)$/).click();
 export const saveCourt = page => getButton(page, /Salvar quadra|Save court/).click();
 
+/** Dismisses a toast without waiting for one, since it may have timed out. */
+export function dismissToast(page) {
+  return getButton(page, /^(Dispensar|Dismiss)$/).evaluateAll(([button]) => button?.click());
+}
+
 export function getPicturePath(name) {
   return path.join(rootDirectory, 'server/dev/seed/pictures', `${name}.jpg`);
 }
