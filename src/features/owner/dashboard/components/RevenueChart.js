@@ -34,7 +34,8 @@ export function RevenueChart({ days, today }) {
     <View style={styles.chart}>
       <View
         accessible
-        role="slider"
+        // iOS derives no adjustable trait from `role="slider"`.
+        accessibilityRole="adjustable"
         aria-label={t('revenue.chartLabel')}
         aria-valuemin={1}
         aria-valuemax={shownDays.length}

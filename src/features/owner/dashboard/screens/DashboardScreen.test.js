@@ -48,7 +48,7 @@ test("shows the month's revenue with on-site money apart, and today's occupancy"
 
 test('lets a screen reader step through the days of the chart', async () => {
   await renderDashboard();
-  const chart = await screen.findByRole('slider', { name: 'Receita por dia' });
+  const chart = await screen.findByRole('adjustable', { name: 'Receita por dia' });
   expect(chart).toHaveAccessibilityValue({ text: /Hoje · R\$\s1\.350/ });
 
   fireEvent(chart, 'accessibilityAction', { nativeEvent: { actionName: 'increment' } });
