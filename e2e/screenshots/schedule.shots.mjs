@@ -28,7 +28,10 @@ test.use({ serverName: 'schedule' });
 const getAddButton = page => getButton(page, /Block or book a time|Bloquear ou reservar um/);
 
 async function captureSheet(page, name) {
-  await captureInViewport(page, page.getByRole('dialog').getByRole('button').last(), name);
+  const lastButton = page.getByRole('dialog').getByRole('button').last();
+  // With large text a sheet scrolls. The trial click scrolls to its end.
+  await lastButton.click({ trial: true });
+  await captureInViewport(page, lastButton, name);
 }
 
 /** Captures the screen once being offline has disabled `button`, then reconnects. */

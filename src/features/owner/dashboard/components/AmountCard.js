@@ -17,7 +17,7 @@ export function AmountCard({ icon, tone, playerName, amount, details, bookingId 
       <ToneIcon icon={icon} tone={tone} />
       <View style={styles.texts}>
         <View style={styles.heading}>
-          <Text variant="bodyStrong" numberOfLines={1} style={styles.name}>
+          <Text variant="bodyStrong" numberOfLines={2} style={styles.name}>
             {playerName || t('deletedAccount')}
           </Text>
           <Text variant="bodyStrong" color={tone}>

@@ -18,6 +18,7 @@ import { EntrySheet } from '../../schedule/components/EntrySheet';
 import { describeEntry } from '../../schedule/entryTexts';
 import { listNextBookings } from '../daySummary';
 
+const TIME_WIDTH = 52;
 /** The badge moves below the texts when it would leave them less than this width. */
 const MIN_TEXTS_WIDTH = 112;
 
@@ -30,7 +31,7 @@ function BookingRow({ booking, onPress }) {
 
   return (
     <Touchable onPress={onPress} style={styles.row}>
-      <Text variant="subheading" style={styles.time}>
+      <Text variant="subheading" style={{ minWidth: TIME_WIDTH * fontScale }}>
         {formatTime(start)}
       </Text>
       <View style={styles.summary}>
@@ -116,7 +117,6 @@ export function TodayBookings({ bookings, onOpenSchedule }) {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingVertical: spacing.md },
-  time: { minWidth: 52 },
   summary: {
     flex: 1,
     flexDirection: 'row',
