@@ -76,7 +76,7 @@ function TicketField({ label, value, align }) {
       <Text variant="overline" color="textMuted" align={align}>
         {label}
       </Text>
-      <Text variant="subheading" align={align}>
+      <Text variant="subheading" align={align} maxFontSizeMultiplier={1.3}>
         {value}
       </Text>
     </View>

@@ -10,6 +10,9 @@ import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
+// With larger text, the countdown would leave no room for the venue and the time.
+const TEXT_PROPS = { color: 'warning', numberOfLines: 1, maxFontSizeMultiplier: 1.3 };
+
 /**
  * One button per unpaid hold, which resumes its payment. Renders nothing without a hold.
  *
@@ -49,14 +52,14 @@ function HoldButton({ hold, onPress, style }) {
     <Touchable aria-label={`${title}, ${schedule}`} onPress={onPress} style={[styles.hold, style]}>
       <Icon name="timer-sand" size={20} color="warning" />
       <View style={styles.texts}>
-        <Text variant="captionStrong" color="warning" numberOfLines={1}>
+        <Text variant="captionStrong" {...TEXT_PROPS}>
           {title}
         </Text>
-        <Text variant="caption" color="warning" numberOfLines={1}>
+        <Text variant="caption" {...TEXT_PROPS}>
           {schedule}
         </Text>
       </View>
-      <Text variant="subheading" color="warning" style={styles.countdown}>
+      <Text variant="subheading" {...TEXT_PROPS} style={styles.countdown}>
         {formatCountdown(remainingMs)}
       </Text>
       <Icon name="chevron-right" size={20} color="warning" />

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { sizes, spacing } from '../theme';
-import { formatDate } from '../utils/datetime';
+import { formatDate, formatShortDate } from '../utils/datetime';
 import { formatPrice } from '../utils/money';
 import { formatDayAndMonth } from '../utils/plans';
 import { Badge } from './Badge';
@@ -10,6 +10,9 @@ import { Card } from './Card';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+
+/** Above this font scale, a date with its month in full would wrap. */
+const LONG_DATE_MAX_FONT_SCALE = 1.2;
 
 const STATUS_BADGES = {
   paid: { tone: 'success', icon: 'check' },
@@ -35,6 +38,7 @@ export function PlanGameList({
   onPressBooking,
 }) {
   const { t } = useTranslation('plans');
+  const isDateShort = useWindowDimensions().fontScale > LONG_DATE_MAX_FONT_SCALE;
   const Row = onPressBooking ? StatusRow : PriceRow;
   return (
     <Card style={!onPressBooking && styles.priceCard}>
@@ -46,7 +50,9 @@ export function PlanGameList({
         <Row
           key={game.date}
           game={game}
-          dateText={formatDate(game.date, t('formats.gameDate'))}
+          dateText={
+            isDateShort ? formatShortDate(game.date) : formatDate(game.date, t('formats.gameDate'))
+          }
           onPressBooking={onPressBooking}
         />
       ))}

@@ -18,7 +18,7 @@ export function PlayerCountStepper({ playerCount, onChange }) {
         onPress={() => onChange(playerCount - 1)}
       />
       <View accessible aria-live="polite" style={styles.value}>
-        <Text variant="headline" align="center">
+        <Text variant="headline" align="center" maxFontSizeMultiplier={1.4}>
           {t('invitation.playerCountValue', { playerCount })}
         </Text>
         <Text variant="caption" color="textMuted" align="center">

@@ -13,6 +13,7 @@ import { Screen } from '../../../components/Screen';
 import { ScreenHeader } from '../../../components/ScreenHeader';
 import { CardSkeletons } from '../../../components/Skeleton';
 import { useOpenDirections } from '../../../hooks/useOpenDirections';
+import { useScrollReset } from '../../../hooks/useScrollReset';
 import { useServerTime } from '../../../hooks/useServerTime';
 import { useBookingQuery } from '../bookingsApi';
 import { getBookAgainParams, getBookingPhase, isActivePhase } from '../bookingState';
@@ -47,6 +48,8 @@ function BookingDetail({ booking, header }) {
   const [isCancelling, setIsCancelling] = useState(false);
   const { venue, monthlyPlanId } = booking;
   const phase = getBookingPhase(booking, serverTimeMs);
+  // Cancelling is at the bottom of the screen, and its result at the top.
+  const scrollRef = useScrollReset(booking.status);
   const isActive = isActivePhase(phase);
   const isRefundedOnSite =
     phase === 'cancelled' && (booking.cancellationCause === 'owner' || booking.refundCents > 0);
@@ -55,6 +58,7 @@ function BookingDetail({ booking, header }) {
   return (
     <Screen
       header={header}
+      scrollRef={scrollRef}
       offlineMessage={t('common:offline.savedData')}
       footer={<MainAction booking={booking} phase={phase} onBookAgain={bookAgain} />}
     >

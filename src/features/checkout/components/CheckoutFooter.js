@@ -7,6 +7,9 @@ import { useIsOffline } from '../../../hooks/useIsOffline';
 import { formatAmount } from '../../../utils/money';
 import { formatMethod } from '../paymentTexts';
 
+// The footer does not scroll, so larger text would cover the payment choices.
+const MAX_FONT_SCALE = 1.3;
+
 /** The total and the Pay button, under any notice that the player must read before paying. */
 export function CheckoutFooter({
   choice,
@@ -30,6 +33,7 @@ export function CheckoutFooter({
           isAlert
           tone="warning"
           icon="tag-outline"
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
           message={t('checkout.priceChanged', {
             previousTotal: formatAmount(expectedTotalCents),
             total: formatAmount(totalCents),
@@ -37,11 +41,16 @@ export function CheckoutFooter({
         />
       )}
       {savesCard && choice.method === 'card' && (
-        <Notice tone="plan" icon="repeat" message={t('plans:terms.savedCard')} />
+        <Notice
+          tone="plan"
+          icon="repeat"
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
+          message={t('plans:terms.savedCard')}
+        />
       )}
       {!isErrorRedundant && <ErrorNotice error={error} />}
       <DetailRow
-        maxFontSizeMultiplier={1.3}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
         label={priceBreakdown}
         value={t('checkout.total', { amount: formatAmount(totalCents) })}
       />

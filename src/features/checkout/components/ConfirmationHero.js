@@ -38,7 +38,14 @@ export function ConfirmationHero({ title, message, children }) {
       <View style={styles.hero}>
         <View style={[styles.heading, isCompact && styles.compactHeading]}>
           <CheckMark size={isCompact ? 34 : 68} />
-          <Text role="heading" variant="title" color="onAccent" align="center" style={styles.title}>
+          <Text
+            role="heading"
+            variant="title"
+            color="onAccent"
+            align="center"
+            maxFontSizeMultiplier={1.4}
+            style={styles.title}
+          >
             {title}
           </Text>
         </View>

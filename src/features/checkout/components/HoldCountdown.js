@@ -7,6 +7,8 @@ import { createStyles, radii, spacing } from '../../../theme';
 import { formatCountdown } from '../../../utils/datetime';
 
 const URGENCY_THRESHOLD_MS = 60000;
+// Above the card page, the countdown does not scroll.
+const MAX_FONT_SCALE = 1.4;
 
 export function HoldCountdown({ label, remainingMs, remainingRatio }) {
   const styles = useStyles();
@@ -16,10 +18,15 @@ export function HoldCountdown({ label, remainingMs, remainingRatio }) {
     <Card accessible role="timer" style={styles.card}>
       <View style={styles.row}>
         <Icon name="timer-sand" size={20} color={isUrgent ? 'danger' : 'warning'} />
-        <Text variant="bodyStrong" style={styles.label}>
+        <Text variant="bodyStrong" maxFontSizeMultiplier={MAX_FONT_SCALE} style={styles.label}>
           {label}
         </Text>
-        <Text variant="headline" color={isUrgent ? 'danger' : 'text'} style={styles.time}>
+        <Text
+          variant="headline"
+          color={isUrgent ? 'danger' : 'text'}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
+          style={styles.time}
+        >
           {formatCountdown(remainingMs)}
         </Text>
       </View>

@@ -1,11 +1,14 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { OptionCard, RadioMark } from '../../../components/OptionCard';
 import { Section } from '../../../components/Section';
 import { Text } from '../../../components/Text';
 import { spacing } from '../../../theme';
 import { formatPrice } from '../../../utils/money';
+
+/** Per unit of font scale. Cards that cannot both have this width are stacked. */
+const CARD_MIN_WIDTH = 130;
 
 /** The full amount or the deposit. Renders nothing when `options` leaves no choice. */
 export function PayModePicker({ options, choice, isDisabled, onChange }) {
@@ -33,8 +36,9 @@ export function PayModePicker({ options, choice, isDisabled, onChange }) {
 
 function PayModeCard({ option, ...cardProps }) {
   const { t } = useTranslation('checkout');
+  const { fontScale } = useWindowDimensions();
   return (
-    <OptionCard style={styles.option} {...cardProps}>
+    <OptionCard style={[styles.option, { flexBasis: CARD_MIN_WIDTH * fontScale }]} {...cardProps}>
       <View style={styles.header}>
         <Text variant="caption" color="textMuted" style={styles.name}>
           {t(`payModes.${option.payMode}`)}
@@ -52,8 +56,8 @@ function PayModeCard({ option, ...cardProps }) {
 }
 
 const styles = StyleSheet.create({
-  options: { flexDirection: 'row', gap: spacing.sm },
-  option: { flex: 1 },
+  options: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  option: { flexGrow: 1, flexShrink: 1 },
   header: { flexDirection: 'row', alignItems: 'center' },
   name: { flex: 1 },
 });

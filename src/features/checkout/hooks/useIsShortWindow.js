@@ -1,8 +1,9 @@
 import { useWindowDimensions } from 'react-native';
 
-// The height that the PIX and confirmation screens need to show their full layout unscrolled.
+// Per unit of font scale, the height in which the PIX and confirmation screens fit unscrolled.
 const FULL_LAYOUT_HEIGHT = 780;
 
 export function useIsShortWindow() {
-  return useWindowDimensions().height < FULL_LAYOUT_HEIGHT;
+  const { height, fontScale } = useWindowDimensions();
+  return height / fontScale < FULL_LAYOUT_HEIGHT;
 }

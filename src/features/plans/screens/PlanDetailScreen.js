@@ -13,6 +13,7 @@ import { ScreenHeader } from '../../../components/ScreenHeader';
 import { CardSkeletons } from '../../../components/Skeleton';
 import { useIsOffline } from '../../../hooks/useIsOffline';
 import { usePollingOptions } from '../../../hooks/usePollingOptions';
+import { useScrollReset } from '../../../hooks/useScrollReset';
 import { formatAmount } from '../../../utils/money';
 import { getPlanPhase, getPlanSetupRoute } from '../../../utils/plans';
 import { PlanCancellationSheet } from '../components/PlanCancellationSheet';
@@ -70,11 +71,13 @@ export function PlanDetailScreen({ navigation, route }) {
   const isOffline = useIsOffline();
   const planQuery = useGetMonthlyPlanQuery({ id: route.params.planId }, usePollingOptions());
   const [isCancelling, setIsCancelling] = useState(false);
+  const scrollRef = useScrollReset(planQuery.currentData?.status);
   const hasMainAction = planQuery.currentData && getPlanPhase(planQuery.currentData) !== 'active';
 
   return (
     <Screen
       header={<ScreenHeader title={t('detail.title')} />}
+      scrollRef={scrollRef}
       offlineMessage={t('common:offline.savedData')}
       footer={hasMainAction && <MainAction plan={planQuery.currentData} />}
     >

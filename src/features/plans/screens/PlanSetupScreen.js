@@ -18,7 +18,7 @@ import { SummaryBar } from '../../../components/SummaryBar';
 import { useIsOffline } from '../../../hooks/useIsOffline';
 import { usePollingOptions } from '../../../hooks/usePollingOptions';
 import { useVenueToday } from '../../../hooks/useServerTime';
-import { formatInlineDate, parseVenueTime } from '../../../utils/datetime';
+import { formatInlineDate, formatTimeRange, parseVenueTime } from '../../../utils/datetime';
 import { formatPrice } from '../../../utils/money';
 import { PlanChoices } from '../components/PlanChoices';
 import { StartTimePicker } from '../components/StartTimePicker';
@@ -60,7 +60,8 @@ function PlanSetup({ header, venue, params, navigation }) {
   const hasRevealedDatesRef = useRef(params.startTime !== undefined);
   const today = useVenueToday(venue.timeZone);
   const { weekday = parseVenueTime(today).day(), hourCount = 1, startTime } = params;
-  const { id: courtId } = venue.courts.find(({ id }) => id === params.courtId) ?? venue.courts[0];
+  const { id: courtId, name: courtName } =
+    venue.courts.find(({ id }) => id === params.courtId) ?? venue.courts[0];
   const optionsQuery = useListPlanOptionsQuery(
     { id: courtId, weekday, hourCount },
     usePollingOptions(),
@@ -146,6 +147,7 @@ function PlanSetup({ header, venue, params, navigation }) {
         <View onLayout={revealDates}>
           <PlanGameList
             title={t('games.firstCycle')}
+            hint={`${courtName} · ${formatTimeRange(option.games[0].start, option.games[0].end)}`}
             games={option.games}
             laterSkippedDates={option.skippedDates}
           />

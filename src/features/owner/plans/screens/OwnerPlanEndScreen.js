@@ -67,7 +67,7 @@ export function OwnerPlanEndScreen({ route }) {
     >
       <Card style={styles.card}>
         <Text variant="subheading">{playerName}</Text>
-        <Text color="textMuted">{`${plan.court.name} · ${formatWeeklyTime(plan)}`}</Text>
+        <Text color="textMuted">{`${plan.court.name}\n${formatWeeklyTime(plan)}`}</Text>
         <Divider />
         <DetailRow label={t('ending.refund')} value={formatAmount(endRefundCents)} />
       </Card>
