@@ -164,6 +164,12 @@ longNameTest(
     await enrollmentsButton.click();
     const enrollmentRow = getButton(page, /(Matrícula ativa|Enrolled)$/);
     await captureInViewport(page, enrollmentRow, 'journey-enrollments');
+    await getTab(page, /^(Próximas|Upcoming)$/).click();
+    await captureVisible(
+      page,
+      getButton(page, /, (Aula de .*|.* class)$/).first(),
+      'journey-upcoming-classes',
+    );
 
     await openProfile(page);
     await getButton(page, /^(Excluir conta|Delete account)$/).click();

@@ -6,7 +6,7 @@ import {
   getTab,
   test,
 } from '../support/booking.mjs';
-import { captureInViewport } from '../support/captureStates.mjs';
+import { captureInViewport, captureOffline, captureVisible } from '../support/captureStates.mjs';
 import {
   capture,
   createUniqueEmail,
@@ -40,11 +40,10 @@ test('the lists, the detail and the invitation', async ({ openApp, createApi, co
   await getButton(page, /^(Voltar|Back)$/).click();
 
   await getTab(page, /Próximas|Upcoming/).click();
-  await setOffline(page, true);
-  await captureInViewport(page, page.getByRole('alert'), 'bookings-offline');
-  await setOffline(page, false);
+  await captureOffline(page, 'bookings-offline');
   await getButton(page, NEXT_GAME_LABEL).click();
   await capture(page, 'booking-detail');
+  await captureOffline(page, 'booking-detail-offline');
 
   await getButton(page, /Chamar a turma|Invite friends/).click();
   await captureInViewport(page, getButton(page, /Enviar convite|Send invitation/), 'invitation');
@@ -69,7 +68,11 @@ test('cancellations and their notifications', async ({ openApp, createApi, contr
   await getButton(page.getByRole('dialog'), CANCEL_LABEL).click();
   await expect(keepButton).toBeHidden();
   await expect(page.getByText(/^(Concluído|Completed)$/)).toBeVisible();
-  await capture(page, 'booking-refunded');
+  await captureInViewport(
+    page,
+    page.getByText(/^(Você cancelou|You cancelled)/),
+    'booking-refunded',
+  );
 
   await getButton(page, /^(Voltar|Back)$/).click();
   await getTab(page, /Reservas|Bookings/).click();
@@ -86,6 +89,7 @@ test('cancellations and their notifications', async ({ openApp, createApi, contr
   await expect(unreadRows).toHaveCount(3);
   await capture(page, 'notifications');
   await unreadRows.first().click();
+  await expect(page.getByRole('alert').filter({ hasText: secondBooking.code })).toBeHidden();
   await captureInViewport(
     page,
     page.getByText(/(Motivo|Reason): A chuva/).last(),
@@ -125,11 +129,27 @@ for (const [name, path, url] of [
 test('the empty lists', async ({ openApp }) => {
   const page = await openApp({ email: createUniqueEmail(), path: '/bookings' });
   await captureInViewport(page, getHeading(page, /Nenhum jogo|No games/), 'bookings-empty');
+  await getTab(page, /Anteriores|Past/).click();
+  await captureVisible(page, getHeading(page, /Nada por aqui|Nothing here/), 'bookings-past-empty');
 
   await getButton(page, /^(Notificações|Notifications)$/).click();
   await captureInViewport(
     page,
     getHeading(page, /Nenhuma novidade|No news/),
     'notifications-empty',
+  );
+});
+
+test('a late cancellation', async ({ openApp, createApi, control, court }) => {
+  const email = createUniqueEmail();
+  const booking = await createPaidBooking(await createApi(email), control, court);
+  await control.setClock(court.start.replace('T18', 'T06'));
+  const page = await openApp({ email, path: `/bookings/${booking.id}` });
+
+  await getButton(page, CANCEL_LABEL).click();
+  await captureInViewport(
+    page,
+    getButton(page, /Manter reserva|Keep booking/),
+    'booking-cancellation-late',
   );
 });

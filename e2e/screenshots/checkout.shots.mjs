@@ -11,7 +11,11 @@ import {
   submitCardPage,
   test,
 } from '../support/booking.mjs';
-import { captureInViewport } from '../support/captureStates.mjs';
+import {
+  captureInViewport,
+  captureOffline,
+  captureRequestStates,
+} from '../support/captureStates.mjs';
 import {
   capture,
   createUniqueEmail,
@@ -42,6 +46,7 @@ test('PIX from Checkout to the confirmation', async ({ openCheckout, control }) 
 
   const hold = await startPayment(page, api);
   await capture(page, 'payment-pix');
+  await captureOffline(page, 'payment-pix-offline');
 
   await getButton(page, /Desistir|Give up/).click();
   const keepButton = getButton(page, /Continuar pagando|Keep paying/);
@@ -55,7 +60,7 @@ test('PIX from Checkout to the confirmation', async ({ openCheckout, control }) 
   await page.reload();
   const resumeButton = getButton(page, /Falta pagar|Payment due/);
   await captureInViewport(page, resumeButton, 'map-pending-payment');
-  await resumeButton.click();
+  await captureRequestStates(page, BOOKING_URL, 'payment', () => resumeButton.click());
 
   await control.sendPaymentEvent(hold.paymentId, 'paid');
   await captureInViewport(
@@ -68,15 +73,9 @@ test('PIX from Checkout to the confirmation', async ({ openCheckout, control }) 
 test('loading, then error', async ({ openApp, court }) => {
   const page = await openApp({ email: createUniqueEmail() });
   await selectRange(page, court);
-  let failRequests;
-  const failure = new Promise(resolve => (failRequests = () => resolve({ status: 503 })));
-  await page.route(QUOTE_URL, async route => route.fulfill(await failure));
-
-  await getButton(page, /^(Continuar|Continue)$/).click();
-  await captureInViewport(page, page.getByRole('progressbar'), 'checkout-loading');
-
-  failRequests();
-  await captureInViewport(page, getButton(page, /Tentar de novo|Try again/), 'checkout-error');
+  await captureRequestStates(page, QUOTE_URL, 'checkout', () =>
+    getButton(page, /^(Continuar|Continue)$/).click(),
+  );
 });
 
 test('price change, then offline', async ({ openCheckout, court }) => {
@@ -94,7 +93,10 @@ test('slot taken', async ({ openCheckout, createApi, court }) => {
   await createHold(await createApi(createUniqueEmail()), court);
 
   await getPayButton(page).click();
-  await captureInViewport(page, getButton(page, /Ver todos|See all/), 'checkout-slot-taken');
+  // At large text this sheet is taller than the screen.
+  const seeAllButton = getButton(page, /Ver todos|See all/);
+  await seeAllButton.scrollIntoViewIfNeeded();
+  await captureInViewport(page, seeAllButton, 'checkout-slot-taken');
 });
 
 test('hold limit', async ({ openCheckout, court }) => {

@@ -1,6 +1,13 @@
-import { getButton, getHeading, getPayButton, getRadio, test } from '../support/booking.mjs';
-import { captureRequestStates, captureVisible } from '../support/captureStates.mjs';
-import { capture, createUniqueEmail, expect, setOffline } from '../support/index.mjs';
+import {
+  getButton,
+  getHeading,
+  getPayButton,
+  getRadio,
+  getTab,
+  test,
+} from '../support/booking.mjs';
+import { captureOffline, captureRequestStates, captureVisible } from '../support/captureStates.mjs';
+import { capture, createUniqueEmail, expect } from '../support/index.mjs';
 import {
   buyPlan,
   openPlan,
@@ -12,13 +19,9 @@ import {
 import { getCell, openSchedule } from '../support/schedule.mjs';
 import { createDayActions, getNextWeekday, openVenue } from '../support/venue.mjs';
 
-test.use({ serverName: 'planShots' });
+const OPTIONS_URL = /\/plan-options/;
 
-async function captureOffline(page, name) {
-  await setOffline(page, true);
-  await captureVisible(page, page.getByText('Offline.').last(), name);
-  await setOffline(page, false);
-}
+test.use({ serverName: 'planShots' });
 
 test('from the banner to the confirmation', async ({ openApp, createApi, control, court }) => {
   const wednesday = await getNextWeekday(control, WEDNESDAY);
@@ -30,11 +33,14 @@ test('from the banner to the confirmation', async ({ openApp, createApi, control
   await capture(page, 'plan-banner');
   await page.reload();
 
-  await captureRequestStates(page, /\/plan-options/, 'plan-setup', () =>
-    openPlanSetup(page, court),
-  );
+  await captureRequestStates(page, OPTIONS_URL, 'plan-setup', () => openPlanSetup(page, court));
+  await page.route(OPTIONS_URL, route => route.fulfill({ json: [] }), { times: 1 });
+  await getRadio(page, /^(Domingo|Sunday)$/).click();
+  const closedHeading = getHeading(page, /Sem horários|No times/);
+  await closedHeading.scrollIntoViewIfNeeded();
+  await capture(page, 'plan-setup-empty');
   await selectWednesdayEvening(page);
-  await expect(page.getByText(/^(Suas próximas|Your next) 4/)).toBeInViewport();
+  await expect(page.getByText(`${court.name} · 19:00`)).toBeInViewport();
   await capture(page, 'plan-setup');
   await captureOffline(page, 'plan-setup-offline');
   await getButton(page, /^(Continuar|Continue)$/).click();
@@ -59,6 +65,7 @@ test('the list and the detail', async ({ openApp, createApi, control, court }) =
   await page.reload();
   await openPlanList(page);
   await captureVisible(page, getButton(page, /Plano ativo|Active plan/), 'plan-list');
+  await captureOffline(page, 'plan-list-offline');
 
   await captureRequestStates(page, /\/monthly-plans\/.+/, 'plan-detail', () => openPlan(page));
   const cancelButton = getButton(page, /Cancelar plano|Cancel plan/);
@@ -67,18 +74,33 @@ test('the list and the detail', async ({ openApp, createApi, control, court }) =
   await cancelButton.click();
   await expect(getButton(page, /Manter plano|Keep plan/)).toBeInViewport({ ratio: 0.99 });
   await capture(page, 'plan-cancellation');
+
+  await getButton(page, /Cancelar renovação|Stop renewing/).click();
+  await expect(page.getByRole('dialog')).toBeHidden();
+  await expect(page.getByText(/^(Não renova|Not renewing)$/).last()).toBeInViewport();
+  await capture(page, 'plan-detail-cancelling');
+  await getButton(page, /Voltar a renovar|Resume renewals/).click();
+  await expect(cancelButton).toBeVisible();
 });
 
 test("the owner's detail and ending", async ({ openApp, createApi, control, court }) => {
-  const plan = await buyPlan(await createApi(createUniqueEmail()), control, court);
+  const email = createUniqueEmail();
+  const plan = await buyPlan(await createApi(email), control, court);
   const page = await openSchedule(openApp, plan.games[0].start);
   await captureRequestStates(page, /\/owner\/monthly-plans\//, 'owner-plan', () =>
     getCell(page, '.*(Monthly|Mensal)', court.name, '19:00').click(),
   );
   const endButton = getButton(page, /Encerrar plano|End plan/);
   await captureVisible(page, endButton, 'owner-plan');
+  await captureOffline(page, 'owner-plan-offline');
   await endButton.click();
   await captureVisible(page, page.getByRole('textbox'), 'owner-plan-end');
+
+  await page.getByRole('textbox').fill('Vamos trocar o gramado em fevereiro.');
+  await getButton(page, /Encerrar e devolver|End and refund/).click();
+  await captureVisible(page, page.getByText(/^(Você encerrou|You ended)/), 'owner-plan-ended');
+  const playerPage = await openApp({ email, path: `/plans/${plan.id}` });
+  await captureVisible(playerPage, playerPage.getByText(/gramado/), 'plan-detail-ended-by-owner');
 });
 
 test('a due renewal, then the end', async ({ openApp, createApi, control, court }) => {
@@ -88,6 +110,9 @@ test('a due renewal, then the end', async ({ openApp, createApi, control, court 
   await createDayActions(createApi, court, skippedDay).blockHours(19, 20);
   await control.setClock(plan.nextChargeAt);
   const page = await openApp({ email });
+  await getTab(page, /^(Reservas|Bookings)/).click();
+  const dueRow = getButton(page, /(Renovação pendente|Renewal due)$/).first();
+  await captureVisible(page, dueRow, 'bookings-renewal-due');
   await openPlanList(page);
   await captureVisible(page, getButton(page, /Pague até|Pay by/), 'plan-list-due');
   await openPlan(page);

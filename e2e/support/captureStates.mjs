@@ -1,5 +1,6 @@
 import { expect } from '@playwright/test';
 import { capture } from './capture.mjs';
+import { setOffline } from './device.mjs';
 
 const RETRY_LABEL = /Tentar de novo|Try again/;
 
@@ -12,6 +13,15 @@ export async function captureInViewport(page, locator, name) {
 export async function captureVisible(page, locator, name) {
   await expect(locator).toBeVisible();
   await capture(page, name);
+}
+
+/** Captures the current screen under its Offline banner, then reconnects. */
+export async function captureOffline(page, name) {
+  const banner = page.getByText('Offline.').filter({ visible: true });
+  await setOffline(page, true);
+  await captureVisible(page, banner, name);
+  await setOffline(page, false);
+  await expect(banner).toBeHidden();
 }
 
 /** Captures the loading and error states of the request to `url` that `open` causes, then retries. */
