@@ -110,8 +110,8 @@ func (s *Service) GetQuote(ctx context.Context, playerID uuid.UUID, selection Se
 	return s.priceSelection(court, playerID, selection)
 }
 
-// ListOptions returns each start time of a weekday, beginning on its next occurrence that the player
-// has not already booked. The player's own holds take nothing, because a new plan replaces them.
+// ListOptions returns each start time of a weekday, beginning on its next occurrence or after the
+// player's own bookings at that time. Their own holds take nothing, because a new plan replaces them.
 func (s *Service) ListOptions(ctx context.Context, playerID, courtID uuid.UUID, weekday time.Weekday, hourCount int) ([]Option, error) {
 	db, now := s.DB.WithContext(ctx), s.Clock.Now()
 	court, err := venue.FindVisibleCourt(db, playerID, courtID)
@@ -148,12 +148,15 @@ func (s *Service) ListOptions(ctx context.Context, playerID, courtID uuid.UUID, 
 	return options, nil
 }
 
-// postponePastBookings moves the start a week at a time, up to lastDate, while its game overlaps one of bookings.
+// postponePastBookings moves the start a week at a time, up to lastDate, while one of bookings
+// overlaps the first cycle.
 func (q Quote) postponePastBookings(bookings []booking.Booking, lastDate timerange.Date) Quote {
-	overlapsFirstGame := func(candidate booking.Booking) bool {
-		return q.ListGames()[0].Overlaps(timerange.Range{Start: candidate.StartsAt, End: candidate.EndsAt})
+	overlapsFirstCycle := func(candidate booking.Booking) bool {
+		return slices.ContainsFunc(q.ListGames(), func(game Game) bool {
+			return game.Overlaps(timerange.Range{Start: candidate.StartsAt, End: candidate.EndsAt})
+		})
 	}
-	for slices.ContainsFunc(bookings, overlapsFirstGame) && lastDate.DaysSince(q.StartDate) >= timerange.DaysPerWeek {
+	for slices.ContainsFunc(bookings, overlapsFirstCycle) && lastDate.DaysSince(q.StartDate) >= timerange.DaysPerWeek {
 		q.StartDate = q.StartDate.AddDays(timerange.DaysPerWeek)
 	}
 	return q
