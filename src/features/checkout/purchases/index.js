@@ -24,6 +24,7 @@
  * @property {string[]} cacheTags What the outcome of a payment makes stale.
  * @property {() => [Function, object]} useReleaseMutation Takes `{id}`; resolves to the record.
  * @property {(record: object) => Route} getSuccessRoute Replaces the payment stack.
+ * @property {string} [successToastKey] Confirms the payment when that route does not.
  * @property {(quoteOrRecord: object) => Route} getSelectionRoute The screen where the player chose
  *   it, with that selection.
  *

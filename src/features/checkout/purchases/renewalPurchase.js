@@ -76,5 +76,6 @@ export const renewalPurchase = {
   cacheTags: ['bookings'],
   useReleaseMutation: useReleaseRenewalMutation,
   getSuccessRoute: getDetailRoute,
+  successToastKey: 'plans:renewal.paid',
   getSelectionRoute: getDetailRoute,
 };

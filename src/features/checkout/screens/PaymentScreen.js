@@ -7,6 +7,7 @@ import { QueryView } from '../../../components/QueryView';
 import { Screen } from '../../../components/Screen';
 import { ScreenHeader } from '../../../components/ScreenHeader';
 import { CardSkeletons } from '../../../components/Skeleton';
+import { useShowToast } from '../../../components/Toast';
 import { useHoldCountdown } from '../../../hooks/useHoldCountdown';
 import { PaymentOutcome } from '../components/PaymentOutcome';
 import { PendingPayment } from '../components/PendingPayment';
@@ -23,6 +24,7 @@ export function PaymentScreen({ navigation, route }) {
   const { purchaseKind, purchaseId, isResumed } = route.params;
   const { t } = useTranslation('checkout');
   const dispatch = useDispatch();
+  const showToast = useShowToast();
   const flow = getPurchaseFlow(purchaseKind);
   const recordQuery = flow.useRecordQuery({ id: purchaseId }, POLL_OPTIONS);
   const record = recordQuery.currentData;
@@ -41,8 +43,11 @@ export function PaymentScreen({ navigation, route }) {
     if (isConfirmed) {
       const [homeRoute] = navigation.getState().routes;
       navigation.reset({ index: 1, routes: [homeRoute, flow.getSuccessRoute(record)] });
+      if (flow.successToastKey) {
+        showToast({ message: t(flow.successToastKey) });
+      }
     }
-  }, [isConfirmed, flow, navigation, record]);
+  }, [isConfirmed, flow, navigation, record, showToast, t]);
 
   function returnToSelection() {
     const { name, params } = flow.getSelectionRoute(record);

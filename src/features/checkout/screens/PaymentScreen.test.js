@@ -10,6 +10,7 @@ import {
   SELECTION_PARAMS,
 } from '../../../testing/bookingFixtures';
 import { createJsonResponse, createProblemResponse, mockRoute } from '../../../testing/mockApi';
+import { createRenewal } from '../../../testing/planFixtures';
 import { renderScreen } from '../../../testing/renderScreen';
 import { PaymentScreen } from './PaymentScreen';
 
@@ -22,7 +23,7 @@ async function renderPayment(response, params) {
   mockRoute('GET /bookings/:id', response);
   const view = await renderScreen(PaymentScreen, {
     params: { purchaseKind: 'booking', purchaseId: 'booking-1', ...params },
-    routeNames: ['BookingConfirmed', 'Venue'],
+    routeNames: ['BookingConfirmed', 'PlanDetail', 'Venue'],
   });
 
   return {
@@ -211,4 +212,13 @@ describe('outcomes', () => {
     expect(await screen.findByText('O pagamento chegou tarde')).toBeOnTheScreen();
     expect(screen.getByText(/Reembolso de R\$ 150,00/)).toBeOnTheScreen();
   });
+});
+
+test('a paid renewal opens its plan with a confirmation', async () => {
+  mockRoute('GET /renewals/:id', createRenewal({ isDelivered: true }));
+
+  const { waitForRoute } = await renderPayment(createHold(), { purchaseKind: 'renewal' });
+
+  await waitForRoute({ name: 'PlanDetail', params: { planId: 'plan-1' } });
+  expect(screen.getByText(/^Renovação paga/)).toBeOnTheScreen();
 });
