@@ -83,7 +83,7 @@ function PriceRow({ game, dateText }) {
   );
 }
 
-function StatusRow({ game: { status, bookingId }, dateText, onPressBooking }) {
+function StatusRow({ game: { date, status, bookingId }, dateText, onPressBooking }) {
   const { t } = useTranslation('plans');
   const statusText = t(`games.statuses.${status}`);
   const isScheduled = status === 'paid' || status === 'reserved';
@@ -105,7 +105,7 @@ function StatusRow({ game: { status, bookingId }, dateText, onPressBooking }) {
   }
   return (
     <Touchable
-      aria-label={`${dateText}, ${statusText}`}
+      aria-label={`${formatDate(date, t('formats.gameDate'))}, ${statusText}`}
       onPress={() => onPressBooking(bookingId)}
       style={[styles.row, styles.statusRow]}
     >

@@ -31,7 +31,8 @@ test('an available time lists its four dates and continues to Checkout', async (
 
   await user.press(await findTime(/^19:00/));
 
-  expect(screen.getAllByText(/^Qua, \d+ de março$/)).toHaveLength(4);
+  // Jest's window has a font scale of 2, which shortens the dates.
+  expect(screen.getAllByText(/^Qua, \d+ mar$/)).toHaveLength(4);
   expect(screen.getByText(/ · 19:00 – 20:00$/)).toBeOnTheScreen();
   expect(screen.getByText(/^Sem jogo em 7 abr/)).toBeOnTheScreen();
   await user.press(screen.getByRole('button', { name: 'Continuar' }));
