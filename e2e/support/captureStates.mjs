@@ -17,7 +17,7 @@ export async function captureVisible(page, locator, name) {
 
 /** Captures the current screen under its Offline banner, then reconnects. */
 export async function captureOffline(page, name) {
-  const banner = page.getByText('Offline.').filter({ visible: true });
+  const banner = page.getByText('Offline.').filter({ visible: true }).last();
   await setOffline(page, true);
   await captureVisible(page, banner, name);
   await setOffline(page, false);
