@@ -52,7 +52,7 @@ async function selectEvening(page) {
   await expect(page.getByRole('status')).toContainText('R$ 300');
 }
 
-test('acceptance check 7: a block on Saturday 08:00–10:00 shows those slots as unavailable', async ({
+test('a block shows its slots as unavailable and hides its reason', async ({
   openApp,
   control,
   createApi,

@@ -1,6 +1,7 @@
+import { getButton } from '../support/booking.mjs';
+import { captureInViewport } from '../support/captureStates.mjs';
 import { capture, createUniqueEmail, expect, readSignInCode, test } from '../support/index.mjs';
-
-const getButton = (page, name) => page.getByRole('button', { name });
+import { captureOffline } from '../support/profile.mjs';
 
 test('sign-in', async ({ openApp, control }) => {
   const email = createUniqueEmail();
@@ -19,12 +20,14 @@ test('sign-in', async ({ openApp, control }) => {
   await emailInput.fill(email);
   await expect(page.getByRole('alert')).toBeHidden();
   await capture(page, 'email');
+  await captureOffline(page, 'email');
 
   await getButton(page, /Enviar código|Send code/).click();
   const code = await readSignInCode(control, email);
   const codeInput = page.getByRole('textbox', { name: /6 dígitos|6-digit/ });
   await codeInput.fill('482');
   await capture(page, 'code');
+  await captureOffline(page, 'code');
 
   await codeInput.fill(code === '000000' ? '111111' : '000000');
   await expect(page.getByRole('alert')).toBeVisible();
@@ -38,8 +41,8 @@ test('sign-in', async ({ openApp, control }) => {
   await page.getByLabel(/Celular|Mobile number/).fill('11987654321');
   await page.getByLabel('CPF').fill('52998224726');
   await page.getByLabel('CPF').press('Enter');
-  await expect(page.getByRole('alert')).toBeVisible();
-  await capture(page, 'first-profile-invalid');
+  await captureInViewport(page, page.getByRole('alert'), 'first-profile-invalid');
+  await captureOffline(page, 'first-profile');
 });
 
 test('expired session', async ({ openApp }) => {

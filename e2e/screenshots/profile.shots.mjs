@@ -1,15 +1,15 @@
-import { getButton, getHeading } from '../support/booking.mjs';
+import { createPaidBooking, getButton, getHeading, test } from '../support/booking.mjs';
 import {
-  capture,
-  createUniqueEmail,
-  expect,
-  OWNER_EMAIL,
-  setOffline,
-  test,
-} from '../support/index.mjs';
-import { openProfile } from '../support/profile.mjs';
+  captureInViewport,
+  captureRequestStates,
+  captureVisible,
+} from '../support/captureStates.mjs';
+import { capture, createUniqueEmail, expect, OWNER_EMAIL, setOffline } from '../support/index.mjs';
+import { captureOffline, openProfile } from '../support/profile.mjs';
 
 const DELETE_ROW = /^(Excluir conta|Delete account)$/;
+
+const LONG_NAME = 'Maria Aparecida de Albuquerque Vasconcelos Figueiredo';
 
 const goBack = page => getButton(page, /^(Voltar|Back)$/).click();
 
@@ -36,14 +36,26 @@ test('social sign-in and terms', async ({ openApp }) => {
   await capture(page, 'terms');
 });
 
-test('profile and settings', async ({ openApp }) => {
-  const page = await openProfileOf(openApp, createUniqueEmail());
+test('profile and settings', async ({ openApp, createApi, language }) => {
+  const email = createUniqueEmail();
+  if (language === 'en') {
+    const api = await createApi(email);
+    await api.put('/me/profile', { name: LONG_NAME, phone: '11987654321', cpf: '52998224725' });
+  }
+  const page = await openProfileOf(openApp, email);
   await capture(page, 'profile');
+  await captureOffline(page, 'profile');
 
   await getButton(page, /Editar perfil|Edit profile/).click();
   await expect(getButton(page, /Alterar|Change/)).toBeVisible();
   await capture(page, 'profile-edit');
+  await getButton(page, /Alterar|Change/).click();
+  await page.getByLabel('CPF').fill('52998224726');
+  await page.getByLabel('CPF').press('Enter');
+  await captureInViewport(page, page.getByRole('alert'), 'profile-edit-invalid');
+  await captureOffline(page, 'profile-edit');
   await goBack(page);
+  await getButton(page, /Descartar|Discard/).click();
 
   await getButton(page, /^(Notificações|Notifications)/).click();
   await expect(page.getByRole('switch').first()).toBeVisible();
@@ -53,6 +65,7 @@ test('profile and settings', async ({ openApp }) => {
   await getButton(page, /^(Ajuda|Help)/).click();
   await getButton(page, /Como cancelo|How do I cancel/).click();
   await capture(page, 'profile-help');
+  await captureOffline(page, 'profile-help');
   await page.getByRole('textbox', { name: /mensagem|message/ }).fill('Meu PIX não confirmou.');
   await getButton(page, /Enviar mensagem|Send message/).click();
   await expect(getHeading(page, /Mensagem enviada|Message sent/)).toBeVisible();
@@ -64,11 +77,38 @@ test('profile and settings', async ({ openApp }) => {
   await capture(page, 'profile-language');
 });
 
+test('notification settings', async ({ openApp }) => {
+  const page = await openApp({ email: createUniqueEmail() });
+  await captureRequestStates(
+    page,
+    /notification-preferences$/,
+    'profile-notifications',
+    async () => {
+      await openProfile(page);
+      await getButton(page, /^(Notificações|Notifications)/).click();
+    },
+  );
+  await captureOffline(page, 'profile-notifications');
+});
+
+test('notifications offline', async ({ openApp, createApi, control, court }) => {
+  const email = createUniqueEmail();
+  await createPaidBooking(await createApi(email), control, court);
+  const page = await openApp({ email, path: '/notifications' });
+  await expect(getButton(page, /^(Não lida|Unread)/)).toBeVisible();
+  await captureOffline(page, 'notifications');
+
+  await setOffline(page, true);
+  await page.reload();
+  await captureVisible(page, getHeading(page, /offline/), 'notifications-offline-unsaved');
+});
+
 test('privacy and deletion', async ({ openApp }) => {
   const page = await openProfileOf(openApp, createUniqueEmail());
   await getButton(page, /^(Privacidade|Privacy)/).click();
   await expect(getButton(page, /Exportar|Export/)).toBeVisible();
   await capture(page, 'profile-privacy');
+  await captureOffline(page, 'profile-privacy');
 
   await setOffline(page, true);
   await getButton(page, /Política de Privacidade|Privacy Notice/).click();
@@ -98,20 +138,9 @@ test("an owner's profile and refused deletion", async ({ openApp }) => {
   await expect(getButton(page, /modo jogador|player mode/)).toBeVisible();
   await capture(page, 'profile-owner');
 
-  const pendingRoutes = [];
-  await page.route('**/me/commitments', route => pendingRoutes.push(route));
-  await getButton(page, DELETE_ROW).click();
-  await expect(page.getByRole('progressbar')).toBeVisible();
-  await capture(page, 'profile-delete-loading');
-
-  const headers = { 'Access-Control-Allow-Origin': '*' };
-  await pendingRoutes[0].fulfill({ status: 503, headers });
-  await page.unroute('**/me/commitments');
-  const retryButton = getButton(page, /Tentar de novo|Try again|Retry/);
-  await expect(retryButton).toBeVisible();
-  await capture(page, 'profile-delete-error');
-
-  await retryButton.click();
+  await captureRequestStates(page, '**/me/commitments', 'profile-delete', () =>
+    getButton(page, DELETE_ROW).click(),
+  );
   await expect(getHeading(page, /pendências|still open/)).toBeVisible();
   await capture(page, 'profile-delete-refused');
 });

@@ -1,10 +1,12 @@
-import { capture, createUniqueEmail, expect, setOffline, test } from '../support/index.mjs';
+import { getButton, getHeading } from '../support/booking.mjs';
+import { captureRequestStates, captureVisible } from '../support/captureStates.mjs';
+import { capture, createUniqueEmail, expect, test } from '../support/index.mjs';
+import { captureOffline } from '../support/profile.mjs';
 import { getDayTile, getNextWeekday, openVenue, TUESDAY } from '../support/venue.mjs';
 
 const VENUE_SEARCH_URL = /\/venues\?/;
+const LONG_NAME = 'Complexo Poliesportivo Professora Maria Aparecida de Albuquerque';
 const MANAUS = { lat: -3.119, lng: -60.0217 };
-
-const getButton = (page, name) => page.getByRole('button', { name });
 
 async function openMap(openApp, options) {
   const page = await openApp({ email: createUniqueEmail(), ...options });
@@ -58,11 +60,16 @@ test('loading, then error', async ({ openApp }) => {
   await capture(page, 'map-error');
 });
 
-test('offline', async ({ openApp }) => {
+test('offline, then long names', async ({ openApp }) => {
   const page = await openMap(openApp);
-  await setOffline(page, true);
-  await expect(page.getByText('Offline.')).toBeVisible();
-  await capture(page, 'map-offline');
+  await page.route(VENUE_SEARCH_URL, async route => {
+    const response = await route.fetch();
+    const json = await response.json();
+    json.items[0].name = LONG_NAME;
+    await route.fulfill({ response, json });
+  });
+  await captureOffline(page, 'map');
+  await captureVisible(page, page.getByText(LONG_NAME), 'map-long-name');
 });
 
 test('dragged map', async ({ openApp }) => {
@@ -81,6 +88,7 @@ test('filters', async ({ openApp, control }) => {
   await getButton(page, /^(Filtros|Filters)/).click();
   await expect(resultsButton).toBeVisible();
   await capture(page, 'filters');
+  await captureOffline(page, 'filters');
 
   await getDayTile(page, await getNextWeekday(control, TUESDAY)).click();
   await page.getByRole('radio', { name: '18:00' }).click();
@@ -105,8 +113,11 @@ test('place search', async ({ openApp }) => {
   await getButton(page, /^(Mudar o local|Change the search)/).click();
   await expect(getButton(page, 'Recife')).toBeVisible();
   await capture(page, 'places');
+  await captureOffline(page, 'places');
 
-  await page.getByRole('textbox').fill('santa');
+  await captureRequestStates(page, /\/places\?/, 'places', () =>
+    page.getByRole('textbox').fill('santa'),
+  );
   await expect(getButton(page, /^Santana/).first()).toBeVisible();
   await capture(page, 'places-suggestions');
 
@@ -125,13 +136,29 @@ test('venue details and photos', async ({ openApp }) => {
   await expect(page.getByText(/^(Live|Ao vivo)$/)).toBeVisible();
   await capture(page, 'venue-tabs');
 
+  const classesTab = page.getByRole('tab', { name: /Aulas|Classes/ });
+  await captureRequestStates(page, /\/venues\/[\w-]+\/classes/, 'venue-classes', () =>
+    classesTab.click(),
+  );
+
   await page.getByRole('tab', { name: /Sobre|About/ }).click();
   await capture(page, 'venue-about');
+  await captureOffline(page, 'venue-about');
 
   await getButton(page, /(Ampliar foto|Enlarge photo) 1/).click();
   await getButton(page, /Próxima foto|Next photo/).click();
   await expect(page.getByRole('img', { name: /^(Foto|Photo) 2 / })).toBeVisible();
   await capture(page, 'venue-photo-viewer');
+
+  await page.route(/\/photos\//, route => route.abort());
+  await getButton(page, /Próxima foto|Next photo/).click();
+  await expect(page.getByRole('img', { name: /^(Foto|Photo) 3 / })).toBeVisible();
+  await getButton(page, /Próxima foto|Next photo/).click();
+  await captureVisible(
+    page,
+    getHeading(page, /carregar|load this/).first(),
+    'venue-photo-viewer-error',
+  );
 
   await getButton(page, /Fechar|Close/).click();
   await page.getByText(/Cancelamento grátis|Free cancellation/).scrollIntoViewIfNeeded();

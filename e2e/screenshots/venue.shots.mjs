@@ -124,7 +124,7 @@ test('days without a free slot', async ({ openApp, control, createApi, court }) 
 
 const LOADING_LABEL = /Carregando|Loading/;
 const ERROR_TITLE = /Não foi possível carregar|We couldn't load this/;
-const LONG_NAME = 'Centro Esportivo e Recreativo Professora Maria Aparecida de Albuquerque';
+const LONG_NAME = 'Complexo Poliesportivo Professora Maria Aparecida de Albuquerque';
 
 for (const [name, route, expectedText] of [
   ['venue-error', [VENUE_URL, failRequest], ERROR_TITLE],

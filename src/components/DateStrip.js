@@ -84,6 +84,7 @@ export const DateStrip = memo(function DateStripView({
       role="radiogroup"
       aria-label={t('dateStrip')}
       showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
       onContentSizeChange={() => scrollToSelection(false)}
       style={styles.strip}
       contentContainerStyle={styles.content}

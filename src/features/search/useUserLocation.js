@@ -32,13 +32,13 @@ export function useUserLocation(openPlaceSearch) {
   const [isExplaining, setIsExplaining] = useState(false);
   const [isBlocked, setIsBlocked] = useState(false);
 
+  const getArea = () => selectSearchArea(store.getState());
   const placeAction = { actionLabel: t('location.typeCity'), onAction: openPlaceSearch };
   const settingsAction = { actionLabel: t('location.openSettings'), onAction: device.openSettings };
   const showProblem = (messageKey, action) =>
     showToast({ icon: 'crosshairs-off', message: t(messageKey), ...action });
 
   async function updatePosition({ keepsTypedPlace = false } = {}) {
-    const getArea = () => selectSearchArea(store.getState());
     const initialCenter = getArea().center;
     // A fix can take seconds, in which the user may choose another area.
     const shouldRecenter = () =>
@@ -88,9 +88,18 @@ export function useUserLocation(openPlaceSearch) {
     dispatch(markLocationExplained());
   }
 
+  function declinePermission() {
+    closeExplanation();
+    if (getArea().source === 'default') {
+      showProblem('location.denied', placeAction);
+    }
+  }
+
   async function requestPermission() {
     closeExplanation();
-    await applyPermission(await location.requestPermission());
+    const permission = await location.requestPermission();
+    // iOS reports the first refusal as blocked, and that user needs a city, not the settings.
+    await applyPermission(permission === 'blocked' && !hasExplained ? 'denied' : permission);
   }
 
   // Android reports every missing permission as undetermined, so `hasExplained` tells a refusal.
@@ -127,6 +136,6 @@ export function useUserLocation(openPlaceSearch) {
     isExplaining,
     locateUser,
     requestPermission,
-    closeExplanation,
+    declinePermission,
   };
 }

@@ -1,4 +1,4 @@
-const MONDAY_FIRST_WEEKDAYS = [1, 2, 3, 4, 5, 6, 0];
+import { WEEKDAYS } from '../../components/WeekdayPicker';
 
 /**
  * Merges consecutive weekdays that have equal bands. The week starts on Monday, which keeps the
@@ -8,7 +8,7 @@ const MONDAY_FIRST_WEEKDAYS = [1, 2, 3, 4, 5, 6, 0];
  */
 export function groupWeekdays(weeklyPrices) {
   const groups = [];
-  for (const weekday of MONDAY_FIRST_WEEKDAYS) {
+  for (const weekday of WEEKDAYS) {
     const { bands } = weeklyPrices[weekday];
     if (JSON.stringify(groups.at(-1)?.bands) !== JSON.stringify(bands)) {
       groups.push({ weekdays: [], bands });

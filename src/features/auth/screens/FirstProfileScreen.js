@@ -1,3 +1,4 @@
+import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
@@ -27,8 +28,19 @@ export function FirstProfileScreen({ navigation }) {
     sendRequest: profileInput => updateProfile({ profileInput }),
   });
 
+  // On a short screen, the footer covers the error under the last field.
+  const scrollRef = useRef(null);
+  const { errors } = form.formState;
+  const hasOnlyCpfError = Boolean(errors.cpf) && !errors.name && !errors.phone;
+  useEffect(() => {
+    if (hasOnlyCpfError) {
+      scrollRef.current.scrollToEnd({ animated: false });
+    }
+  }, [hasOnlyCpfError]);
+
   return (
     <Screen
+      scrollRef={scrollRef}
       header={
         <View style={styles.header}>
           <Logo />

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { useGetUnreadNotificationsQuery, useMarkAllNotificationsReadMutation } from '../../../api';
+import { Button } from '../../../components/Button';
 import { EmptyState } from '../../../components/EmptyState';
 import { IconButton } from '../../../components/IconButton';
 import { ErrorNotice } from '../../../components/Notice';
@@ -19,7 +20,7 @@ const notificationPages = createPagedEndpoint('listNotificationPages', {
   tags: ['notifications'],
 });
 
-export function NotificationsScreen() {
+export function NotificationsScreen({ navigation }) {
   const { t } = useTranslation('notifications');
   const list = usePagedList(notificationPages);
   const hasUnread = useGetUnreadNotificationsQuery().data?.count > 0;
@@ -48,7 +49,13 @@ export function NotificationsScreen() {
         header={error ? <ErrorNotice error={error} /> : null}
         skeleton={<CardSkeletons heights={[104, 104, 104, 104]} />}
         empty={
-          <EmptyState icon="bell-outline" title={t('emptyTitle')} message={t('emptyMessage')} />
+          <EmptyState icon="bell-outline" title={t('emptyTitle')} message={t('emptyMessage')}>
+            <Button
+              variant="secondary"
+              label={t('openSettings')}
+              onPress={() => navigation.navigate('NotificationSettings')}
+            />
+          </EmptyState>
         }
         renderItem={({ item }) => (
           <NotificationRow

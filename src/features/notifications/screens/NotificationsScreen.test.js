@@ -15,7 +15,7 @@ function renderNotifications(items) {
   mockNotifications(items);
   return renderScreen(NotificationsScreen, {
     linking,
-    routeNames: ['BookingDetail', 'Notifications'],
+    routeNames: ['BookingDetail', 'Notifications', 'NotificationSettings'],
   });
 }
 
@@ -65,8 +65,11 @@ test('a failure to mark all as read is shown', async () => {
   expect(await screen.findByRole('alert')).toBeOnTheScreen();
 });
 
-test('shows the empty state', async () => {
-  await renderNotifications([]);
+test('the empty state leads to the notification settings', async () => {
+  const { user, getCurrentRoute } = await renderNotifications([]);
+  await screen.findByText('Nenhuma novidade');
 
-  expect(await screen.findByText('Nenhuma novidade')).toBeOnTheScreen();
+  await user.press(await findButton('Escolher meus avisos'));
+
+  expect(getCurrentRoute().name).toBe('NotificationSettings');
 });

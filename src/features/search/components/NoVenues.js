@@ -10,9 +10,11 @@ export function NoVenues({ criteria, onOpenPlaceSearch }) {
   const { t } = useTranslation('search');
   const { area, filters, changeFilters, changeRadius } = criteria;
   const hasFilters = countFilters(filters) > 0;
+  const isMaxRadius = area.radiusKm === MAX_RADIUS_KM;
+  const unfilteredKey = isMaxRadius ? 'empty.maxRadiusMessage' : 'empty.message';
   const actions = [
     hasFilters && { label: t('filters.clear'), onPress: () => changeFilters(NO_FILTERS) },
-    area.radiusKm < MAX_RADIUS_KM && {
+    !isMaxRadius && {
       label: t('empty.widenRadius', { radiusKm: MAX_RADIUS_KM }),
       onPress: () => changeRadius(MAX_RADIUS_KM),
     },
@@ -23,7 +25,7 @@ export function NoVenues({ criteria, onOpenPlaceSearch }) {
     <EmptyState
       icon={hasFilters ? 'tune-variant' : 'magnify'}
       title={t(hasFilters ? 'empty.filteredTitle' : 'empty.title')}
-      message={t(hasFilters ? 'empty.filteredMessage' : 'empty.message', {
+      message={t(hasFilters ? 'empty.filteredMessage' : unfilteredKey, {
         radiusKm: area.radiusKm,
       })}
     >

@@ -1,14 +1,13 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Icon } from '../../../components/Icon';
-import { ListGroup } from '../../../components/ListGroup';
-import { ListRow } from '../../../components/ListRow';
+import { OptionRow } from '../../../components/OptionCard';
 import { Sheet } from '../../../components/Sheet';
 import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
-import { sizes } from '../../../theme';
+import { sizes, spacing } from '../../../theme';
 import { SORT_OPTIONS } from '../filters';
 
 export function SortButton({ sort, onChange }) {
@@ -35,18 +34,16 @@ export function SortButton({ sort, onChange }) {
       </Touchable>
       {isSheetOpen && (
         <Sheet title={t('sort.title')} onClose={() => setIsSheetOpen(false)}>
-          <ListGroup>
+          <View role="radiogroup" style={styles.options}>
             {SORT_OPTIONS.map(option => (
-              <ListRow
+              <OptionRow
                 key={option}
-                role="radio"
-                aria-checked={option === sort}
                 title={t(`sort.${option}`)}
-                trailing={<Icon name={option === sort ? 'check-circle' : 'circle-outline'} />}
+                isSelected={option === sort}
                 onPress={() => selectSort(option)}
               />
             ))}
-          </ListGroup>
+          </View>
         </Sheet>
       )}
     </>
@@ -55,4 +52,5 @@ export function SortButton({ sort, onChange }) {
 
 const styles = StyleSheet.create({
   button: { minHeight: sizes.touchTarget, flexDirection: 'row', alignItems: 'center', gap: 2 },
+  options: { gap: spacing.sm },
 });

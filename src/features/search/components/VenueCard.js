@@ -16,6 +16,8 @@ const PHOTO_SIZE = 108;
 // On a narrow phone, a smaller photo leaves room for three free hours.
 const NARROW_PHOTO_SIZE = 84;
 const NARROW_WINDOW_WIDTH = 360;
+// With larger text, a long word would not fit beside the photo.
+const MAX_NAME_FONT_SCALE = 1.5;
 const SKELETON_COUNT = 4;
 
 /** With a start time, `minPriceCents` is that time's price and not a lower bound. */
@@ -56,7 +58,7 @@ function VenueCardContent({ venue, baseDate, hasStartTime, isStale, isSelected, 
       </Pressable>
       <View style={styles.details}>
         <Touchable onPress={openVenue} style={styles.summary}>
-          <Text variant="subheading" numberOfLines={2}>
+          <Text variant="subheading" numberOfLines={2} maxFontSizeMultiplier={MAX_NAME_FONT_SCALE}>
             {venue.name}
           </Text>
           <Text variant="caption" color="textMuted" numberOfLines={1}>

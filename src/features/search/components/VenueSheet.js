@@ -9,6 +9,7 @@ import { SheetBackground, SheetHandle } from '../../../components/Sheet';
 import { Skeleton } from '../../../components/Skeleton';
 import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
+import { useBackButton } from '../../../hooks/useBackButton';
 import { sizes, spacing } from '../../../theme';
 import { SortButton } from './SortButton';
 
@@ -72,6 +73,8 @@ export function VenueSheet({
   function toggleExpanded() {
     sheetRef.current.snapToIndex(isExpanded ? SNAP_INDEXES.resting : SNAP_INDEXES.expanded);
   }
+
+  useBackButton(toggleExpanded, isExpanded && isFocused);
 
   return (
     <View

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -19,6 +20,7 @@ import { useVenueSearch } from '../useVenueSearch';
 export function MapScreen({ navigation }) {
   const { t } = useTranslation('search');
   const styles = useStyles();
+  const isFocused = useIsFocused();
   const openPlaceSearch = () => navigation.navigate('PlaceSearch');
   const location = useUserLocation(openPlaceSearch);
   const criteria = useSearchFilters();
@@ -104,10 +106,11 @@ export function MapScreen({ navigation }) {
           />
         </VenueSheet>
       </View>
-      {location.isExplaining && (
+      {/* A deep link opens its screen over this one. */}
+      {location.isExplaining && isFocused && (
         <LocationExplanation
           onAccept={location.requestPermission}
-          onClose={location.closeExplanation}
+          onClose={location.declinePermission}
         />
       )}
     </View>

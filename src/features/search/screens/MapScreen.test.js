@@ -1,6 +1,7 @@
+import BottomSheet from '@gorhom/bottom-sheet';
 import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 import { useImperativeHandle } from 'react';
-import { AppState } from 'react-native';
+import { AppState, BackHandler } from 'react-native';
 
 import { createServiceError } from '../../../services/serviceError';
 import { createNetworkError, createProblemResponse, mockRoute } from '../../../testing/mockApi';
@@ -83,6 +84,30 @@ describe('results', () => {
     await user.press(getButton('Buscar em 50 km'));
 
     expect(await screen.findByText(ARENA.name)).toBeOnTheScreen();
+  });
+
+  test('an empty result at 50 km suggests only another city', async () => {
+    mockRoute('GET /venues', createPage([]));
+    const { user } = await renderMap();
+
+    await user.press(await screen.findByRole('button', { name: 'Buscar em 50 km' }));
+
+    expect(await screen.findByText(/em até 50 km\. Tente outra cidade/)).toBeOnTheScreen();
+  });
+
+  test("Android's back button lowers the expanded list", async () => {
+    const addListenerSpy = jest.spyOn(BackHandler, 'addEventListener');
+    mockRoute('GET /venues', createPage([ARENA]));
+    await renderMap();
+    await screen.findByText(ARENA.name);
+    const sheet = screen.UNSAFE_getByType(BottomSheet);
+    const snapSpy = jest.spyOn(sheet.instance, 'snapToIndex');
+    act(() => sheet.props.onChange(2));
+
+    const [, listener] = addListenerSpy.mock.lastCall;
+    listener();
+
+    expect(snapSpy).toHaveBeenCalledWith(1);
   });
 
   test('an empty result because of a filter offers to clear it', async () => {
@@ -235,9 +260,26 @@ describe('location', () => {
     expect(screen.queryByText('Usar minha localização')).not.toBeOnTheScreen();
   });
 
-  test('a refusal in the system prompt offers to type a city', async () => {
+  test('declining the explanation offers to type a city', async () => {
+    const { user } = await renderWithPermission('undetermined');
+
+    await user.press(getButton('Agora não'));
+
+    expect(await screen.findByRole('button', { name: 'Digitar cidade' })).toBeOnTheScreen();
+  });
+
+  test('the explanation waits while another screen covers the map', async () => {
+    const { user } = await renderWithPermission('undetermined');
+
+    await user.press(screen.getByText(ARENA.name));
+
+    const options = { includeHiddenElements: true };
+    expect(screen.queryByText('Usar minha localização', options)).not.toBeOnTheScreen();
+  });
+
+  test.each(['denied', 'blocked'])('a first answer of %s offers to type a city', async answer => {
     const { user, location } = await renderWithPermission('undetermined');
-    location.requestPermission.mockResolvedValue('denied');
+    location.requestPermission.mockResolvedValue(answer);
 
     await user.press(getButton('Usar minha localização'));
 

@@ -6,9 +6,9 @@ import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
 import { EmptyState } from '../../../components/EmptyState';
 import { Text } from '../../../components/Text';
+import { usePollingOptions } from '../../../hooks/usePollingOptions';
 import { spacing } from '../../../theme';
 import { formatRelativeDate, parseVenueTime } from '../../../utils/datetime';
-import { usePollingOptions } from '../../../hooks/usePollingOptions';
 
 /** Returns what to do instead of this day: a `message`, and a `button` when a later day is free. */
 function useNextFreeDateOffer({ court, date, today, selectDate }) {

@@ -16,6 +16,8 @@ import { PhotoCarousel } from './PhotoCarousel';
 /** The distance from the top of the screen to the card. */
 export const CARD_TOP = 264;
 const CARD_OVERLAP = radii.sheet;
+// With larger text, a word such as "Poliesportivo" would be wider than a narrow screen.
+const MAX_NAME_FONT_SCALE = 1.3;
 
 /** The photos under a card with the venue's name, address and amenities. */
 export const VenueOverview = memo(function VenueOverviewView({ venue, distanceKm }) {
@@ -37,7 +39,7 @@ export const VenueOverview = memo(function VenueOverviewView({ venue, distanceKm
       />
       <View style={styles.card}>
         <View style={styles.heading}>
-          <Text role="heading" variant="title">
+          <Text role="heading" variant="title" maxFontSizeMultiplier={MAX_NAME_FONT_SCALE}>
             {venue.name}
           </Text>
           <Touchable onPress={openDirections} style={styles.location}>

@@ -1,6 +1,6 @@
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Image, ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -8,17 +8,9 @@ import { FocusedStatusBar } from '../../../components/FocusedStatusBar';
 import { IconButton } from '../../../components/IconButton';
 import { createStyles, spacing, ThemeProvider } from '../../../theme';
 import { PhotoCounter, PhotoPager } from '../components/PhotoPager';
+import { ZoomablePhoto } from '../components/ZoomablePhoto';
 
-// ScrollView zooms only on iOS.
-const MAX_ZOOM_SCALE = 3;
-
-function renderPhoto(url, _index, size) {
-  return (
-    <ScrollView maximumZoomScale={MAX_ZOOM_SCALE} showsVerticalScrollIndicator={false} style={size}>
-      <Image aria-hidden source={{ uri: url }} resizeMode="contain" style={size} />
-    </ScrollView>
-  );
-}
+const renderPhoto = (url, _index, size) => <ZoomablePhoto url={url} size={size} />;
 
 /** @param {{route: {params: {photoUrls: string[], initialIndex: number}}}} props */
 export function PhotoViewerScreen({ navigation, route: { params } }) {

@@ -61,7 +61,11 @@ function VenueLoader({ params }) {
   if (venue.courts.length === 0) {
     return (
       <VenueLayout venue={venue} distanceKm={distanceKm}>
-        <EmptyState icon="plus" title={t('noCourts.title')} message={t('noCourts.message')} />
+        <EmptyState
+          icon="calendar-blank-outline"
+          title={t('noCourts.title')}
+          message={t('noCourts.message')}
+        />
       </VenueLayout>
     );
   }
