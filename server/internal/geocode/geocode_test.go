@@ -54,8 +54,9 @@ func TestStateSelectsAmongNamesakes(t *testing.T) {
 	}, false)
 }
 
-func TestSeatsThatGeoNamesMisfilesAreCities(t *testing.T) {
+func TestCitiesThatGeoNamesLacksOrMisfilesAreFound(t *testing.T) {
 	assertFirstSuggestions(t, map[string]string{
+		"Mesquita RJ":             "Mesquita/RJ",
 		"Primavera do Leste":      "Primavera do Leste/MT",
 		"Venda Nova do Imigrante": "Venda Nova do Imigrante/ES",
 		"Fernando de Noronha":     "Fernando de Noronha/PE",

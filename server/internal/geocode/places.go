@@ -1,5 +1,5 @@
 // Package geocode resolves names and addresses to Brazilian cities and districts, and measures
-// distances. Its list of places derives from GeoNames (geonames.org), under CC BY 4.0.
+// distances. The header of places.csv names its sources and their licences.
 package geocode
 
 import (
