@@ -129,12 +129,9 @@ const LONG_NAME = 'Complexo Poliesportivo Professora Maria Aparecida de Albuquer
 for (const [name, route, expectedText] of [
   ['venue-error', [VENUE_URL, failRequest], ERROR_TITLE],
   ['venue-slots-error', [SLOTS_URL, failRequest], ERROR_TITLE],
+  ['venue-long-name', [VENUE_URL, overrideVenue({ name: LONG_NAME })], LONG_NAME],
   ['venue-own', [VENUE_URL, overrideVenue({ isOwnVenue: true })], /é sua|your venue/],
-  [
-    'venue-paused',
-    [VENUE_URL, overrideVenue({ status: 'paused', name: LONG_NAME })],
-    /pausou|has paused/,
-  ],
+  ['venue-paused', [VENUE_URL, overrideVenue({ status: 'paused' })], /pausou|has paused/],
   [
     'venue-no-courts',
     [VENUE_URL, overrideVenue({ courts: [], photos: [] })],

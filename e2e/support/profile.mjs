@@ -5,7 +5,7 @@ import { setOffline } from './device.mjs';
 
 /** Captures the current screen under the Offline banner, then reconnects. */
 export async function captureOffline(page, name) {
-  const banner = page.getByText('Offline.').filter({ visible: true });
+  const banner = page.getByRole('alert').filter({ hasText: 'Offline.' });
   await setOffline(page, true);
   await captureVisible(page, banner, `${name}-offline`);
   await setOffline(page, false);

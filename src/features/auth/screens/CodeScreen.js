@@ -70,8 +70,11 @@ export function CodeScreen({ route }) {
       }
     >
       <StepHeading title={t('code.title')}>
-        {t(linkToken ? 'code.linkMessage' : 'code.message')}{' '}
-        <Text variant="bodyStrong">{email}</Text>
+        {t(linkToken ? 'code.linkMessage' : 'code.message')}
+        {'\n'}
+        <Text variant="bodyStrong" maxFontSizeMultiplier={1.4}>
+          {email}
+        </Text>
       </StepHeading>
       <CodeInput
         ref={inputRef}

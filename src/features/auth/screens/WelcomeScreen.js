@@ -36,7 +36,9 @@ export function WelcomeScreen({ navigation }) {
         <View style={[styles.content, { paddingBottom: insets.bottom + spacing.md }]}>
           <View style={styles.brand}>
             <Logo />
-            <Text variant="headline">temquadra</Text>
+            <Text variant="headline" maxFontSizeMultiplier={MAX_HEADLINE_FONT_SCALE}>
+              temquadra
+            </Text>
           </View>
           <Text role="heading" {...headlineProps}>
             {t('welcome.headline')}
@@ -47,7 +49,11 @@ export function WelcomeScreen({ navigation }) {
           </Text>
           <Text color="onStrongMuted">{t('welcome.tagline')}</Text>
           <View style={styles.actions}>
-            <ErrorNotice error={error} />
+            {error?.code === 'sign_in_cancelled' ? (
+              <Notice isAlert message={t('errors:sign_in_cancelled')} />
+            ) : (
+              <ErrorNotice error={error} />
+            )}
             {hasSessionExpired && !error && (
               <Notice
                 isAlert

@@ -13,6 +13,9 @@ import { spacing } from '../../../theme';
 import { formatPhone } from '../../../utils/identifiers';
 import { maskCpf } from '../formatProfile';
 
+// With larger text, a surname or the CPF would not fit between the avatar and the button.
+const MAX_FONT_SCALE = 1.5;
+
 /** The name comes from the stored session, so it shows offline. The phone and CPF are never stored. */
 export function ProfileSummary() {
   const { t } = useTranslation('profile');
@@ -24,7 +27,7 @@ export function ProfileSummary() {
     <View style={styles.summary}>
       <Avatar name={name} size="large" tone="accent" />
       <View style={styles.texts}>
-        <Text variant="headline" numberOfLines={2}>
+        <Text maxFontSizeMultiplier={MAX_FONT_SCALE} variant="headline" numberOfLines={2}>
           {name}
         </Text>
         {isLoading && (
@@ -34,10 +37,10 @@ export function ProfileSummary() {
         )}
         {user && (
           <View style={styles.identifiers}>
-            <Text variant="caption" color="textMuted">
+            <Text variant="caption" color="textMuted" maxFontSizeMultiplier={MAX_FONT_SCALE}>
               {formatPhone(user.phone)}
             </Text>
-            <Text variant="caption" color="textMuted">
+            <Text variant="caption" color="textMuted" maxFontSizeMultiplier={MAX_FONT_SCALE}>
               {t('summary.cpf', { cpf: maskCpf(user.cpf) })}
             </Text>
           </View>

@@ -1,5 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 
 import { useListCommitmentsQuery } from '../../../api';
@@ -9,6 +10,7 @@ import { ScreenHeader } from '../../../components/ScreenHeader';
 import { CardSkeletons } from '../../../components/Skeleton';
 import { Text } from '../../../components/Text';
 import { selectIsOwner } from '../../../state/ownerSlice';
+import { spacing } from '../../../theme';
 import { CommitmentList } from '../components/CommitmentList';
 import { DeleteAccountButton } from '../components/DeleteAccountButton';
 import { ExportCard } from '../components/ExportCard';
@@ -20,12 +22,12 @@ const OWNER_FACT_ICONS = { ...PLAYER_FACT_ICONS, venues: 'stadium-outline' };
 function Introduction({ textKey }) {
   const { t } = useTranslation('profile');
   return (
-    <>
+    <View style={styles.introduction}>
       <Text role="heading" variant="headline">
         {t(`deletion.${textKey}.title`)}
       </Text>
       <Text color="textMuted">{t(`deletion.${textKey}.message`)}</Text>
-    </>
+    </View>
   );
 }
 
@@ -66,3 +68,7 @@ export function DeleteAccountScreen() {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  introduction: { gap: spacing.xs },
+});

@@ -19,6 +19,8 @@ const HOURLY_START_TIMES = Array.from(
 );
 const HOUR_COUNTS = [1, 2, 3, 4, 5, 6, 7, 8];
 const PICKER_INITIAL_TIME = '19:30';
+// Digits differ in width, so the chips need a common one to form columns.
+const TIME_CHIP_WIDTH = 76;
 
 function StartTimeChips({ startTime, isToday, onSelect }) {
   const { t } = useTranslation('search');
@@ -36,14 +38,17 @@ function StartTimeChips({ startTime, isToday, onSelect }) {
   return (
     <Field label={t('filters.startTime')}>
       <ChipRow isWrapping label={t('filters.startTime')}>
-        <Chip label={t('filters.anyTime')} isSelected={!startTime} onPress={() => onSelect(null)} />
-        {times.map(time => (
+        <View style={styles.anyTime}>
           <Chip
-            key={time}
-            label={time}
-            isSelected={time === startTime}
-            onPress={() => onSelect(time)}
+            label={t('filters.anyTime')}
+            isSelected={!startTime}
+            onPress={() => onSelect(null)}
           />
+        </View>
+        {times.map(time => (
+          <View key={time} style={styles.time}>
+            <Chip label={time} isSelected={time === startTime} onPress={() => onSelect(time)} />
+          </View>
         ))}
         <Chip
           role="button"
@@ -109,5 +114,7 @@ export function TimeFilter({ criteria: { filters, today, changeFilters } }) {
 
 const styles = StyleSheet.create({
   dateStrip: { marginHorizontal: -spacing.gutter },
+  time: { minWidth: TIME_CHIP_WIDTH },
+  anyTime: { minWidth: 2 * TIME_CHIP_WIDTH + spacing.sm },
   details: { gap: spacing.md, marginTop: spacing.xs },
 });

@@ -17,7 +17,7 @@ const PHOTO_SIZE = 108;
 const NARROW_PHOTO_SIZE = 84;
 const NARROW_WINDOW_WIDTH = 360;
 // With larger text, a long word would not fit beside the photo.
-const MAX_NAME_FONT_SCALE = 1.5;
+const MAX_HEADING_FONT_SCALE = 1.5;
 const SKELETON_COUNT = 4;
 
 /** With a start time, `minPriceCents` is that time's price and not a lower bound. */
@@ -27,7 +27,9 @@ function Price({ venue, hasStartTime }) {
   return (
     <Text variant="caption" color="textMuted">
       {!hasStartTime && `${t('card.pricePrefix')} `}
-      <Text variant="subheading">{formatPrice(venue.minPriceCents)}</Text>
+      <Text variant="subheading" maxFontSizeMultiplier={MAX_HEADING_FONT_SCALE}>
+        {formatPrice(venue.minPriceCents)}
+      </Text>
       {t('card.priceSuffix')}
       {hasStartTime &&
         totalCents > venue.minPriceCents &&
@@ -58,7 +60,11 @@ function VenueCardContent({ venue, baseDate, hasStartTime, isStale, isSelected, 
       </Pressable>
       <View style={styles.details}>
         <Touchable onPress={openVenue} style={styles.summary}>
-          <Text variant="subheading" numberOfLines={2} maxFontSizeMultiplier={MAX_NAME_FONT_SCALE}>
+          <Text
+            variant="subheading"
+            numberOfLines={2}
+            maxFontSizeMultiplier={MAX_HEADING_FONT_SCALE}
+          >
             {venue.name}
           </Text>
           <Text variant="caption" color="textMuted" numberOfLines={1}>

@@ -18,13 +18,17 @@ const COLLAPSED_HEIGHT = 66;
 const RESTING_HEIGHT_RATIO = 0.39;
 // The height of an empty or error state with one row of buttons.
 const MESSAGE_HEIGHT = 340;
+// The search header and the tab bar, which a larger message must not cover.
+const RESERVED_HEIGHT = 280;
 const MAP_ACTION_OFFSET = sizes.touchTarget + spacing.lg;
 
 /** Returns the sheet's height before the user drags it. */
 export function useRestingSheetHeight({ isLoading, venues }) {
-  const listHeight = Math.round(useWindowDimensions().height * RESTING_HEIGHT_RATIO);
+  const { height, fontScale } = useWindowDimensions();
+  const listHeight = Math.round(height * RESTING_HEIGHT_RATIO);
+  const messageHeight = Math.min(MESSAGE_HEIGHT * Math.max(fontScale, 1), height - RESERVED_HEIGHT);
   const hasMessage = !isLoading && venues.length === 0;
-  return hasMessage ? Math.max(listHeight, MESSAGE_HEIGHT) : listHeight;
+  return hasMessage ? Math.max(listHeight, messageHeight) : listHeight;
 }
 
 /** The results over the map. `mapAction` is a round button that follows the sheet's top edge. */

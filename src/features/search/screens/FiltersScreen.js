@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Button } from '../../../components/Button';
 import { Chip } from '../../../components/Chip';
@@ -17,9 +17,12 @@ import { venuePagesEndpoint } from '../searchApi';
 import { usePriceFilterForm } from '../usePriceFilterForm';
 import { useSearchFilters } from '../useSearchFilters';
 
+const PRICE_FIELD_MIN_WIDTH = 130;
+
 /** Each choice applies at once, so the button can tell how many venues remain. */
 export function FiltersScreen({ navigation }) {
   const { t } = useTranslation('search');
+  const { fontScale } = useWindowDimensions();
   const criteria = useSearchFilters();
   const { area, filters, args, changeFilters, changeRadius } = criteria;
   const priceForm = usePriceFilterForm(criteria);
@@ -63,7 +66,7 @@ export function FiltersScreen({ navigation }) {
               name={name}
               label={t(`filters.${name}`)}
               placeholder={t('filters.anyPrice')}
-              style={styles.priceField}
+              style={[styles.priceField, { minWidth: PRICE_FIELD_MIN_WIDTH * fontScale }]}
             />
           ))}
         </View>
@@ -92,6 +95,6 @@ export function FiltersScreen({ navigation }) {
 }
 
 const styles = StyleSheet.create({
-  priceFields: { flexDirection: 'row', gap: spacing.md },
+  priceFields: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
   priceField: { flex: 1 },
 });

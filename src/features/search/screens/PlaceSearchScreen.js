@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { useDispatch } from 'react-redux';
 
 import { useListPlacesQuery } from '../../../api';
@@ -18,6 +19,7 @@ import { Text } from '../../../components/Text';
 import { TextField } from '../../../components/TextField';
 import { useDebouncedValue } from '../../../hooks/useDebouncedValue';
 import { setSearchCenter } from '../../../state/searchAreaSlice';
+import { spacing } from '../../../theme';
 import { formatPlace } from '../places';
 
 const MAX_QUERY_LENGTH = 200;
@@ -113,20 +115,23 @@ export function PlaceSearchScreen({ navigation }) {
       {query === '' ? (
         <LargeCities onSelect={selectPlace} />
       ) : (
-        <QueryView
-          query={{ ...placesQuery, currentData: suggestions }}
-          skeleton={<CardSkeletons heights={[200]} />}
-          isEmpty={({ items }) => items.length === 0}
-          empty={
-            <EmptyState
-              icon="magnify"
-              title={t('places.emptyTitle')}
-              message={t('places.emptyMessage')}
-            />
-          }
-        >
-          {data => <Suggestions suggestions={data} onSelect={selectPlace} />}
-        </QueryView>
+        // The wrapper keeps an empty or error state at the top, above the keyboard.
+        <View style={styles.results}>
+          <QueryView
+            query={{ ...placesQuery, currentData: suggestions }}
+            skeleton={<CardSkeletons heights={[56, 56, 56]} />}
+            isEmpty={({ items }) => items.length === 0}
+            empty={
+              <EmptyState
+                icon="magnify"
+                title={t('places.emptyTitle')}
+                message={t('places.emptyMessage')}
+              />
+            }
+          >
+            {data => <Suggestions suggestions={data} onSelect={selectPlace} />}
+          </QueryView>
+        </View>
       )}
       <Text variant="caption" color="textMuted" align="center">
         {t('places.credit')}
@@ -134,3 +139,7 @@ export function PlaceSearchScreen({ navigation }) {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  results: { gap: spacing.lg },
+});

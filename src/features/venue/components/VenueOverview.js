@@ -82,6 +82,7 @@ const useStyles = createStyles(({ colors }) => ({
   location: {
     minHeight: sizes.touchTarget,
     marginVertical: -spacing.sm,
+    paddingVertical: spacing.md,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.xs,
