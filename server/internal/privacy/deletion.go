@@ -43,6 +43,8 @@ var erasureStatements = []string{
 	"UPDATE teachers SET name = '', bio = '' WHERE venue_id IN " + ownedVenueIDs,
 	"UPDATE customer_bookings SET name = '', phone = '' WHERE court_id IN " + ownedCourtIDs,
 	"UPDATE bookings SET cancellation_reason = NULL WHERE cancellation_reason IS NOT NULL AND venue_id IN " + ownedVenueIDs,
+	`UPDATE monthly_plans SET end_reason = NULL
+	WHERE end_reason IS NOT NULL AND id IN (SELECT id FROM subscriptions WHERE venue_id IN ` + ownedVenueIDs + ")",
 	"UPDATE blocks SET reason = '' WHERE court_id IN " + ownedCourtIDs,
 }
 

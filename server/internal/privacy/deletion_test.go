@@ -121,6 +121,19 @@ func TestDeletingAnOwnerClosesTheVenueAndKeepsPlayersHistory(t *testing.T) {
 	assert.Empty(t, findTablesContaining(t, env, "Seu Jorge"))
 }
 
+func TestDeletingAnOwnerErasesTheReasonForEndingAPlan(t *testing.T) {
+	env := apitest.Start(t)
+	owner, court := env.CreateCourt()
+	plan := env.CreatePlayer().BuyPlan(court)
+	input := openapi.PlanEndInput{Reason: "Reforma do Seu Jorge", ExpectedRefundCents: 60000}
+	owner.Post("/owner/monthly-plans/"+plan.ID.String()+"/end", input).RequireSuccess()
+	env.RunJobs()
+
+	owner.Delete("/me").RequireSuccess()
+
+	assert.Empty(t, findTablesContaining(t, env, input.Reason))
+}
+
 func TestDeletingAnOwnerDeletesTheVenuesPhotos(t *testing.T) {
 	env := apitest.Start(t)
 	photoID, err := env.App.Services.Venues.StorePhoto(t.Context(), venue.PhotoRenditions{venue.PhotoFull: []byte("jpeg")})
