@@ -10,6 +10,9 @@ import { Text } from '../../../components/Text';
 import { selectIsOwner, selectIsOwnerMode, setOwnerMode } from '../../../state/ownerSlice';
 import { createStyles, spacing } from '../../../theme';
 
+// With larger text, a word would not fit between the logo and the arrow.
+const MAX_FONT_SCALE = 1.4;
+
 function ActionCard({ textKey, icon, onPress }) {
   const { t } = useTranslation('profile');
   const styles = useStyles();
@@ -17,10 +20,10 @@ function ActionCard({ textKey, icon, onPress }) {
     <Card onPress={onPress} style={styles.card}>
       <Logo size={44} />
       <View style={styles.texts}>
-        <Text variant="subheading" color="onStrong">
+        <Text variant="subheading" color="onStrong" maxFontSizeMultiplier={MAX_FONT_SCALE}>
           {t(`ownerCard.${textKey}.title`)}
         </Text>
-        <Text variant="caption" color="onStrongMuted">
+        <Text variant="caption" color="onStrongMuted" maxFontSizeMultiplier={MAX_FONT_SCALE}>
           {t(`ownerCard.${textKey}.message`)}
         </Text>
       </View>

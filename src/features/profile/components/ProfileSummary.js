@@ -14,7 +14,7 @@ import { formatPhone } from '../../../utils/identifiers';
 import { maskCpf } from '../formatProfile';
 
 // With larger text, a surname or the CPF would not fit between the avatar and the button.
-const MAX_FONT_SCALE = 1.5;
+const MAX_FONT_SCALE = 1.3;
 
 /** The name comes from the stored session, so it shows offline. The phone and CPF are never stored. */
 export function ProfileSummary() {

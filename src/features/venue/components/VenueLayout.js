@@ -3,7 +3,8 @@ import { ScrollView, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { createStyles, spacing } from '../../../theme';
+import { useToastInset } from '../../../components/Toast';
+import { createStyles, getBottomPadding, spacing } from '../../../theme';
 import { CollapsingHeader, HEADER_HEIGHT } from './CollapsingHeader';
 import { CARD_TOP, VenueOverview } from './VenueOverview';
 
@@ -39,6 +40,7 @@ export function VenueLayout({ venue, distanceKm, tabs, stickyContent, footer, ch
   const [stickyHeight, handleStickyLayout] = useMeasuredHeight();
   const [footerHeight, handleFooterLayout] = useMeasuredHeight();
   const headerHeight = insets.top + HEADER_HEIGHT;
+  useToastInset(footerHeight);
 
   const scrollToView = useCallback(
     view =>
@@ -95,7 +97,7 @@ export function VenueLayout({ venue, distanceKm, tabs, stickyContent, footer, ch
       </ScrollView>
       <View
         onLayout={handleFooterLayout}
-        style={[styles.footer, { paddingBottom: Math.max(insets.bottom, spacing.md) }]}
+        style={[styles.footer, { paddingBottom: getBottomPadding(insets.bottom) }]}
       >
         {footer}
       </View>
