@@ -63,7 +63,6 @@ export function HoursFields({ control, refusedWeekday }) {
           key={weekday}
           title={formatWeekday(weekday, 'dddd')}
           value={formatDay(weekday, '\n')}
-          valueProps={{ color: 'textMuted' }}
           isExpanded={weekday === expandedWeekday}
           isInvalid={fieldState.invalid && weekday === refusedWeekday}
           onToggle={() => setExpandedWeekday(weekday === expandedWeekday ? null : weekday)}

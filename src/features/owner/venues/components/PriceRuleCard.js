@@ -29,7 +29,7 @@ export function PriceRuleCard({ control, index, onMoveUp, onMoveDown, onRemove, 
       title={formatWeekdayList(weekdays.field.value)}
       subtitle={`${from} – ${to}`}
       value={cents > 0 ? formatPrice(cents) : ''}
-      valueProps={{ variant: 'subheading' }}
+      valueProps={{ variant: 'subheading', color: 'text' }}
       {...cardProps}
     >
       <View style={styles.fields}>

@@ -110,14 +110,14 @@ function CourtForm({ venue, courtId, sourceCourtId }) {
   return (
     <>
       <Screen key={tab} header={header} footer={footer} offlineMessage={t('offline')}>
-        {tab !== 'details' && otherCourts.length > 0 && (
-          <CopyCourtAction tab={tab} courts={otherCourts} onCopy={handleCopy} />
-        )}
         {tab === 'details' && <CourtFields control={form.control} />}
         {tab === 'hours' && (
           <HoursFields control={form.control} refusedWeekday={saveError?.weekday} />
         )}
         {tab === 'prices' && <PriceFields form={form} />}
+        {tab !== 'details' && otherCourts.length > 0 && (
+          <CopyCourtAction tab={tab} courts={otherCourts} onCopy={handleCopy} />
+        )}
       </Screen>
       {saveError?.conflicts && (
         <CommitmentsSheet
