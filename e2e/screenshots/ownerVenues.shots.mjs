@@ -139,8 +139,6 @@ test('court editor', async ({ openApp }) => {
   await capture(page, 'owner-court-hours');
 
   await getTab(page, /Preços|Prices/).click();
-  await getButton(page, /Copiar de outra|Copy from another/).click();
-  await captureSheet(page, 'owner-court-copy-prices', /Cancel/);
   await getButton(page, /^(Adicionar|Add)$/).click();
   await getTextField(page, /Preço especial|Special price/).fill('130');
   await expect(page.getByRole('img', { name: /R\$\s130/ }).first()).toBeAttached();
@@ -151,6 +149,8 @@ test('court editor', async ({ openApp }) => {
   await getButton(page, /Ver valores|Show amounts/).click();
   await getButton(page, /Ocultar valores|Hide amounts/).scrollIntoViewIfNeeded();
   await capture(page, 'owner-court-amounts');
+  await getButton(page, /Copiar de outra|Copy from another/).click();
+  await captureSheet(page, 'owner-court-copy-prices', /Cancel/);
 });
 
 test('loading, error and offline', async ({ openApp }) => {

@@ -29,10 +29,10 @@ const INPUT_PROPS_BY_PIX_KEY_KIND = {
   random: { autoCapitalize: 'none', maxLength: 100 },
 };
 
-function ChoiceField({ label, options, value, onChange }) {
+function ChoiceField({ label, options, value, isWrapping, onChange }) {
   return (
     <Field label={label}>
-      <ChipRow label={label} isInsideGutter>
+      <ChipRow label={label} isWrapping={isWrapping} isInsideGutter>
         {options.map(option => (
           <Chip
             key={option.value}
@@ -71,6 +71,7 @@ export function DestinationStep({ form, step, onSubmit }) {
       />
       {destination === 'pix' ? (
         <ChoiceField
+          isWrapping
           label={t('fields.pixKeyKind')}
           options={createOptions('pixKeyKinds', Object.keys(INPUT_PROPS_BY_PIX_KEY_KIND))}
           value={pixKeyKind}
