@@ -14,6 +14,7 @@ import { Skeleton, SkeletonGroup } from './Skeleton';
 import { Text } from './Text';
 
 const PHOTO_HEIGHT = 104;
+const NO_BREAK_SPACE = '\u00a0';
 
 /**
  * Opens the class. With `isInVenue` it names the court, and leaves out the venue and its photo.
@@ -27,7 +28,9 @@ export function ClassCard({ classGroup, isInVenue = false }) {
   const seatsBadge = getSeatsBadge(classGroup);
   const teacherName = t('teacherName', { name: teacher.name });
   const trialLabel = trialOffered && countFreeSeats(classGroup) > 0 ? t('trial.badge') : null;
-  const location = isInVenue ? [court.name] : [venue.name, formatDistance(distanceKm)];
+  const location = isInVenue
+    ? [court.name]
+    : [venue.name, formatDistance(distanceKm).replace(' ', NO_BREAK_SPACE)];
   const details = [formatClassTime(classGroup), ...location].join(' · ');
   const price = formatPrice(classGroup.monthlyPriceCents) + t('perMonth');
   const labelParts = [

@@ -5,7 +5,7 @@ import { spacing } from '../theme';
 import { getClassSummary } from '../utils/classes';
 import { formatShortDate, formatTime } from '../utils/datetime';
 import { getEnrollmentBadge, getEnrollmentState } from '../utils/enrollments';
-import { formatPrice } from '../utils/money';
+import { formatAmount, formatPrice } from '../utils/money';
 import { CalendarEventButton } from './AddToCalendarButton';
 import { Badge } from './Badge';
 import { Card } from './Card';
@@ -17,7 +17,7 @@ import { VenueSummary } from './VenueSummaryCard';
 /** @param {{enrollment: import('../utils/enrollments').Enrollment}} props */
 export function EnrollmentCard({ enrollment, style }) {
   const { t } = useTranslation('classes');
-  const { classGroup, kind, subscription, nextSessions } = enrollment;
+  const { classGroup, kind, subscription, nextSessions, refundedCents } = enrollment;
   const [nextSession] = nextSessions;
 
   return (
@@ -39,6 +39,13 @@ export function EnrollmentCard({ enrollment, style }) {
         <DetailRow
           label={t('enrollment.price')}
           value={t('enrollment.free')}
+          valueColor="success"
+        />
+      )}
+      {refundedCents > 0 && (
+        <DetailRow
+          label={t('enrollment.refundTotal')}
+          value={formatAmount(refundedCents)}
           valueColor="success"
         />
       )}

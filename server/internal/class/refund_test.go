@@ -59,6 +59,7 @@ func TestDateBlockedBeforeTheEnrollmentIsRefundedOnPayment(t *testing.T) {
 
 	player, enrollmentID := f.createEnrolledPlayer()
 
+	assert.Contains(t, string(player.Get("/notifications").Body), "48,00")
 	assert.Equal(t, dateShareCents, f.getRefundedCents(player, enrollmentID))
 }
 

@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { Notice } from '../../../components/Notice';
 import { formatInlineDate, formatTime } from '../../../utils/datetime';
 import { formatLastPaidDate, getEnrollmentState } from '../../../utils/enrollments';
-import { formatAmount } from '../../../utils/money';
 
 const EXPLAINED_END_CAUSES = ['player', 'owner', 'unpaid', 'converted'];
 
@@ -45,22 +44,16 @@ function getStateNotice(enrollment, t) {
   }
 }
 
-/** What the player must do or know about an enrolment, and the status of its refund. */
+/** What the player must do or know about an enrolment, including a pending refund. */
 export function EnrollmentNotices({ enrollment }) {
   const { t } = useTranslation('classes');
-  const { refundedCents, isRefundPending } = enrollment;
   const stateNotice = getStateNotice(enrollment, t);
-  const refundKey = isRefundPending ? 'checkout:outcomes.refund' : 'notices.refunded';
 
   return (
     <>
       {stateNotice && <Notice {...stateNotice} />}
-      {refundedCents > 0 && (
-        <Notice
-          tone="success"
-          icon="cash-refund"
-          message={t(refundKey, { amount: formatAmount(refundedCents) })}
-        />
+      {enrollment.isRefundPending && (
+        <Notice tone="success" icon="cash-refund" message={t('notices.refundPending')} />
       )}
     </>
   );

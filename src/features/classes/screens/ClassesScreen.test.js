@@ -24,7 +24,7 @@ test('a card gives the level, time, distance, teacher, price, seats and trial', 
   await renderClasses(PAGE);
 
   expect(await screen.findByRole('button', { name: /^Society · Iniciante/ })).toHaveAccessibleName(
-    /Quartas, 19:00 · Arena Vila Madalena · 1,4 km, Prof. Marina Alves, R\$\s240\/mês, Últimas 2 vagas, Aula experimental grátis$/,
+    /Quartas, 19:00 · Arena Vila Madalena · 1,4\skm, Prof. Marina Alves, R\$\s240\/mês, Últimas 2 vagas, Aula experimental grátis$/,
   );
 });
 

@@ -20,7 +20,8 @@ export function RosterRow({ entry }) {
   const [isOpen, setIsOpen] = useState(false);
   const { playerName, playerPhone } = entry;
   const state = getEnrollmentState(entry);
-  const date = state === 'trial' ? formatShortDate(entry.date) : formatDate(entry.date, 'll');
+  const date =
+    state === 'trial' ? formatShortDate(entry.date) : formatDate(entry.date, 'D MMM YYYY');
   const close = () => setIsOpen(false);
 
   return (
@@ -43,7 +44,7 @@ export function RosterRow({ entry }) {
       {isOpen && (
         <Sheet title={playerName} message={formatPhone(playerPhone)} onClose={close}>
           <ContactButtons phone={playerPhone} />
-          <Button variant="quiet" label={t('common:actions.close')} onPress={close} />
+          <Button variant="secondary" label={t('common:actions.close')} onPress={close} />
         </Sheet>
       )}
     </>
