@@ -8,6 +8,7 @@ import { AddSessionToCalendarButton, EnrollmentCard } from '../../../components/
 import { ListGroup } from '../../../components/ListGroup';
 import { ListRow } from '../../../components/ListRow';
 import { QueryView } from '../../../components/QueryView';
+import { ResumeRenewalButton } from '../../../components/ResumeRenewalButton';
 import { Screen } from '../../../components/Screen';
 import { ScreenHeader } from '../../../components/ScreenHeader';
 import { CardSkeletons } from '../../../components/Skeleton';
@@ -114,6 +115,9 @@ function MainAction({ enrollment }) {
         onPress={() => navigation.navigate('Checkout', checkoutParams)}
       />
     );
+  }
+  if (state === 'cancelling') {
+    return <ResumeRenewalButton subscriptionId={id} />;
   }
   return (
     <Button

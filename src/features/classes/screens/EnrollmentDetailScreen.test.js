@@ -112,3 +112,12 @@ test('a pending refund is announced', async () => {
 
   expect(screen.getByText(/^Seu reembolso está a caminho/)).toBeOnTheScreen();
 });
+
+test('a cancelling enrolment can resume its renewals', async () => {
+  const requests = mockRoute('POST /subscriptions/:id/resume', {});
+  const { user } = await renderDetail(createEnrollment({ status: 'cancelling' }));
+
+  await user.press(screen.getByRole('button', { name: 'Voltar a renovar' }));
+
+  await waitFor(() => expect(requests[0].params).toEqual({ id: 'enrollment-1' }));
+});

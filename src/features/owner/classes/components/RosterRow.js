@@ -1,9 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
 import { Avatar } from '../../../../components/Avatar';
-import { Badge } from '../../../../components/Badge';
 import { Button } from '../../../../components/Button';
 import { ListRow } from '../../../../components/ListRow';
 import { Sheet } from '../../../../components/Sheet';
@@ -11,8 +9,6 @@ import { formatDate, formatShortDate } from '../../../../utils/datetime';
 import { getEnrollmentState } from '../../../../utils/enrollments';
 import { formatPhone } from '../../../../utils/identifiers';
 import { ContactButtons } from '../../components/ContactButtons';
-
-const BADGE_TONES = { trial: 'info', cancelling: 'neutral' };
 
 /** One player of a class. It opens a sheet with the ways to contact them. */
 export function RosterRow({ entry }) {
@@ -29,16 +25,7 @@ export function RosterRow({ entry }) {
       <ListRow
         leading={<Avatar name={playerName} tone={state === 'trial' ? 'info' : 'accentSoft'} />}
         title={playerName || t('profile:deletedAccount')}
-        subtitle={state === 'trial' ? date : t('roster.since', { date })}
-        trailing={
-          BADGE_TONES[state] && (
-            <Badge
-              tone={BADGE_TONES[state]}
-              label={t(`roster.states.${state}`)}
-              style={styles.badge}
-            />
-          )
-        }
+        subtitle={t(`roster.states.${state}`, { date })}
         onPress={playerPhone ? () => setIsOpen(true) : undefined}
       />
       {isOpen && (
@@ -50,7 +37,3 @@ export function RosterRow({ entry }) {
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  badge: { maxWidth: '45%' },
-});

@@ -14,10 +14,24 @@ const ENTRY = {
   playerPhone: '11987654321',
 };
 
-test('counts the taken seats that have no entry as awaiting payment', async () => {
+function renderRoster(entry) {
   const classGroup = createClassGroup({ enrolledCount: 3 });
-  mockRoute('GET /classes/:id/roster', { classGroup, entries: [ENTRY], endRefundCents: 0 });
-  await renderScreen(ClassRosterScreen, { params: { classId: 'class-1' } });
+  mockRoute('GET /classes/:id/roster', { classGroup, entries: [entry], endRefundCents: 0 });
+  return renderScreen(ClassRosterScreen, { params: { classId: 'class-1' } });
+}
+
+test('counts the taken seats that have no entry as awaiting payment', async () => {
+  await renderRoster(ENTRY);
 
   expect(await screen.findByText('2 vagas aguardam pagamento.')).toBeOnTheScreen();
+});
+
+test.each([
+  [{}, 'Desde 1 mar 2027'],
+  [{ status: 'cancelling' }, 'Não renova · desde 1 mar 2027'],
+  [{ kind: 'trial' }, 'Experimental · Seg, 1 mar'],
+])('an entry with %j reads %s', async (overrides, expectedText) => {
+  await renderRoster({ ...ENTRY, ...overrides });
+
+  expect(await screen.findByText(expectedText)).toBeOnTheScreen();
 });
