@@ -4,6 +4,7 @@ import (
 	"context"
 	"errors"
 	"math/rand/v2"
+	"slices"
 
 	"github.com/google/uuid"
 
@@ -18,11 +19,12 @@ func FillClasses(ctx context.Context, server *app.App, fakeServices *fakes.Servi
 	if err != nil {
 		return err
 	}
+	photoIDsByVenue := slices.Repeat([][]uuid.UUID{{}}, len(venueFixtures))
 	return database.Transact(ctx, server.DB, func(tx *database.Tx) error {
 		s := &seeder{
 			tx: tx, services: server.Services, partner: fakeServices.Partner,
 			now: fakeServices.Clock.Now(), random: rand.New(rand.NewPCG(1, 1)),
 		}
-		return errors.Join(s.createPlayers(), s.createVenues(make([][]uuid.UUID, len(venueFixtures))), s.createClasses())
+		return errors.Join(s.createPlayers(), s.createVenues(photoIDsByVenue), s.createClasses())
 	})
 }

@@ -34,7 +34,7 @@ export function ClassDetailScreen({ route }) {
   return (
     <Screen
       header={<ScreenHeader title={t('detail.title')} />}
-      offlineMessage={t('detail.offline')}
+      offlineMessage={t(detail?.enrollment ? 'common:offline.savedData' : 'detail.offline')}
       footer={detail && <ClassActions detail={detail} />}
     >
       <QueryView query={detailQuery} skeleton={<CardSkeletons heights={[150, 64, 124, 140]} />}>
