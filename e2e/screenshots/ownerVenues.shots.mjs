@@ -1,5 +1,5 @@
 import { getButton, VENUE_NAME } from '../support/booking.mjs';
-import { captureRequestStates, captureVisible } from '../support/captureStates.mjs';
+import { captureOffline, captureRequestStates, captureVisible } from '../support/captureStates.mjs';
 import { createDraftOwner, openOwnerTab, switchToOwnerMode } from '../support/dashboard.mjs';
 import {
   capture,
@@ -56,6 +56,7 @@ test('new venue', async ({ openApp }) => {
   await openPinStep(page);
   await expect(page.getByRole('img', { name: /Pino da arena|Venue pin/ })).toBeVisible();
   await capture(page, 'owner-venue-pin');
+  await captureOffline(page, 'owner-venue-pin-offline');
   await confirmPin(page);
   await expect(page.getByText(/^1 (de|of) 4$/)).toBeVisible();
   await dismissToast(page);

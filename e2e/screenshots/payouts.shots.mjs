@@ -1,5 +1,5 @@
 import { getButton, getHeading, getRadio } from '../support/booking.mjs';
-import { captureRequestStates, captureVisible } from '../support/captureStates.mjs';
+import { captureOffline, captureRequestStates, captureVisible } from '../support/captureStates.mjs';
 import { createDraftOwner, switchToOwnerMode } from '../support/dashboard.mjs';
 import { capture, expect, OWNER_EMAIL, setOffline, test } from '../support/index.mjs';
 import {
@@ -53,6 +53,7 @@ test('form and statuses', async ({ openApp, createApi, control }) => {
   await submitPayoutStep(page);
   await expect(getHeading(page, /em análise|under review/)).toBeVisible();
   await capture(page, 'payout-account-pending');
+  await captureOffline(page, 'payout-account-pending-offline');
 
   await getButton(page, /Concluir|Done/).click();
   for (const [status, title] of [
