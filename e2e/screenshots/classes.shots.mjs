@@ -1,7 +1,6 @@
 import { getButton, getPayButton, getRadio, getTab } from '../support/booking.mjs';
-import { captureRequestStates, captureVisible } from '../support/captureStates.mjs';
+import { captureOffline, captureRequestStates, captureVisible } from '../support/captureStates.mjs';
 import {
-  captureOffline,
   captureSheet,
   closeSheet,
   getClassCard,

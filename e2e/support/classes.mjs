@@ -4,9 +4,8 @@ import { expect } from '@playwright/test';
 import moment from 'moment-timezone';
 import { OWNER_EMAIL } from './accounts.mjs';
 import { test as bookingTest, getButton, getTab } from './booking.mjs';
-import { captureInViewport, captureVisible } from './captureStates.mjs';
+import { captureInViewport } from './captureStates.mjs';
 import { switchToOwnerMode } from './dashboard.mjs';
-import { setOffline } from './device.mjs';
 
 export const getSheetButton = (page, name) => getButton(page.getByRole('dialog'), name);
 
@@ -88,13 +87,4 @@ export async function captureSheet(page, name) {
 export async function closeSheet(page) {
   await page.getByRole('dialog').getByRole('button').last().click();
   await expect(page.getByRole('dialog')).toBeHidden();
-}
-
-/** Captures the current screen under the Offline banner, and reconnects. */
-export async function captureOffline(page, name) {
-  const banner = page.getByText('Offline.').filter({ visible: true }).last();
-  await setOffline(page, true);
-  await captureVisible(page, banner, name);
-  await setOffline(page, false);
-  await expect(banner).toBeHidden();
 }
