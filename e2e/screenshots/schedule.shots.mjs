@@ -1,9 +1,6 @@
 import { getButton, getRadio, test } from '../support/booking.mjs';
-import {
-  captureInViewport,
-  captureRequestStates,
-  captureVisible,
-} from '../support/captureStates.mjs';
+import { captureRequestStates, captureVisible } from '../support/captureStates.mjs';
+import { captureSheet, closeSheet } from '../support/classes.mjs';
 import { createDraftOwner, openOwnerTab } from '../support/dashboard.mjs';
 import { capture, expect, OWNER_EMAIL, setOffline } from '../support/index.mjs';
 import { pressBack } from '../support/ownerVenue.mjs';
@@ -11,6 +8,7 @@ import {
   createPaidBooking,
   dragOverFreeCells,
   getCell,
+  getFreeCell,
   openSchedule,
   pickEndTime,
   SCHEDULE_TAB,
@@ -27,13 +25,6 @@ test.use({ serverName: 'schedule' });
 
 const getAddButton = page => getButton(page, /Block or book a time|Bloquear ou reservar um/);
 
-async function captureSheet(page, name) {
-  const lastButton = page.getByRole('dialog').getByRole('button').last();
-  // With large text a sheet scrolls. The trial click scrolls to its end.
-  await lastButton.click({ trial: true });
-  await captureInViewport(page, lastButton, name);
-}
-
 /** Captures the screen once being offline has disabled `button`, then reconnects. */
 async function captureOffline(page, button, name) {
   await setOffline(page, true);
@@ -41,11 +32,6 @@ async function captureOffline(page, button, name) {
   await capture(page, name);
   await setOffline(page, false);
   await expect(button).toBeEnabled();
-}
-
-async function closeSheet(page) {
-  await page.getByRole('dialog').getByRole('button').last().click();
-  await expect(page.getByRole('dialog')).toBeHidden();
 }
 
 async function discardForm(page) {
@@ -202,7 +188,12 @@ test('twenty courts keep their headings and the time axis in view', async ({
   }
   const page = await openSchedule(openApp, (await getNextWeekday(control, MONDAY)).format(), email);
 
-  await getCell(page, 'Free|Livre', 'Quadra coberta de areia 20', '19:00').scrollIntoViewIfNeeded();
+  const lastCell = getFreeCell(page, 'Quadra coberta de areia 20', '19:00');
+  await getFreeCell(page, 'Quadra coberta de areia 1', '19:00').hover();
+  await expect(lastCell).not.toBeAttached();
+
+  await page.mouse.wheel(5000, 0);
+  await lastCell.scrollIntoViewIfNeeded();
 
   await expect(page.getByText('Quadra coberta de areia 20')).toBeInViewport();
   await expect(page.getByText('19:00', { exact: true })).toBeInViewport();

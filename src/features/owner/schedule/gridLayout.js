@@ -15,6 +15,8 @@
  * @property {Slot[]} openSlots
  * @property {(MinuteRange & {entry: Schemas['ScheduleEntry']})[]} items Clipped to `dayRange`.
  */
+import { weakMapMemoize } from '@reduxjs/toolkit';
+
 import { createVenueTime } from '../../../utils/datetime';
 
 export const MINUTES_PER_HOUR = 60;
@@ -57,10 +59,13 @@ function buildColumn(court, day, timeZone) {
   };
 }
 
+// A refetch keeps the objects that did not change, so their columns need not render again.
+const getColumn = weakMapMemoize(buildColumn);
+
 /** @param {Schemas['Schedule']} schedule */
 export function buildColumns(schedule, timeZone) {
   return schedule.courts.flatMap(({ court, days }) =>
-    days.map(day => buildColumn(court, day, timeZone)),
+    days.map(day => getColumn(court, day, timeZone)),
   );
 }
 

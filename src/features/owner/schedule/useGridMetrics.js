@@ -37,6 +37,7 @@ export function useGridMetrics({ startMinute, endMinute }, columnCount, isWeek) 
     return {
       visibleRange: { startMinute, endMinute },
       axisWidth,
+      visibleCount,
       columnWidth: bodyWidth / visibleCount,
       height: getOffset(endMinute),
       getOffset,

@@ -102,25 +102,32 @@ export function ScheduleGrid({ columns, isWeek, today, nowMs, ...columnProps }) 
               <View style={styles.hourLine} />
             </View>
           ))}
-          <Animated.ScrollView
+          <Animated.FlatList
             horizontal
             nestedScrollEnabled
             showsHorizontalScrollIndicator={false}
             scrollEventThrottle={16}
             onScroll={handleScroll}
             contentContainerStyle={styles.columns}
-          >
-            {columns.map(column => (
+            data={columns}
+            getItemLayout={(_columns, index) => ({
+              index,
+              length: columnWidth,
+              offset: columnWidth * index,
+            })}
+            initialNumToRender={Math.ceil(metrics.visibleCount)}
+            maxToRenderPerBatch={2}
+            windowSize={5}
+            renderItem={({ item }) => (
               <GridColumn
-                key={column.key}
-                column={column}
+                column={item}
                 metrics={metrics}
                 nowMs={nowMs}
                 isCompact={isWeek}
                 {...columnProps}
               />
-            ))}
-          </Animated.ScrollView>
+            )}
+          />
         </View>
       </ScrollView>
     </View>

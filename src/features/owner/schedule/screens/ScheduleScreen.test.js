@@ -1,5 +1,6 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
+import { api } from '../../../../api';
 import { createJsonResponse, createProblemResponse, mockRoute } from '../../../../testing/mockApi';
 import { renderScreen } from '../../../../testing/renderScreen';
 import {
@@ -14,6 +15,7 @@ import {
   MONDAY,
   TUESDAY,
 } from '../../../../testing/venueFixtures';
+import * as gridLayout from '../gridLayout';
 import { ScheduleScreen } from './ScheduleScreen';
 
 const SCHEDULE_ROUTE = 'GET /venues/:id/schedule';
@@ -103,6 +105,27 @@ test('returning to today stores no date, so the grid follows the next day', asyn
   await user.press(screen.getByRole('radio', { name: /^Hoje/ }));
 
   expect(getCurrentRoute().params).toEqual({ date: undefined });
+});
+
+test("an update renders only the changed court's column", async () => {
+  const { store } = await renderSchedule(createSchedule());
+  await findButton(/^Livre, Areia 1, .*15:00 – 16:00/);
+  // A column calls this once in each render.
+  const renderSpy = jest.spyOn(gridLayout, 'listClosedRanges');
+
+  await act(() =>
+    store.dispatch(
+      api.util.upsertQueryData(
+        'getSchedule',
+        { id: 'venue-1', date: MONDAY },
+        createSchedule([BLOCK]),
+      ),
+    ),
+  );
+
+  expect(await screen.findByText('Troca da rede')).toBeOnTheScreen();
+  expect(renderSpy.mock.calls.map(([column]) => column.court.name)).toEqual(['Society 1']);
+  renderSpy.mockRestore();
 });
 
 test('the week view requests seven days of the chosen court from Monday', async () => {
