@@ -22,13 +22,14 @@ func QueueCardDeletion(tx *database.Tx, card SavedCard) error {
 	return tx.Create(&CardDeletion{ID: database.NewID(), Card: references, NextAttemptAt: tx.NowFunc()}).Error
 }
 
-// discardCardOfDeletedPlayer moves the card of charge to the deletion queue if playerID is a deleted account.
-func discardCardOfDeletedPlayer(tx *database.Tx, playerID uuid.UUID, charge *Charge) error {
-	if charge.Card == nil {
+// discardCardOfDeletedPlayer moves the card of charge to the deletion queue if the player of payment
+// is a deleted account. A later event about the charge that paid, such as its refund, queues nothing.
+func discardCardOfDeletedPlayer(tx *database.Tx, payment Payment, charge *Charge) error {
+	if charge.Card == nil || charge.Ref == payment.ChargeRef {
 		return nil
 	}
 	var isDeleted bool
-	err := tx.Raw("SELECT deleted_at IS NOT NULL FROM users WHERE id = ?", playerID).Scan(&isDeleted).Error
+	err := tx.Raw("SELECT deleted_at IS NOT NULL FROM users WHERE id = ?", payment.PlayerID).Scan(&isDeleted).Error
 	if err != nil || !isDeleted {
 		return err
 	}

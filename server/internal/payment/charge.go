@@ -118,7 +118,7 @@ func (s *Service) applyCharge(tx *database.Tx, payment *Payment, subject Subject
 	if charge.Status != ChargePaid {
 		return nil
 	}
-	if err := discardCardOfDeletedPlayer(tx, payment.PlayerID, &charge); err != nil {
+	if err := discardCardOfDeletedPlayer(tx, *payment, &charge); err != nil {
 		return err
 	}
 	if payment.ChargeRef == "" && charge.PaidCents == payment.AmountCents {
