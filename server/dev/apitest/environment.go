@@ -43,11 +43,22 @@ type Environment struct {
 func Start(t *testing.T, configure ...func(*config.Config)) *Environment {
 	t.Helper()
 	t.Parallel()
+	return StartOnDatabase(t, CreateDatabase(t), configure...)
+}
+
+// CreateDatabase creates an empty database that the end of the test drops.
+func CreateDatabase(t *testing.T) (databaseURL string) {
+	t.Helper()
 	databaseURL, err := devdb.NewScratchURL("temquadra_test")
 	require.NoError(t, err)
 	require.NoError(t, devdb.CreateIfMissing(t.Context(), databaseURL))
 	t.Cleanup(func() { assert.NoError(t, devdb.Drop(context.Background(), databaseURL)) })
+	return databaseURL
+}
 
+// StartOnDatabase is Start for a database that the test has prepared.
+func StartOnDatabase(t *testing.T, databaseURL string, configure ...func(*config.Config)) *Environment {
+	t.Helper()
 	fakeServices, err := fakes.Start(fakeclock.NewStopped(March(1, "10:00")), "")
 	require.NoError(t, err)
 	t.Cleanup(fakeServices.Close)

@@ -64,7 +64,13 @@ func NewCourtInput() openapi.CourtInput {
 // CreatePlayer returns the client of a new user with a complete profile.
 func (e *Environment) CreatePlayer() Client {
 	e.T.Helper()
-	user, err := seed.FindOrCreatePlayer(e.App.DB, fmt.Sprintf("%s@example.com", rand.Text()))
+	return e.SignInAs(fmt.Sprintf("%s@example.com", rand.Text()))
+}
+
+// SignInAs returns the client of the user with email, who is created as a player if unknown.
+func (e *Environment) SignInAs(email string) Client {
+	e.T.Helper()
+	user, err := seed.FindOrCreatePlayer(e.App.DB, email)
 	require.NoError(e.T, err)
 	token, err := e.App.Services.Accounts.CreateSession(e.App.DB, user.ID)
 	require.NoError(e.T, err)

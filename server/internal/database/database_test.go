@@ -1,29 +1,19 @@
 package database_test
 
 import (
-	"context"
 	"testing"
 
 	"github.com/stretchr/testify/require"
 	"golang.org/x/sync/errgroup"
 
-	"temquadra/server/dev/devdb"
+	"temquadra/server/dev/apitest"
 	"temquadra/server/internal/clock"
 	"temquadra/server/internal/database"
 )
 
-func createEmptyDatabase(t *testing.T) (databaseURL string) {
-	t.Helper()
-	databaseURL, err := devdb.NewScratchURL("temquadra_test")
-	require.NoError(t, err)
-	require.NoError(t, devdb.CreateIfMissing(t.Context(), databaseURL))
-	t.Cleanup(func() { require.NoError(t, devdb.Drop(context.Background(), databaseURL)) })
-	return databaseURL
-}
-
 func TestInstancesThatStartTogetherAllMigrate(t *testing.T) {
 	t.Parallel()
-	databaseURL := createEmptyDatabase(t)
+	databaseURL := apitest.CreateDatabase(t)
 
 	var group errgroup.Group
 	for range 4 {
@@ -35,7 +25,7 @@ func TestInstancesThatStartTogetherAllMigrate(t *testing.T) {
 
 func TestAsynchronousCommitEndsWithItsStatement(t *testing.T) {
 	t.Parallel()
-	db, err := database.Open(t.Context(), createEmptyDatabase(t), 1, clock.System{})
+	db, err := database.Open(t.Context(), apitest.CreateDatabase(t), 1, clock.System{})
 	require.NoError(t, err)
 	defer func() { require.NoError(t, database.Close(db)) }()
 	require.NoError(t, db.Exec("SET synchronous_commit = on").Error)
