@@ -1,7 +1,6 @@
 import { getButton } from '../support/booking.mjs';
-import { captureInViewport } from '../support/captureStates.mjs';
+import { captureInViewport, captureOffline } from '../support/captureStates.mjs';
 import { capture, createUniqueEmail, expect, readSignInCode, test } from '../support/index.mjs';
-import { captureOffline } from '../support/profile.mjs';
 
 test('sign-in', async ({ openApp, control }) => {
   const email = createUniqueEmail();
@@ -20,14 +19,14 @@ test('sign-in', async ({ openApp, control }) => {
   await emailInput.fill(email);
   await expect(page.getByRole('alert')).toBeHidden();
   await capture(page, 'email');
-  await captureOffline(page, 'email');
+  await captureOffline(page, 'email-offline');
 
   await getButton(page, /Enviar código|Send code/).click();
   const code = await readSignInCode(control, email);
   const codeInput = page.getByRole('textbox', { name: /6 dígitos|6-digit/ });
   await codeInput.fill('482');
   await capture(page, 'code');
-  await captureOffline(page, 'code');
+  await captureOffline(page, 'code-offline');
 
   await codeInput.fill(code === '000000' ? '111111' : '000000');
   await expect(page.getByRole('alert')).toBeVisible();
@@ -42,7 +41,7 @@ test('sign-in', async ({ openApp, control }) => {
   await page.getByLabel('CPF').fill('52998224726');
   await page.getByLabel('CPF').press('Enter');
   await captureInViewport(page, page.getByRole('alert'), 'first-profile-invalid');
-  await captureOffline(page, 'first-profile');
+  await captureOffline(page, 'first-profile-offline');
 });
 
 test('expired session', async ({ openApp }) => {

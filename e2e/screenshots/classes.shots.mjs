@@ -1,13 +1,12 @@
 import { getButton, getPayButton, getRadio, getTab } from '../support/booking.mjs';
-import { captureOffline, captureRequestStates, captureVisible } from '../support/captureStates.mjs';
 import {
+  captureOffline,
+  captureRequestStates,
   captureSheet,
+  captureVisible,
   closeSheet,
-  getClassCard,
-  getSheetButton,
-  openEnrollments,
-  test,
-} from '../support/classes.mjs';
+} from '../support/captureStates.mjs';
+import { getClassCard, getSheetButton, openEnrollments, test } from '../support/classes.mjs';
 import { capture, createUniqueEmail, expect, OWNER_EMAIL, setOffline } from '../support/index.mjs';
 import { pressBack } from '../support/ownerVenue.mjs';
 import { openVenue } from '../support/venue.mjs';

@@ -1,12 +1,12 @@
 import { getButton, getHeading, getRadio, getTab } from '../support/booking.mjs';
-import { captureOffline, captureRequestStates, captureVisible } from '../support/captureStates.mjs';
 import {
+  captureOffline,
+  captureRequestStates,
   captureSheet,
+  captureVisible,
   closeSheet,
-  getClassCard,
-  getSheetButton,
-  openOwnerClasses,
-} from '../support/classes.mjs';
+} from '../support/captureStates.mjs';
+import { getClassCard, getSheetButton, openOwnerClasses } from '../support/classes.mjs';
 import { capture, createUniqueEmail, OWNER_EMAIL } from '../support/index.mjs';
 import { pressBack } from '../support/ownerVenue.mjs';
 import { COURT_INPUT, test } from '../support/scheduleOwner.mjs';

@@ -1,5 +1,5 @@
 import { getButton } from '../support/booking.mjs';
-import { captureInViewport, captureVisible } from '../support/captureStates.mjs';
+import { captureSheet, captureVisible } from '../support/captureStates.mjs';
 import { openOwnerTab } from '../support/dashboard.mjs';
 import { capture, createUniqueEmail, expect } from '../support/index.mjs';
 import { getTab, pressBack } from '../support/ownerVenue.mjs';
@@ -10,13 +10,6 @@ const COURT_NAME = 'Quadra coberta de grama sintética com arquibancada';
 const PLAYER_NAME = 'Maria Aparecida Gonçalves de Albuquerque Vasconcelos';
 
 test.use({ serverName: 'owner-long-names' });
-
-/** With large text a sheet scrolls. The trial click waits for it to open and scrolls to its end. */
-async function captureSheetEnd(page, name) {
-  const lastButton = page.getByRole('dialog').getByRole('button').last();
-  await lastButton.click({ trial: true });
-  await captureInViewport(page, lastButton, name);
-}
 
 test('long names, and a second venue', async ({ openApp, createApi, control, court }) => {
   test.slow();
@@ -53,7 +46,7 @@ test('long names, and a second venue', async ({ openApp, createApi, control, cou
   await playerButton.scrollIntoViewIfNeeded();
   await capture(page, 'owner-long-dashboard');
   await getButton(page, /Trocar de arena|Switch venue/).click();
-  await captureSheetEnd(page, 'owner-long-venue-selector');
+  await captureSheet(page, 'owner-long-venue-selector');
   await page.getByRole('radio', { checked: true }).click();
   await getButton(page, /A receber na quadra|Due at the court/).click();
   await expect(page.getByText(/Abra uma para|Open one to/)).toBeVisible();
@@ -82,5 +75,5 @@ test('long names, and a second venue', async ({ openApp, createApi, control, cou
   await pressBack(page);
   await getButton(page, /Anexo/).click();
   await getButton(page, /Excluir rascunho|Delete draft/).click();
-  await captureSheetEnd(page, 'owner-long-draft-deletion');
+  await captureSheet(page, 'owner-long-draft-deletion');
 });

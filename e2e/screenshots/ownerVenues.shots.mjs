@@ -1,5 +1,11 @@
 import { getButton, VENUE_NAME } from '../support/booking.mjs';
-import { captureOffline, captureRequestStates, captureVisible } from '../support/captureStates.mjs';
+import {
+  captureOffline,
+  captureRequestStates,
+  captureSheet,
+  captureVisible,
+  closeSheet,
+} from '../support/captureStates.mjs';
 import { createDraftOwner, openOwnerTab, switchToOwnerMode } from '../support/dashboard.mjs';
 import {
   capture,
@@ -39,14 +45,6 @@ const failRequest = route => route.fulfill({ status: 500, json: { code: 'interna
 const openVenueList = openApp => openOwnerTab(openApp, OWNER_EMAIL, TAB_NAME);
 const getVenueCard = page => getButton(page, new RegExp(`(No mapa|Live).*${VENUE_NAME}`));
 
-async function captureSheet(page, name, closeLabel) {
-  const closeButton = page.getByRole('dialog').getByRole('button', { name: closeLabel });
-  await closeButton.click({ trial: true });
-  await capture(page, name);
-  await closeButton.click();
-  await expect(page.getByRole('dialog')).toBeHidden();
-}
-
 test('new venue', async ({ openApp }) => {
   const page = await openApp({ email: createUniqueEmail() });
   await startNewVenue(page);
@@ -68,7 +66,8 @@ test('new venue', async ({ openApp }) => {
   await pickPhotos(page, ['beach-drone', 'beach-courtside', 'padel-drone'].map(getPicturePath));
   await expect(getButton(page, /(Foto|Photo) 3/)).toBeVisible();
   await getButton(page, /(Foto|Photo) 2/).click();
-  await captureSheet(page, 'owner-photo-actions', /Fechar|Close/);
+  await captureSheet(page, 'owner-photo-actions');
+  await closeSheet(page);
   await pressBack(page);
   await expect(page.getByText(/^2 (de|of) 4$/)).toBeVisible();
   await capture(page, 'owner-checklist');
@@ -97,7 +96,8 @@ test('live venue', async ({ openApp }) => {
   await capture(page, 'owner-venues');
   await getVenueCard(page).click();
   await getButton(page, /Pausar arena|Pause venue/).click();
-  await captureSheet(page, 'owner-venue-pause', /Manter|Keep/);
+  await captureSheet(page, 'owner-venue-pause');
+  await closeSheet(page);
   await capture(page, 'owner-checklist-live');
   await getButton(page, /Pausar arena|Pause venue/).click();
   await getButton(page, /^(Pausar|Pause)$/).click();
@@ -130,13 +130,15 @@ test('court editor', async ({ openApp }) => {
   await getButton(page, /^Society 1/).click();
   await getButton(page, /Excluir quadra|Delete court/).click();
   await getButton(page, /^(Excluir|Delete)$/).click();
-  await captureSheet(page, 'owner-court-commitments', /Fechar|Close/);
+  await captureSheet(page, 'owner-court-commitments');
+  await closeSheet(page);
   await capture(page, 'owner-court-details');
 
   await getTab(page, /Horários|Hours/).click();
   await getButton(page, /^Intervalo?$/).click();
   await getButton(page, /Copiar para|Copy to/).click();
-  await captureSheet(page, 'owner-court-copy-hours', /Cancel/);
+  await captureSheet(page, 'owner-court-copy-hours');
+  await closeSheet(page);
   await capture(page, 'owner-court-hours');
 
   await getTab(page, /Preços|Prices/).click();
@@ -151,7 +153,8 @@ test('court editor', async ({ openApp }) => {
   await getButton(page, /Ocultar valores|Hide amounts/).scrollIntoViewIfNeeded();
   await capture(page, 'owner-court-amounts');
   await getButton(page, /Copiar de outra|Copy from another/).click();
-  await captureSheet(page, 'owner-court-copy-prices', /Cancel/);
+  await captureSheet(page, 'owner-court-copy-prices');
+  await closeSheet(page);
 });
 
 test('loading, error and offline', async ({ openApp }) => {
@@ -166,26 +169,26 @@ test('loading, error and offline', async ({ openApp }) => {
   await expect(getButton(page, /Pausar arena|Pause venue/)).toBeVisible();
 
   await setOffline(page, true);
-  const captureOffline = name =>
+  const captureWhileOffline = name =>
     captureVisible(page, page.getByText('Offline.').last(), `${name}-offline`);
-  await captureOffline('owner-checklist');
+  await captureWhileOffline('owner-checklist');
   for (const [buttonName, name] of [
     [/Endereço e|Address and/, 'owner-venue-editor'],
     [/^(Fotos|Photos)/, 'owner-photos'],
   ]) {
     await getButton(page, buttonName).click();
-    await captureOffline(name);
+    await captureWhileOffline(name);
     await pressBack(page);
   }
   await getButton(page, /Quadras e preços|Courts and prices/).click();
-  await captureOffline('owner-courts');
+  await captureWhileOffline('owner-courts');
   await getButton(page, /^Society 1/).click();
   await getTab(page, /Preços|Prices/).click();
-  await captureOffline('owner-court');
+  await captureWhileOffline('owner-court');
   await pressBack(page);
   await pressBack(page);
   await pressBack(page);
-  await captureOffline('owner-venues');
+  await captureWhileOffline('owner-venues');
 });
 
 test('draft without courts, and its deletion', async ({ openApp, createApi }) => {

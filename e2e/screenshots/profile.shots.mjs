@@ -1,11 +1,12 @@
 import { createPaidBooking, getButton, getHeading, test } from '../support/booking.mjs';
 import {
   captureInViewport,
+  captureOffline,
   captureRequestStates,
   captureVisible,
 } from '../support/captureStates.mjs';
 import { capture, createUniqueEmail, expect, OWNER_EMAIL, setOffline } from '../support/index.mjs';
-import { captureOffline, openProfile } from '../support/profile.mjs';
+import { openProfile } from '../support/profile.mjs';
 
 const DELETE_ROW = /^(Excluir conta|Delete account)$/;
 
@@ -44,7 +45,7 @@ test('profile and settings', async ({ openApp, createApi, language }) => {
   }
   const page = await openProfileOf(openApp, email);
   await capture(page, 'profile');
-  await captureOffline(page, 'profile');
+  await captureOffline(page, 'profile-offline');
 
   await getButton(page, /Editar perfil|Edit profile/).click();
   await expect(getButton(page, /Alterar|Change/)).toBeVisible();
@@ -53,7 +54,7 @@ test('profile and settings', async ({ openApp, createApi, language }) => {
   await page.getByLabel('CPF').fill('52998224726');
   await page.getByLabel('CPF').press('Enter');
   await captureInViewport(page, page.getByRole('alert'), 'profile-edit-invalid');
-  await captureOffline(page, 'profile-edit');
+  await captureOffline(page, 'profile-edit-offline');
   await goBack(page);
   await getButton(page, /Descartar|Discard/).click();
 
@@ -65,7 +66,7 @@ test('profile and settings', async ({ openApp, createApi, language }) => {
   await getButton(page, /^(Ajuda|Help)/).click();
   await getButton(page, /Como cancelo|How do I cancel/).click();
   await capture(page, 'profile-help');
-  await captureOffline(page, 'profile-help');
+  await captureOffline(page, 'profile-help-offline');
   await page.getByRole('textbox', { name: /mensagem|message/ }).fill('Meu PIX não confirmou.');
   await getButton(page, /Enviar mensagem|Send message/).click();
   await expect(getHeading(page, /Mensagem enviada|Message sent/)).toBeVisible();
@@ -88,7 +89,7 @@ test('notification settings', async ({ openApp }) => {
       await getButton(page, /^(Notificações|Notifications)/).click();
     },
   );
-  await captureOffline(page, 'profile-notifications');
+  await captureOffline(page, 'profile-notifications-offline');
 });
 
 test('notifications offline', async ({ openApp, createApi, control, court }) => {
@@ -96,7 +97,7 @@ test('notifications offline', async ({ openApp, createApi, control, court }) => 
   await createPaidBooking(await createApi(email), control, court);
   const page = await openApp({ email, path: '/notifications' });
   await expect(getButton(page, /^(Não lida|Unread)/)).toBeVisible();
-  await captureOffline(page, 'notifications');
+  await captureOffline(page, 'notifications-offline');
 
   await setOffline(page, true);
   await page.reload();
@@ -108,7 +109,7 @@ test('privacy and deletion', async ({ openApp }) => {
   await getButton(page, /^(Privacidade|Privacy)/).click();
   await expect(getButton(page, /Exportar|Export/)).toBeVisible();
   await capture(page, 'profile-privacy');
-  await captureOffline(page, 'profile-privacy');
+  await captureOffline(page, 'profile-privacy-offline');
 
   await setOffline(page, true);
   await getButton(page, /Política de Privacidade|Privacy Notice/).click();

@@ -1,8 +1,13 @@
 import { getButton, getRadio, test } from '../support/booking.mjs';
-import { captureRequestStates, captureVisible } from '../support/captureStates.mjs';
-import { captureSheet, closeSheet } from '../support/classes.mjs';
+import {
+  captureOffline,
+  captureRequestStates,
+  captureSheet,
+  captureVisible,
+  closeSheet,
+} from '../support/captureStates.mjs';
 import { createDraftOwner, openOwnerTab } from '../support/dashboard.mjs';
-import { capture, expect, OWNER_EMAIL, setOffline } from '../support/index.mjs';
+import { capture, expect, OWNER_EMAIL } from '../support/index.mjs';
 import { pressBack } from '../support/ownerVenue.mjs';
 import {
   createPaidBooking,
@@ -24,15 +29,6 @@ const BOOKING_URL = /\/bookings\/[\w-]+$/;
 test.use({ serverName: 'schedule' });
 
 const getAddButton = page => getButton(page, /Block or book a time|Bloquear ou reservar um/);
-
-/** Captures the screen once being offline has disabled `button`, then reconnects. */
-async function captureOffline(page, button, name) {
-  await setOffline(page, true);
-  await expect(button).toBeDisabled();
-  await capture(page, name);
-  await setOffline(page, false);
-  await expect(button).toBeEnabled();
-}
 
 async function discardForm(page) {
   await closeSheet(page);
@@ -86,7 +82,7 @@ test('day, week and entries', async ({ openApp, createApi, control }) => {
   await page.getByRole('tab', { name: /Off-app|por fora/ }).click();
   await capture(page, 'schedule-form-customer');
   const saveButton = getButton(page, /Save booking|Salvar reserva/);
-  await captureOffline(page, saveButton, 'schedule-form-offline');
+  await captureOffline(page, 'schedule-form-offline');
   await saveButton.click();
   await page.getByRole('alert').scrollIntoViewIfNeeded();
   await capture(page, 'schedule-form-invalid');
@@ -102,7 +98,7 @@ test('day, week and entries', async ({ openApp, createApi, control }) => {
   await expect(getButton(page, /^Time da Padaria/)).toBeAttached();
   await capture(page, 'schedule-week');
 
-  await captureOffline(page, getAddButton(page), 'schedule-offline');
+  await captureOffline(page, 'schedule-offline');
 });
 
 test('booking, cancellation and conflict', async ({ openApp, createApi, control, court }) => {
@@ -120,13 +116,13 @@ test('booking, cancellation and conflict', async ({ openApp, createApi, control,
   await searchBooking(page, 'AAAAAA');
   await expect(page.getByRole('alert')).toBeVisible();
   await capture(page, 'schedule-search');
-  await captureOffline(page, getButton(page, /^(Search|Buscar)$/), 'schedule-search-offline');
+  await captureOffline(page, 'schedule-search-offline');
   await page.getByRole('textbox').fill(booking.code);
   await page.getByRole('textbox').press('Enter');
   const balanceButton = getButton(page, /Mark balance paid|Marcar saldo/);
   await expect(balanceButton).toBeVisible();
   await capture(page, 'owner-booking');
-  await captureOffline(page, balanceButton, 'owner-booking-offline');
+  await captureOffline(page, 'owner-booking-offline');
   await balanceButton.click();
   await captureSheet(page, 'owner-booking-balance');
   await getButton(page, /Yes, I received|Sim, recebi/).click();
@@ -138,7 +134,7 @@ test('booking, cancellation and conflict', async ({ openApp, createApi, control,
   await getButton(page, /Cancel booking|Cancelar reserva/).click();
   await getRadio(page, /Rain|Chuva/).click();
   const refundButton = getButton(page, /Cancel and refund|Cancelar e devolver/);
-  await captureOffline(page, refundButton, 'owner-booking-cancellation-offline');
+  await captureOffline(page, 'owner-booking-cancellation-offline');
   await capture(page, 'owner-booking-cancellation');
   await refundButton.click();
   await expect(page.getByText(/^(Cancelled|Cancelada)$/)).toBeVisible();

@@ -1,7 +1,6 @@
 import { getButton, getHeading } from '../support/booking.mjs';
-import { captureRequestStates, captureVisible } from '../support/captureStates.mjs';
+import { captureOffline, captureRequestStates, captureVisible } from '../support/captureStates.mjs';
 import { capture, createUniqueEmail, expect, test } from '../support/index.mjs';
-import { captureOffline } from '../support/profile.mjs';
 import { getDayTile, getNextWeekday, openVenue, TUESDAY } from '../support/venue.mjs';
 
 const VENUE_SEARCH_URL = /\/venues\?/;
@@ -68,7 +67,7 @@ test('offline, then long names', async ({ openApp }) => {
     json.items[0].name = LONG_NAME;
     await route.fulfill({ response, json });
   });
-  await captureOffline(page, 'map');
+  await captureOffline(page, 'map-offline');
   await captureVisible(page, page.getByText(LONG_NAME), 'map-long-name');
 });
 
@@ -88,7 +87,7 @@ test('filters', async ({ openApp, control }) => {
   await getButton(page, /^(Filtros|Filters)/).click();
   await expect(resultsButton).toBeVisible();
   await capture(page, 'filters');
-  await captureOffline(page, 'filters');
+  await captureOffline(page, 'filters-offline');
 
   await getDayTile(page, await getNextWeekday(control, TUESDAY)).click();
   await page.getByRole('radio', { name: '18:00' }).click();
@@ -113,7 +112,7 @@ test('place search', async ({ openApp }) => {
   await getButton(page, /^(Mudar o local|Change the search)/).click();
   await expect(getButton(page, 'Recife')).toBeVisible();
   await capture(page, 'places');
-  await captureOffline(page, 'places');
+  await captureOffline(page, 'places-offline');
 
   await captureRequestStates(page, /\/places\?/, 'places', () =>
     page.getByRole('textbox').fill('santa'),
@@ -142,7 +141,7 @@ test('venue details and photos', async ({ openApp }) => {
 
   await page.getByRole('tab', { name: /Sobre|About/ }).click();
   await capture(page, 'venue-about');
-  await captureOffline(page, 'venue-about');
+  await captureOffline(page, 'venue-about-offline');
 
   await getButton(page, /(Ampliar foto|Enlarge photo) 1/).click();
   await getButton(page, /Próxima foto|Next photo/).click();

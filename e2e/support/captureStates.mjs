@@ -43,3 +43,15 @@ export async function captureRequestStates(page, url, name, open) {
   await retryButton.click();
   await expect(retryButton).toBeHidden();
 }
+
+/** With large text a sheet scrolls. The trial click waits for it to open and scrolls to its end. */
+export async function captureSheet(page, name) {
+  const lastButton = page.getByRole('dialog').getByRole('button').last();
+  await lastButton.click({ trial: true });
+  await captureInViewport(page, lastButton, name);
+}
+
+export async function closeSheet(page) {
+  await page.getByRole('dialog').getByRole('button').last().click();
+  await expect(page.getByRole('dialog')).toBeHidden();
+}

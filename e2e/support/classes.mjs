@@ -1,10 +1,8 @@
 // Steps for classes. Labels match both languages, for the screenshots.
 import { randomBytes } from 'node:crypto';
-import { expect } from '@playwright/test';
 import moment from 'moment-timezone';
 import { OWNER_EMAIL } from './accounts.mjs';
 import { test as bookingTest, getButton, getTab } from './booking.mjs';
-import { captureInViewport } from './captureStates.mjs';
 import { switchToOwnerMode } from './dashboard.mjs';
 
 export const getSheetButton = (page, name) => getButton(page.getByRole('dialog'), name);
@@ -75,16 +73,4 @@ export async function openOwnerClasses(page) {
   await switchToOwnerMode(page);
   await getTab(page, /^(Painel|Dashboard)$/).click();
   await getButton(page, /^(Aulas|Classes)$/).click();
-}
-
-/** With large text a sheet scrolls. The trial click waits for it to open and scrolls to its end. */
-export async function captureSheet(page, name) {
-  const lastButton = page.getByRole('dialog').getByRole('button').last();
-  await lastButton.click({ trial: true });
-  await captureInViewport(page, lastButton, name);
-}
-
-export async function closeSheet(page) {
-  await page.getByRole('dialog').getByRole('button').last().click();
-  await expect(page.getByRole('dialog')).toBeHidden();
 }

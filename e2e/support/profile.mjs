@@ -1,16 +1,4 @@
 // Labels match both languages, for the screenshots.
-import { expect } from '@playwright/test';
-import { captureVisible } from './captureStates.mjs';
-import { setOffline } from './device.mjs';
-
-/** Captures the current screen under the Offline banner, then reconnects. */
-export async function captureOffline(page, name) {
-  const banner = page.getByRole('alert').filter({ hasText: 'Offline.' });
-  await setOffline(page, true);
-  await captureVisible(page, banner, `${name}-offline`);
-  await setOffline(page, false);
-  await expect(banner).toBeHidden();
-}
 
 export function openProfile(page) {
   return page.getByRole('tab', { name: /^(Perfil|Profile)$/ }).click();
