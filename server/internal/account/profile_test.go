@@ -2,12 +2,16 @@ package account_test
 
 import (
 	"net/http"
+	"sync"
 	"testing"
 	"time"
 
 	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
 
 	"temquadra/server/dev/apitest"
+	"temquadra/server/internal/account"
+	"temquadra/server/internal/apperror"
 	"temquadra/server/internal/httpapi/openapi"
 )
 
@@ -56,4 +60,26 @@ func TestTokenExpiresAfterAYear(t *testing.T) {
 	env.Clock.Advance(365 * 24 * time.Hour)
 
 	player.Get("/me").RequireProblem(http.StatusUnauthorized, "unauthenticated")
+}
+
+func TestConcurrentRequestsEachGetTheirOwnSession(t *testing.T) {
+	env := apitest.Start(t)
+	players := env.CreatePlayers(20)
+	revokedPlayer := players[0]
+	revokedPlayer.Delete("/auth/sessions/current").RequireSuccess()
+
+	sessions, errs := make([]account.Session, len(players)), make([]error, len(players))
+	var group sync.WaitGroup
+	for index, player := range players {
+		group.Go(func() {
+			sessions[index], errs[index] = env.App.Services.Accounts.Authenticate(t.Context(), player.Token)
+		})
+	}
+	group.Wait()
+
+	assert.True(t, apperror.HasCode(errs[0], "unauthenticated"))
+	for index := 1; index < len(players); index++ {
+		require.NoError(t, errs[index])
+		assert.Equal(t, players[index].User.ID, sessions[index].UserID)
+	}
 }

@@ -2,8 +2,6 @@ package account
 
 import (
 	"context"
-	"database/sql"
-	"errors"
 	"time"
 
 	"github.com/golang-jwt/jwt/v5"
@@ -51,14 +49,15 @@ func (s *Service) Authenticate(ctx context.Context, token string) (Session, erro
 			"the bearer token is missing, invalid or expired")
 	}
 
-	// Every request runs this query, so it skips GORM's query builder.
-	var session Session
-	err = s.DB.ConnPool.QueryRowContext(ctx, "SELECT id, user_id FROM sessions WHERE id = $1", claims.ID).
-		Scan(&session.ID, &session.UserID)
-	if errors.Is(err, sql.ErrNoRows) {
+	sessionID, err := uuid.Parse(claims.ID)
+	if err != nil {
+		return Session{}, err
+	}
+	userID, err := s.sessions.findUserID(ctx, s.DB, sessionID)
+	if err == nil && userID == uuid.Nil {
 		return Session{}, apperror.New(apperror.Unauthenticated, "unauthenticated", "the bearer token is revoked")
 	}
-	return session, err
+	return Session{ID: sessionID, UserID: userID}, err
 }
 
 // RevokeSession makes a session's token invalid.

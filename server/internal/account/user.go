@@ -61,6 +61,8 @@ type Service struct {
 	Clock         clock.Clock
 	Mail          *mail.Sender
 	SessionSecret []byte
+
+	sessions sessionBatcher
 }
 
 // GetUser returns a user by ID.
