@@ -6,7 +6,13 @@ import (
 	"fmt"
 
 	"github.com/google/uuid"
+	"golang.org/x/sync/semaphore"
 )
+
+// An export holds megabytes in memory and keeps a database connection busy.
+const maxConcurrentExportCount = 2
+
+var exportSemaphore = semaphore.NewWeighted(maxConcurrentExportCount)
 
 // exportSections name their columns, so that no credential and no other user's details are exported.
 var exportSections = map[string]string{
@@ -58,6 +64,11 @@ var exportSections = map[string]string{
 
 // ExportData returns each section of a user's data as a JSON array of rows.
 func (s *Service) ExportData(ctx context.Context, userID uuid.UUID) (map[string]json.RawMessage, error) {
+	if err := exportSemaphore.Acquire(ctx, 1); err != nil {
+		return nil, err
+	}
+	defer exportSemaphore.Release(1)
+
 	sections := map[string]json.RawMessage{}
 	for name, query := range exportSections {
 		var rowsJSON string
