@@ -22,7 +22,7 @@ const MODE_ICONS = { date: 'calendar-blank-outline', time: 'clock-outline' };
  * @param {string} [props.minimumDate]
  * @param {string} [props.maximumDate]
  */
-export function DateTimeInput({
+function DateTimeInput({
   mode,
   label,
   value,

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { Touchable } from '../components/Touchable';
 import { API_URL } from './mockApi';
 
-export function createMemoryStorage(initialItems = {}) {
+function createMemoryStorage(initialItems = {}) {
   const items = new Map(Object.entries(initialItems));
   return {
     getItem: async key => items.get(key) ?? null,
