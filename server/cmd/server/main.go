@@ -19,8 +19,9 @@ import (
 	"temquadra/server/internal/config"
 )
 
-// The live heap is a few megabytes, so Go's default of 100 would collect dozens of times a second.
-const garbageCollectionPercent = 400
+// The live heap is small, so Go's default of 100 would collect dozens of times a second. At 400 the
+// process exceeds 200 MB under load.
+const garbageCollectionPercent = 250
 
 func main() {
 	debug.SetGCPercent(garbageCollectionPercent)
